@@ -1,0 +1,18 @@
+export const up = `
+  CREATE TABLE place_plans (
+    id uuid PRIMARY KEY,
+    profile_id uuid NOT NULL REFERENCES profiles,
+    place_id uuid NOT NULL REFERENCES places,
+    date date NOT NULL,
+    window_start time NOT NULL,
+    window_end time NOT NULL CHECK (window_end <> window_start),
+    day_period text NOT NULL CHECK (day_period IN ('morning', 'afternoon', 'evening')),
+    activity_type text NOT NULL,
+    expires_at timestamptz NOT NULL,
+    created_at timestamptz NOT NULL,
+    UNIQUE (profile_id, place_id, date)
+  );
+  CREATE INDEX place_plans_place ON place_plans (place_id, expires_at);
+`;
+
+export const down = 'DROP TABLE place_plans';

@@ -1,0 +1,57 @@
+import { QueryTypes, Sequelize } from 'sequelize';
+import { createConnectionError } from './connectionError.ts';
+import type { ModelDefinition } from './model.ts';
+import { getCurrentTransaction, transactionNamespace } from './transactionNamespace.ts';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const POOL_ACQUIRE_TIMEOUT_MS = 10_000;
+
+/** Values for the `$name` parameters of a statement. */
+export type Bindings = Record<string, unknown>;
+
+export class Database {
+  constructor(readonly sequelize: Sequelize) {}
+
+  /** Runs `callback` in a READ COMMITTED transaction, or in the caller's if one is open. */
+  runInTransaction<Result>(callback: () => Promise<Result>): Promise<Result> {
+    return getCurrentTransaction() ? callback() : this.sequelize.transaction(callback);
+  }
+
+  selectRows<Row extends object>(sql: string, bindings: Bindings): Promise<Row[]> {
+    return this.sequelize.query<Row>(sql, { bind: bindings, type: QueryTypes.SELECT });
+  }
+
+  async executeStatement(sql: string, bindings: Bindings): Promise<void> {
+    await this.sequelize.query(sql, { bind: bindings });
+  }
+
+  /** Serializes the open transaction with others that use the same `key`, where there is no row to lock. */
+  acquireAdvisoryLock(key: string): Promise<void> {
+    return this.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($key, 0))', { key });
+  }
+
+  close(): Promise<void> {
+    return this.sequelize.close();
+  }
+}
+
+export async function connectDatabase(url: string, models: ModelDefinition[], poolSize = 2): Promise<Database> {
+  Sequelize.useCLS(transactionNamespace);
+  const sequelize = new Sequelize(url, {
+    logging: false,
+    // Timestamps come from the injected clock.
+    define: { underscored: true, timestamps: false },
+    pool: { max: poolSize, acquire: POOL_ACQUIRE_TIMEOUT_MS },
+    dialectOptions: { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
+  });
+  for (const model of models) model.initialize(sequelize);
+  for (const model of models) model.associate?.();
+
+  try {
+    await sequelize.authenticate();
+  } catch (error) {
+    await sequelize.close();
+    throw createConnectionError(url, error);
+  }
+  return new Database(sequelize);
+}

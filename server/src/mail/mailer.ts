@@ -1,0 +1,30 @@
+import nodemailer from 'nodemailer';
+import type { Config } from '../config.ts';
+
+const SMTP_STEP_TIMEOUT_MS = 4000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+export function createSmtpMailer(config: Config): Mailer {
+  const transport = nodemailer.createTransport({
+    url: config.SMTP_URL,
+    dnsTimeout: SMTP_STEP_TIMEOUT_MS,
+    connectionTimeout: SMTP_STEP_TIMEOUT_MS,
+    greetingTimeout: SMTP_STEP_TIMEOUT_MS,
+    socketTimeout: SMTP_STEP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ ...mail, from: config.MAIL_FROM });
+    },
+  };
+}

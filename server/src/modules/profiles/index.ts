@@ -1,0 +1,5 @@
+import type { Module } from '../module.ts';
+import { profileErrors } from './profile.errors.ts';
+import { profileModel } from './profile.model.ts';
+
+export const profilesModule: Module = { models: [profileModel], errors: profileErrors };

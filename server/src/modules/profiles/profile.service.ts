@@ -1,0 +1,44 @@
+import { Op, Transaction, type CreationAttributes } from 'sequelize';
+import { createNotFoundError } from '../../http/errors.ts';
+import { generateInviteCode, normalizeInviteCode } from './inviteCode.ts';
+import { Profile } from './profile.model.ts';
+
+export async function insertProfile(fields: Omit<CreationAttributes<Profile>, 'inviteCode'>): Promise<Profile> {
+  let inviteCode = generateInviteCode();
+  while (await Profile.count({ where: { inviteCode } })) inviteCode = generateInviteCode();
+  return Profile.create({ ...fields, inviteCode });
+}
+
+/** Applies no visibility rule. */
+export async function getProfile(profileId: string): Promise<Profile> {
+  const profile = await Profile.findByPk(profileId);
+  if (!profile) throw createNotFoundError('profile');
+  return profile;
+}
+
+export function findAccountProfile(accountId: string): Promise<Profile | null> {
+  return Profile.findOne({ where: { authId: accountId, deletedAt: null }, include: 'homeCity' });
+}
+
+export function findInviter(typedCode: string): Promise<Profile | null> {
+  return Profile.findOne({ where: { inviteCode: normalizeInviteCode(typedCode), deletedAt: null, suspendedAt: null } });
+}
+
+/** Every profile that one mailbox has registered, deleted ones included. */
+export function listMailboxProfiles(emailHash: string): Promise<Profile[]> {
+  return Profile.findAll({ where: { emailHash } });
+}
+
+/** A suspension covers the mailbox, so it outlasts deletion and applies to aliases. */
+export async function findSuspensionReason(emailHash: string): Promise<string | null> {
+  const profile = await Profile.findOne({ where: { emailHash, suspendedAt: { [Op.ne]: null } } });
+  return profile?.suspensionReason ?? null;
+}
+
+/**
+ * Serializes the open transaction with others on the same members. Rows lock in id order, so that two callers cannot
+ * deadlock, and NO KEY UPDATE lets other transactions insert rows that reference them.
+ */
+export function lockProfiles(profileIds: string[]): Promise<Profile[]> {
+  return Profile.findAll({ where: { id: profileIds }, order: ['id'], lock: Transaction.LOCK.NO_KEY_UPDATE });
+}

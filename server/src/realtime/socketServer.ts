@@ -1,0 +1,64 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { Server, type Socket } from 'socket.io';
+import type { Context } from '../context.ts';
+import { convertToApiError } from '../http/errorHandler.ts';
+import { getProfileRoom, getSessionRoom } from './realtime.ts';
+import type { SocketHandler } from './socketHandler.ts';
+
+const MAX_PAYLOAD_BYTES = 32 * 1024;
+
+type Authenticate = (context: Context, token: string) => Promise<{ sessionId: string; viewer: { id: string } }>;
+type Acknowledge = (acknowledgement: { data: unknown } | { error: unknown }) => void;
+
+export function createSocketServer(pool: Pool, logger: Logger): Server {
+  return new Server({
+    // Without long polling, a load balancer needs no sticky sessions.
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_PAYLOAD_BYTES,
+    adapter: createAdapter(pool, { errorHandler: (error) => logger.warn({ error }, 'socket adapter failed') }),
+  });
+}
+
+function getToken(socket: Socket): string {
+  const token: unknown = socket.handshake.auth.token;
+  return typeof token === 'string' ? token : '';
+}
+
+function registerHandler(context: Context, socket: Socket, handler: SocketHandler): void {
+  socket.on(handler.name, (...eventArguments: unknown[]) => {
+    const acknowledge = eventArguments.find((argument): argument is Acknowledge => typeof argument === 'function');
+    handler.handleEvent(context, getToken(socket), eventArguments[0]).then(
+      (data) => acknowledge?.({ data }),
+      (error: unknown) => {
+        const apiError = convertToApiError(error, context.logger);
+        acknowledge?.({ error: apiError.toJSON() });
+      },
+    );
+  });
+}
+
+export function acceptConnections(
+  context: Context,
+  socketServer: Server,
+  authenticate: Authenticate,
+  handlers: SocketHandler[],
+): void {
+  socketServer.use((socket, next) => {
+    authenticate(context, getToken(socket))
+      .then(({ sessionId, viewer }) => socket.join([getSessionRoom(sessionId), getProfileRoom(viewer.id)]))
+      .then(
+        () => next(),
+        (error: unknown) => {
+          const apiError = convertToApiError(error, context.logger);
+          next(Object.assign(new Error(apiError.message), { data: apiError.toJSON() }));
+        },
+      );
+  });
+
+  socketServer.on('connection', (socket) => {
+    for (const handler of handlers) registerHandler(context, socket, handler);
+  });
+}
