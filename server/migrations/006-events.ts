@@ -3,6 +3,7 @@ export const up = `
     id uuid PRIMARY KEY,
     host_id uuid NOT NULL REFERENCES profiles,
     place_id uuid NOT NULL REFERENCES places,
+    place_position point NOT NULL,
     title text NOT NULL CHECK (char_length(title) BETWEEN 3 AND 80),
     description text NOT NULL CHECK (char_length(description) <= 1000),
     starts_at timestamptz NOT NULL,
@@ -15,8 +16,28 @@ export const up = `
     created_at timestamptz NOT NULL
   );
   CREATE INDEX events_host ON events (host_id, starts_at);
-  CREATE INDEX events_place ON events (place_id, starts_at) WHERE status = 'published';
+  CREATE INDEX events_place ON events (place_id, starts_at);
+  CREATE INDEX events_start ON events (starts_at, id) WHERE status = 'published';
+  CREATE INDEX events_position ON events USING gist (place_position) WHERE status = 'published';
   CREATE INDEX events_cover ON events (cover_key) WHERE cover_key IS NOT NULL;
+
+  -- place_position is a trigger-maintained copy, so that a search by area does not scan every place in that area.
+  CREATE FUNCTION copy_place_position() RETURNS trigger LANGUAGE plpgsql AS '
+    BEGIN
+      NEW.place_position := (SELECT point(lng, lat) FROM places WHERE id = NEW.place_id);
+      RETURN NEW;
+    END';
+  CREATE FUNCTION propagate_place_position() RETURNS trigger LANGUAGE plpgsql AS '
+    BEGIN
+      EXECUTE format(
+        ''UPDATE %I SET place_position = %L WHERE place_id = %L'', TG_ARGV[0], point(NEW.lng, NEW.lat), NEW.id
+      );
+      RETURN NULL;
+    END';
+  CREATE TRIGGER events_copy_position BEFORE INSERT OR UPDATE OF place_id ON events
+    FOR EACH ROW EXECUTE FUNCTION copy_place_position();
+  CREATE TRIGGER places_move_events AFTER UPDATE OF lat, lng ON places
+    FOR EACH ROW WHEN ((OLD.lat, OLD.lng) <> (NEW.lat, NEW.lng)) EXECUTE FUNCTION propagate_place_position('events');
 
   -- The host has a 'joined' row too, with no join_id.
   CREATE TABLE event_attendees (
@@ -31,4 +52,8 @@ export const up = `
   CREATE INDEX event_attendees_profile ON event_attendees (profile_id, status);
 `;
 
-export const down = 'DROP TABLE event_attendees, events';
+export const down = `
+  DROP TABLE event_attendees, events;
+  DROP TRIGGER places_move_events ON places;
+  DROP FUNCTION propagate_place_position, copy_place_position;
+`;

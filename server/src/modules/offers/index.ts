@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { offerModel } from './offer.model.ts';
 
-export const offersModule: Module = {};
+export const offersModule: Module = { models: [offerModel] };
