@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { placePlanModel } from './placePlan.model.ts';
 
-export const plansModule: Module = {};
+export const plansModule: Module = { models: [placePlanModel] };

@@ -9,6 +9,8 @@ export const LIMITS = {
   planMaxDaysAhead: 90,
   planMaxHours: 12,
   maxActivePlanCount: 20,
+  afternoonStartHour: 12,
+  eveningStartHour: 17,
   placeNameMaxLength: 80,
   messageMaxLength: 1000,
   proposalMinLeadMinutes: 60,
