@@ -7,9 +7,10 @@ export const up = `
     lat double precision NOT NULL,
     lng double precision NOT NULL,
     population integer NOT NULL,
-    time_zone text NOT NULL
+    time_zone text NOT NULL,
+    is_district boolean NOT NULL DEFAULT false
   );
-  CREATE INDEX cities_position ON cities USING gist (point(lng, lat));
+  CREATE INDEX cities_position ON cities USING gist (point(lng, lat)) WHERE NOT is_district;
 
   CREATE TABLE places (
     id uuid PRIMARY KEY,
@@ -22,7 +23,9 @@ export const up = `
     address text NOT NULL,
     time_zone text NOT NULL,
     city_id integer REFERENCES cities,
-    status text NOT NULL CHECK (status IN ('published', 'hidden'))
+    status text NOT NULL CHECK (status IN ('published', 'hidden')),
+    -- Set when a moderator edits the row. An import leaves such a row unchanged.
+    edited_at timestamptz
   );
   CREATE INDEX places_position ON places USING gist (point(lng, lat));
 `;

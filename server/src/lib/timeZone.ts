@@ -1,0 +1,10 @@
+import type { Coordinates } from './geo.ts';
+
+/**
+ * Loads geo-tz on first use, so that a process that writes no place does not hold its index.
+ * The default dataset merges zones that agree since 1970, and would put Copenhagen in Europe/Berlin.
+ */
+export async function loadTimeZoneFinder(): Promise<(point: Coordinates) => string> {
+  const { find } = await import('geo-tz/all');
+  return ({ lat, lng }) => find(lat, lng)[0] ?? 'UTC';
+}
