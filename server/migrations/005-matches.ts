@@ -5,6 +5,7 @@ export const up = `
     place_id uuid REFERENCES places,
     kind text NOT NULL CHECK (kind IN ('like', 'pass')),
     intent intent CHECK (intent <> 'both') CHECK ((intent IS NULL) = (kind = 'pass')),
+    is_concealed boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (from_id, to_id)
   );

@@ -10,11 +10,13 @@ export const up = `
     created_at timestamptz NOT NULL
   );
   CREATE UNIQUE INDEX proposals_one_pending ON proposals (match_id) WHERE status = 'pending';
+  CREATE INDEX proposals_expiry ON proposals (starts_at) WHERE status = 'pending';
 
   CREATE TABLE meetups (
     id uuid PRIMARY KEY,
     match_id uuid REFERENCES matches,
     event_id uuid UNIQUE REFERENCES events CHECK (num_nonnulls(match_id, event_id) = 1),
+    thread_id uuid NOT NULL GENERATED ALWAYS AS (coalesce(match_id, event_id)) STORED,
     proposal_id uuid UNIQUE REFERENCES proposals,
     place_id uuid NOT NULL REFERENCES places,
     organizer_id uuid NOT NULL REFERENCES profiles,
@@ -25,6 +27,7 @@ export const up = `
     created_at timestamptz NOT NULL
   );
   CREATE INDEX meetups_match ON meetups (match_id, starts_at);
+  CREATE INDEX meetups_thread ON meetups (thread_id, starts_at);
   CREATE INDEX meetups_scheduled ON meetups (starts_at) WHERE status = 'scheduled';
 `;
 

@@ -3,14 +3,15 @@ export const up = `
   CREATE TABLE threads (
     id uuid PRIMARY KEY,
     kind text NOT NULL CHECK (kind IN ('match', 'event')),
-    last_sequence integer NOT NULL,
-    last_activity_at timestamptz NOT NULL
+    last_sequence integer NOT NULL
   );
 
   CREATE TABLE thread_members (
     thread_id uuid NOT NULL REFERENCES threads,
     profile_id uuid NOT NULL REFERENCES profiles,
     last_read_sequence integer NOT NULL,
+    last_read_at timestamptz,
+    joined_at timestamptz NOT NULL,
     PRIMARY KEY (thread_id, profile_id)
   );
   CREATE INDEX thread_members_profile ON thread_members (profile_id);

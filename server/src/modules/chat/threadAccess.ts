@@ -1,0 +1,42 @@
+import { buildPartnerIdExpression } from '../matches/partner.ts';
+import { buildVisibilityCondition } from '../profiles/visibility.ts';
+
+/* SQL fragments that decide who reads and writes a thread. They share the aliases that `THREAD_TABLES` declares. */
+
+export const THREAD_TABLES = `
+  thread_members membership
+  JOIN profiles viewer ON viewer.id = membership.profile_id
+  LEFT JOIN matches match ON match.id = membership.thread_id
+  LEFT JOIN profiles partner ON partner.id = ${buildPartnerIdExpression('match', 'viewer')}
+  LEFT JOIN events event ON event.id = membership.thread_id`;
+
+/** `$viewerId` may read the thread. A chat with a deleted member remains, with markers in place of their messages. */
+export const READABLE_THREAD_CONDITION = `
+  membership.profile_id = $viewerId AND (
+    match.id IS NULL
+    OR ${buildVisibilityCondition('viewer', 'partner')}
+    OR (match.chat_unlocked AND partner.deleted_at IS NOT NULL)
+  )`;
+
+/** A `SendRefusal`, or NULL when a reader of the thread may also write to it. */
+export const SEND_REFUSAL_EXPRESSION = `
+  CASE
+    WHEN partner.deleted_at IS NOT NULL THEN 'member_deleted'
+    WHEN NOT match.chat_unlocked THEN 'chat_locked'
+    WHEN event.status = 'cancelled' THEN 'event_cancelled'
+  END`;
+
+/** The FROM and WHERE clauses for the messages of one thread that the viewer may see. */
+export const FROM_VISIBLE_MESSAGES = `
+  FROM messages message
+  JOIN profiles sender ON sender.id = message.sender_id
+  WHERE message.thread_id = membership.thread_id
+    AND (message.removal_reason = 'deleted_user' OR ${buildVisibilityCondition('viewer', 'sender')})`;
+
+/** SQL for the ids of the members of `$threadId` who may see the `profiles` row at `actor`, the actor included. */
+export function buildAudienceArray(actor: string): string {
+  return `ARRAY(
+    SELECT recipient.id FROM thread_members JOIN profiles recipient ON recipient.id = thread_members.profile_id
+    WHERE thread_members.thread_id = $threadId AND ${buildVisibilityCondition('recipient', actor)}
+  )`;
+}
