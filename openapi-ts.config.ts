@@ -6,5 +6,9 @@ export default defineConfig({
   logs: { file: false },
   // The socket components belong to no operation, so they count as orphans.
   parser: { filters: { tags: { exclude: ['admin'] }, orphans: true } },
-  plugins: ['@hey-api/typescript', '@hey-api/sdk', { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false }],
+  plugins: [
+    '@hey-api/typescript',
+    '@hey-api/sdk',
+    { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false },
+  ],
 });

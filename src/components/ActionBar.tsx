@@ -1,0 +1,32 @@
+import type { PropsWithChildren } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '@/design/theme';
+import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { Column } from './layout';
+import { Text } from './Text';
+
+/** Holds a screen's primary action. `note` gives the reason for a disabled one. */
+export function ActionBar({ note, children }: PropsWithChildren<{ note?: string }>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Column gap="xs" style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
+      {note ? (
+        <Text variant="small" color="textSecondary" align="center">
+          {note}
+        </Text>
+      ) : null}
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    paddingTop: 12,
+    paddingHorizontal: SCREEN_GUTTER,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,3 @@
+export function EventSync() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LikeSync() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WalletSync() {
+  return null;
+}

@@ -1,0 +1,65 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { Image } from 'expo-image';
+import { AppState } from 'react-native';
+import { hasErrorCode } from '@/api/apiError';
+import { configureClient } from '@/api/client';
+import { CACHE_LIFETIME_MS } from '@/api/queryClient';
+import { useSessionStore } from '@/api/sessionStore';
+import { hydrateStores, resetMemberStores } from '@/platform/persistedStore';
+import type { PlatformServices } from '@/platform/services';
+
+function persistQueries({ keyValueStorage }: PlatformServices, queryClient: QueryClient) {
+  return persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: keyValueStorage, key: 'queryCache' }),
+    maxAge: CACHE_LIFETIME_MS,
+    // Response shapes can change between releases, and the cache holds nothing that the server lacks.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.isPersisted === true && state.data !== undefined && !hasErrorCode(state.error, 'not_found'),
+    },
+  });
+}
+
+async function clearMemberData({ reminders }: PlatformServices, queryClient: QueryClient): Promise<void> {
+  queryClient.clear();
+  resetMemberStores();
+  await Promise.all([reminders.replaceReminders([]), Image.clearDiskCache()]);
+}
+
+/** Connects the API client, the stores and the query cache to the device. `ready` resolves once they are restored. */
+export function startRuntime(services: PlatformServices, queryClient: QueryClient) {
+  configureClient(services.apiUrl);
+  onlineManager.setEventListener(services.network.subscribe);
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+  });
+  const [stopPersistingQueries, queriesRestored] = persistQueries(services, queryClient);
+  const stopWatchingSession = useSessionStore.subscribe(({ token }, previous) => {
+    if (token === previous.token) return;
+    void services.tokenStorage.writeToken(token);
+    if (token === null) void clearMemberData(services, queryClient);
+  });
+
+  async function restoreState() {
+    // An unreadable cache is discarded by the persister and must not stop the app.
+    await Promise.allSettled([hydrateStores(services.keyValueStorage), queriesRestored]);
+    const token = await services.tokenStorage.readToken();
+    useSessionStore.setState({ token });
+    // A token can vanish without a sign-out, such as after restoring a backup.
+    if (token === null) void clearMemberData(services, queryClient);
+  }
+
+  return {
+    ready: restoreState(),
+    stop: () => {
+      appStateSubscription.remove();
+      stopPersistingQueries();
+      stopWatchingSession();
+    },
+  };
+}
