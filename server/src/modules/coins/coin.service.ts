@@ -28,8 +28,12 @@ async function insertEntry(context: Context, operation: CoinOperation<LedgerReas
   context.realtime.emit(walletUpdateEvent, [operation.profileId], { amount, reason: operation.reason });
 }
 
-export function creditCoins(context: Context, operation: CoinOperation<CreditReason>, amount: number): Promise<void> {
-  return insertEntry(context, operation, amount);
+export async function creditCoins(
+  context: Context,
+  operation: CoinOperation<CreditReason>,
+  amount: number,
+): Promise<void> {
+  if (!(await findEntry(operation))) await insertEntry(context, operation, amount);
 }
 
 /** Charges the cost of `operation.reason`, or throws `insufficient_coins`. Locks the profile. */

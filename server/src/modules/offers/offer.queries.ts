@@ -1,7 +1,56 @@
+import type { Context } from '../../context.ts';
+import type { Coordinates } from '../../lib/geo.ts';
+import { buildArcExpression, buildNearbyBindings, buildNearbyCondition } from '../../lib/nearby.ts';
+import { buildPlaceSummaryJson } from '../places/place.serializer.ts';
+import type { ActiveOffer, NearbyOffer, NearbyOfferQuery, PlaceOfferQuery } from './offer.schemas.ts';
+
+/** Keeps a page with the longest texts under 40,000 bytes. */
+export const OFFER_PAGE_SIZE = 10;
+
+function buildLocalDateExpression(place: string): string {
+  return `($now::timestamptz AT TIME ZONE ${place}.time_zone)::date`;
+}
+
 /** The `offers` row at `offer` is valid today in the time zone of its `place`. The statement must bind `$now`. */
 export function buildActiveOfferCondition(offer: string, place: string): string {
   return `(
-    ${offer}.ended_at IS NULL
-    AND ($now::timestamptz AT TIME ZONE ${place}.time_zone)::date BETWEEN ${offer}.valid_from AND ${offer}.valid_to
+    ${offer}.ended_at IS NULL AND ${buildLocalDateExpression(place)} BETWEEN ${offer}.valid_from AND ${offer}.valid_to
   )`;
+}
+
+const OFFER_COLUMNS = `
+  offer.id, offer.title, offer.details, offer.valid_from::text AS "validFrom", offer.valid_to::text AS "validTo",
+  offer.valid_to - ${buildLocalDateExpression('place')} AS "remainingDayCount"`;
+
+const ACTIVE_OFFER_TABLES = `
+  offers offer JOIN places place
+    ON place.id = offer.place_id AND place.status = 'published' AND ${buildActiveOfferCondition('offer', 'place')}`;
+
+export function selectNearbyOffers(
+  { database, clock }: Context,
+  origin: Coordinates,
+  { category, cursor }: NearbyOfferQuery,
+) {
+  const distance = buildArcExpression('offer.place_position');
+  return database.selectRows<Omit<NearbyOffer, 'distanceKm'>>(
+    `SELECT ${OFFER_COLUMNS}, ${buildPlaceSummaryJson('place')} AS place
+     FROM ${ACTIVE_OFFER_TABLES}
+     WHERE ${buildNearbyCondition('offer.place_position')}
+       ${category ? 'AND place.category = $category' : ''}
+       ${cursor ? `AND (${distance}, offer.id) > (${buildArcExpression('point($lng, $lat)')}, $id)` : ''}
+     ORDER BY ${distance}, offer.id
+     LIMIT ${OFFER_PAGE_SIZE + 1}`,
+    { now: clock.now(), category, ...cursor, ...buildNearbyBindings(origin) },
+  );
+}
+
+export function selectPlaceOffers({ database, clock }: Context, placeId: string, { cursor }: PlaceOfferQuery) {
+  return database.selectRows<ActiveOffer>(
+    `SELECT ${OFFER_COLUMNS}
+     FROM ${ACTIVE_OFFER_TABLES}
+     WHERE offer.place_id = $placeId ${cursor ? 'AND (offer.valid_to, offer.id) > ($validTo, $id)' : ''}
+     ORDER BY offer.valid_to, offer.id
+     LIMIT ${OFFER_PAGE_SIZE + 1}`,
+    { now: clock.now(), placeId, ...cursor },
+  );
 }
