@@ -1,3 +1,12 @@
 import type { Module } from '../module.ts';
+import { likeErrors } from './like.errors.ts';
+import { likeUpdateEvent, newLikeEvent } from './like.events.ts';
+import { likeModel } from './like.model.ts';
+import { likeRoutes } from './like.routes.ts';
 
-export const likesModule: Module = {};
+export const likesModule: Module = {
+  models: [likeModel],
+  routes: likeRoutes,
+  errors: likeErrors,
+  serverEvents: [newLikeEvent, likeUpdateEvent],
+};

@@ -1,3 +1,8 @@
+/** The order in which a match stores its members, so that a pair has one row. */
+export function sortMatchMembers(firstId: string, secondId: string): { aId: string; bId: string } {
+  return firstId < secondId ? { aId: firstId, bId: secondId } : { aId: secondId, bId: firstId };
+}
+
 /** The member of `match` who is not `profileId`. */
 export function getPartnerId(match: { aId: string; bId: string }, profileId: string): string {
   return match.aId === profileId ? match.bId : match.aId;

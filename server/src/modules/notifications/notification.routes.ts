@@ -1,6 +1,8 @@
 import { timeCursorQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { memberGuard } from '../auth/auth.guards.ts';
+import { badgeCountsSchema } from './badge.schemas.ts';
+import { getBadgeCounts } from './badge.service.ts';
 import {
   notificationPageSchema,
   notificationReadSchema,
@@ -16,6 +18,15 @@ import {
 } from './notificationSettings.service.ts';
 
 export const notificationRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/me/badges',
+    operationId: 'getBadgeCounts',
+    summary: 'Count unread messages, unanswered likes and unread notifications',
+    guard: memberGuard,
+    response: badgeCountsSchema,
+    handler: ({ context, viewer }) => getBadgeCounts(context, viewer.id),
+  }),
   defineRoute({
     method: 'get',
     path: '/notifications',

@@ -1,6 +1,8 @@
 import type { Context } from '../../context.ts';
 import type { AccountCaller, MemberCaller } from '../auth/auth.guards.ts';
 import { hashEmail } from '../auth/emailIdentity.ts';
+import { convertDatingLikesToFriends } from '../likes/like.service.ts';
+import { convertDatingMatchesToFriends } from '../matches/match.service.ts';
 import { replaceAttachments } from '../media/media.service.ts';
 import { assertIntentAllowed, getAge } from '../profiles/age.ts';
 import { profileErrors } from '../profiles/profile.errors.ts';
@@ -38,5 +40,9 @@ export async function updateProfile(
     const profile = await getProfile(viewer.id);
     if (fields.photos) await replaceAttachments(accountId, profile.photos, fields.photos);
     await profile.update({ ...fields, ...preferences, ...homeFields });
+    if (fields.intent === 'friends') {
+      await convertDatingLikesToFriends(viewer.id);
+      await convertDatingMatchesToFriends(context, viewer.id);
+    }
   });
 }

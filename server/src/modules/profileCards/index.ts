@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { profileCardRoutes } from './profileCard.routes.ts';
 
-export const profileCardsModule: Module = {};
+export const profileCardsModule: Module = { routes: profileCardRoutes };

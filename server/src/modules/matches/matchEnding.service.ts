@@ -1,0 +1,71 @@
+import type { Context } from '../../context.ts';
+import { buildBoundedPage } from '../../http/boundedPage.ts';
+import type { Page, TimeCursor } from '../../http/pagination.ts';
+import { chatLockedEvent } from '../chat/chat.events.ts';
+import { removeThreadMember } from '../chat/thread.service.ts';
+import { retractLikes } from '../likes/like.service.ts';
+import { cancelScheduledMeetups } from '../meetups/matchMeetup.service.ts';
+import { deletePairNotifications } from '../notifications/notification.service.ts';
+import { lockProfiles } from '../profiles/profile.service.ts';
+import { withdrawPendingProposals } from '../proposals/proposalClosing.service.ts';
+import { selectEndedMatches } from './match.queries.ts';
+import type { EndedMatch } from './match.schemas.ts';
+import { serializeEndedMatch } from './match.serializer.ts';
+import { getMatchPartnerId, lockMatches, lockMemberMatches } from './match.service.ts';
+import { getPartnerId, sortMatchMembers } from './partner.ts';
+
+interface MatchEnding {
+  actorId: string;
+  otherId: string;
+  status: 'unmatched' | 'blocked';
+}
+
+export async function listEndedMatches(
+  context: Context,
+  viewerId: string,
+  cursor: TimeCursor,
+): Promise<Page<EndedMatch>> {
+  const rows = await selectEndedMatches(context, viewerId, cursor);
+  return buildBoundedPage(rows.map(serializeEndedMatch), ({ endedAt, id }) => ({ time: endedAt, id }));
+}
+
+/**
+ * Ends whatever links two members: likes, notifications, and their match with its chat, proposal and meetups.
+ * The two need not have a match, and one that has already ended keeps its status.
+ */
+export function endMatch(context: Context, { actorId, otherId, status }: MatchEnding): Promise<void> {
+  return context.database.runInTransaction(async () => {
+    await lockProfiles([actorId, otherId]);
+    const [match] = await lockMatches({ ...sortMatchMembers(actorId, otherId), status: 'active' });
+    if (match) {
+      await match.update({ status, endedAt: context.clock.now() });
+      await withdrawPendingProposals([match.id]);
+      await cancelScheduledMeetups(context, [match.id], actorId);
+      for (const profileId of [actorId, otherId]) await removeThreadMember(context, match.id, profileId);
+    }
+    await retractLikes(context, actorId, otherId);
+    await deletePairNotifications(context, [actorId, otherId]);
+  });
+}
+
+/** Idempotent. */
+export async function unmatchPartner(context: Context, actorId: string, matchId: string): Promise<void> {
+  await endMatch(context, { actorId, otherId: await getMatchPartnerId(actorId, matchId), status: 'unmatched' });
+}
+
+/**
+ * For a suspension or deletion; also tells the other members that the chats have closed. The matches themselves stay,
+ * hidden by the visibility predicate, so that a restored account gets them back. Events are not affected.
+ */
+export function cancelMemberMeetupsAndProposals(context: Context, profileId: string): Promise<void> {
+  return context.database.runInTransaction(async () => {
+    await lockProfiles([profileId]);
+    const matches = await lockMemberMatches(profileId);
+    const matchIds = matches.map(({ id }) => id);
+    await withdrawPendingProposals(matchIds);
+    await cancelScheduledMeetups(context, matchIds, profileId);
+    for (const match of matches) {
+      context.realtime.emit(chatLockedEvent, [getPartnerId(match, profileId)], { threadId: match.id });
+    }
+  });
+}
