@@ -1,6 +1,8 @@
+import type { ClientBase, QueryResultRow } from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { createConnectionError } from './connectionError.ts';
 import type { ModelDefinition } from './model.ts';
+import { buildPreparedQuery } from './preparedStatement.ts';
 import { getCurrentTransaction, transactionNamespace } from './transactionNamespace.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -19,6 +21,20 @@ export class Database {
 
   selectRows<Row extends object>(sql: string, bindings: Bindings): Promise<Row[]> {
     return this.sequelize.query<Row>(sql, { bind: bindings, type: QueryTypes.SELECT });
+  }
+
+  /**
+   * For a hot read that takes longer to plan than to run. Sequelize cannot prepare a statement, so this runs on one of
+   * its pooled connections, outside any open transaction. Each distinct `sql` is kept, so it must contain no values.
+   */
+  async selectPreparedRows<Row extends QueryResultRow>(sql: string, bindings: Bindings): Promise<Row[]> {
+    const { connectionManager } = this.sequelize;
+    const connection = (await connectionManager.getConnection({ type: 'read' })) as ClientBase;
+    try {
+      return (await connection.query<Row>(buildPreparedQuery(sql, bindings))).rows;
+    } finally {
+      connectionManager.releaseConnection(connection);
+    }
   }
 
   async executeStatement(sql: string, bindings: Bindings): Promise<void> {

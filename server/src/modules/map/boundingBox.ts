@@ -22,7 +22,7 @@ export const bboxSchema = z
   .meta({ description: '`west,south,east,north` in degrees. It crosses the antimeridian when west exceeds east.' });
 
 export function getLngSpan({ west, east }: BoundingBox): number {
-  return west <= east ? east - west : east - west + 360;
+  return west <= east ? Math.abs(east - west) : east - west + 360;
 }
 
 /** Brings a longitude that is less than one turn out of range back into -180 to 180. */
@@ -41,6 +41,22 @@ export function splitBoundingBox(box: BoundingBox): BoundingBox[] {
     { ...box, east: 180 },
     { ...box, west: -180 },
   ];
+}
+
+export function containsPosition(box: BoundingBox, { lat, lng }: Coordinates): boolean {
+  return (
+    lat >= box.south && lat <= box.north && splitBoundingBox(box).some(({ west, east }) => lng >= west && lng <= east)
+  );
+}
+
+/** The smallest box around two nearby boxes, which may lie on opposite sides of the antimeridian. */
+export function mergeBoundingBoxes(first: BoundingBox, second: BoundingBox): BoundingBox {
+  return {
+    west: wrapLng(second.west - first.west) < 0 ? second.west : first.west,
+    south: Math.min(first.south, second.south),
+    east: wrapLng(second.east - first.east) > 0 ? second.east : first.east,
+    north: Math.max(first.north, second.north),
+  };
 }
 
 /** The text form of PostgreSQL's `box` type. */

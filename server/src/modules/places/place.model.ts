@@ -1,6 +1,14 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type NonAttribute,
+} from 'sequelize';
 import { buildRandomIdAttribute, type ModelDefinition } from '../../db/model.ts';
-import type { PlaceCategory } from './place.schemas.ts';
+import { City } from '../cities/city.model.ts';
+import type { PlaceCategory, PlaceStatus } from './place.schemas.ts';
 
 export class Place extends Model<InferAttributes<Place>, InferCreationAttributes<Place>> {
   declare id: CreationOptional<string>;
@@ -12,7 +20,10 @@ export class Place extends Model<InferAttributes<Place>, InferCreationAttributes
   declare address: string;
   declare timeZone: string;
   declare cityId: number | null;
-  declare status: 'published' | 'hidden';
+  declare status: PlaceStatus;
+  declare editedAt: Date | null;
+
+  declare city?: NonAttribute<City | null>;
 }
 
 export const placeModel: ModelDefinition = {
@@ -29,7 +40,11 @@ export const placeModel: ModelDefinition = {
         timeZone: DataTypes.TEXT,
         cityId: DataTypes.INTEGER,
         status: DataTypes.TEXT,
+        editedAt: DataTypes.DATE,
       },
       { sequelize },
     ),
+  associate() {
+    Place.belongsTo(City, { as: 'city' });
+  },
 };

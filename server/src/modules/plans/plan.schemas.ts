@@ -19,10 +19,11 @@ export const planUpdateSchema = z
     windowEnd: localTimeSchema,
     activityType: activityTypeSchema.optional(),
   })
+  .refine((plan) => plan.windowEnd !== plan.windowStart, { path: ['windowEnd'], error: 'must differ from windowStart' })
   .meta({ id: 'PlanUpdate', description: "In the place's time zone. An end before the start is on the next day." });
 export type PlanUpdate = z.output<typeof planUpdateSchema>;
 
-export const planCreationSchema = planUpdateSchema.extend({ placeId: idSchema }).meta({ id: 'PlanCreation' });
+export const planCreationSchema = planUpdateSchema.safeExtend({ placeId: idSchema }).meta({ id: 'PlanCreation' });
 export type PlanCreation = z.output<typeof planCreationSchema>;
 
 /** Only its owner receives a plan in this form, since it has the exact window. */

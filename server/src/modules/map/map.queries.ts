@@ -1,0 +1,107 @@
+import type { Context } from '../../context.ts';
+import { PAGE_SIZE } from '../../http/pagination.ts';
+import { buildCityIdSubquery } from '../cities/city.queries.ts';
+import { buildActiveOfferCondition } from '../offers/offer.queries.ts';
+import { buildGoingBindings, buildGoingSource } from '../plans/goingSource.ts';
+import { LIMITS } from '../rules/rules.constants.ts';
+import { formatSqlBox, getBoundingBoxCenter, type BoundingBox } from './boundingBox.ts';
+import type { ClusterQuery, MapFilters, MapPlace } from './map.schemas.ts';
+import {
+  buildAreaBindings,
+  buildAreaCondition,
+  buildCategoryCondition,
+  buildPlannedPlaceCondition,
+} from './mapArea.ts';
+
+/** How many of a viewport's busiest places have their members counted for the viewer. */
+const CANDIDATE_COUNT = 30;
+const PREVIEW_PHOTO_COUNT = 3;
+/** GiST sorts only by distance. Nearest to an unreachable count is highest first, and reads no other rows. */
+const BUSIEST_FIRST = 'plan_count <-> 1000000';
+
+const MAP_PLACE_COLUMNS = `place.id, left(place.name, ${LIMITS.placeNameMaxLength}) AS name, place.category, place.lat, place.lng`;
+
+export interface GoingPlaceRow extends MapPlace {
+  photoKeys: string[];
+  offerTitle: string | null;
+}
+
+interface GoingSummaryRow {
+  /** Busiest first. */
+  goingPlaces: GoingPlaceRow[];
+  goingCount: number;
+  isGoingCountPartial: boolean;
+  cityName: string | null;
+}
+
+function buildMapBindings(context: Context, viewerId: string, filters: MapFilters) {
+  return { ...buildGoingBindings(context, viewerId, filters), ...buildAreaBindings(filters) };
+}
+
+function buildCountedPlaceColumns(filters: MapFilters): string {
+  return `${MAP_PLACE_COLUMNS}, (
+    SELECT count(DISTINCT plan.profile_id)::integer FROM ${buildGoingSource(filters)} WHERE plan.place_id = place.id
+  ) AS "goingCount"`;
+}
+
+export async function selectGoingSummary(context: Context, viewerId: string, filters: MapFilters) {
+  const [summary] = await context.database.selectPreparedRows<GoingSummaryRow>(
+    `WITH candidate AS (
+       SELECT place_id FROM planned_places planned WHERE ${buildPlannedPlaceCondition('planned', filters)}
+       ORDER BY ${BUSIEST_FIRST} LIMIT ${CANDIDATE_COUNT}
+     ),
+     going AS (
+       SELECT DISTINCT ON (plan.place_id, member.id) plan.place_id, member.id AS member_id, member.photos[1] AS photo_key
+       FROM ${buildGoingSource(filters)} WHERE plan.place_id = ANY (ARRAY(SELECT place_id FROM candidate))
+     ),
+     going_place AS (
+       SELECT ${MAP_PLACE_COLUMNS}, counted.going_count AS "goingCount",
+         counted.photo_keys[:${PREVIEW_PHOTO_COUNT}] AS "photoKeys",
+         (SELECT title FROM offers offer
+          WHERE offer.place_id = place.id AND ${buildActiveOfferCondition('offer', 'place')}
+          ORDER BY offer.valid_to, offer.id LIMIT 1) AS "offerTitle"
+       FROM (
+         SELECT place_id, count(*) AS going_count, array_remove(array_agg(photo_key), NULL) AS photo_keys
+         FROM going GROUP BY place_id
+       ) counted JOIN places place ON place.id = counted.place_id
+     )
+     SELECT
+       (SELECT coalesce(json_agg(going_place ORDER BY "goingCount" DESC, id), '[]') FROM going_place) AS "goingPlaces",
+       (SELECT count(DISTINCT member_id)::integer FROM going) AS "goingCount",
+       (SELECT count(*) = ${CANDIDATE_COUNT} FROM candidate) AS "isGoingCountPartial",
+       (SELECT name FROM cities WHERE id = ${buildCityIdSubquery('$lat', '$lng')}) AS "cityName"`,
+    { ...buildMapBindings(context, viewerId, filters), ...getBoundingBoxCenter(filters.bbox) },
+  );
+  if (!summary) throw new Error('going summary statement returned no row');
+  return summary;
+}
+
+/** The place in each of `boxes`, which each hold one place apart from `excludedIds`. */
+export async function selectSinglePlaces(
+  context: Context,
+  viewerId: string,
+  filters: MapFilters,
+  { boxes, excludedIds }: { boxes: BoundingBox[]; excludedIds: string[] },
+): Promise<MapPlace[]> {
+  if (boxes.length === 0) return [];
+  return context.database.selectPreparedRows<MapPlace>(
+    `SELECT ${buildCountedPlaceColumns(filters)}
+     FROM unnest($boxes::text[]) bounds, LATERAL (
+       SELECT * FROM places single
+       WHERE point(lng, lat) <@ bounds::box AND status = 'published' AND ${buildCategoryCondition('single', filters)}
+         AND id <> ALL ($excludedIds::uuid[])
+       LIMIT 1
+     ) place`,
+    { ...buildMapBindings(context, viewerId, filters), boxes: boxes.map(formatSqlBox), excludedIds },
+  );
+}
+
+export function selectClusterPlaces(context: Context, viewerId: string, query: ClusterQuery): Promise<MapPlace[]> {
+  return context.database.selectRows<MapPlace>(
+    `SELECT ${buildCountedPlaceColumns(query)} FROM places place
+     WHERE status = 'published' AND ${buildAreaCondition('place', query)}
+       ${query.cursor ? 'AND (place.name, place.id) > (SELECT name, id FROM places WHERE id = $cursor)' : ''}
+     ORDER BY place.name, place.id LIMIT ${PAGE_SIZE + 1}`,
+    { ...buildMapBindings(context, viewerId, query), cursor: query.cursor },
+  );
+}

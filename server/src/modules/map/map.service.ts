@@ -1,0 +1,75 @@
+import type { Context } from '../../context.ts';
+import { buildPage, type Page } from '../../http/pagination.ts';
+import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
+import { selectCells } from './cell.queries.ts';
+import { selectClusterPlaces, selectGoingSummary, selectSinglePlaces } from './map.queries.ts';
+import type { ClusterQuery, MapContent, MapPlace, MapQuery } from './map.schemas.ts';
+import { serializeClusterMarker, serializePlaceCard, serializePlaceMarker } from './map.serializer.ts';
+import { layOutMarkers, type GroupFrame } from './markerLayout.ts';
+import { Viewport } from './viewport.ts';
+
+const MAX_CARD_COUNT = 10;
+
+function isSinglePlace({ placeCount, isDisplaced }: GroupFrame): boolean {
+  return placeCount === 1 && !isDisplaced;
+}
+
+async function getOverviewContent({ database }: Context, query: MapQuery, viewport: Viewport): Promise<MapContent> {
+  const { groupFrames } = layOutMarkers(viewport, await selectCells(database, query, viewport.zoom), []);
+  return {
+    places: [],
+    clusters: groupFrames.map((frame) => serializeClusterMarker(viewport, frame)),
+    busiestPlaces: [],
+    goingCount: 0,
+    isGoingCountPartial: true,
+    cityName: null,
+    isBeyondCity: true,
+  };
+}
+
+async function getCityContent(
+  context: Context,
+  viewer: Viewer,
+  query: MapQuery,
+  viewport: Viewport,
+): Promise<MapContent> {
+  const [cells, { goingPlaces, goingCount, isGoingCountPartial, cityName }] = await Promise.all([
+    selectCells(context.database, query, viewport.zoom),
+    selectGoingSummary(context, viewer.id, query),
+  ]);
+  const { placeFrames, groupFrames } = layOutMarkers(viewport, cells, goingPlaces);
+  const singlePlaces = await selectSinglePlaces(context, viewer.id, query, {
+    boxes: groupFrames.filter(isSinglePlace).map(({ bounds }) => bounds),
+    excludedIds: placeFrames.map(({ place }) => place.id),
+  });
+  const origin = getViewerOrigin(viewer, query);
+  return {
+    places: [
+      ...placeFrames.map(({ place, hasLabel }) => serializePlaceMarker(place, hasLabel)),
+      ...singlePlaces.map((place) => serializePlaceMarker(place, false)),
+    ],
+    clusters: groupFrames
+      .filter((frame) => !isSinglePlace(frame))
+      .map((frame) => serializeClusterMarker(viewport, frame)),
+    busiestPlaces: goingPlaces.slice(0, MAX_CARD_COUNT).map((place) => serializePlaceCard(context, place, origin)),
+    goingCount,
+    isGoingCountPartial,
+    cityName,
+    isBeyondCity: false,
+  };
+}
+
+export function getMapContent(context: Context, viewer: Viewer, query: MapQuery): Promise<MapContent> {
+  const viewport = new Viewport(query.bbox);
+  return viewport.isBeyondCity
+    ? getOverviewContent(context, query, viewport)
+    : getCityContent(context, viewer, query, viewport);
+}
+
+export async function listClusterPlaces(
+  context: Context,
+  viewer: Viewer,
+  query: ClusterQuery,
+): Promise<Page<MapPlace>> {
+  return buildPage(await selectClusterPlaces(context, viewer.id, query), ({ id }) => id);
+}

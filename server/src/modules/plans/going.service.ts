@@ -1,0 +1,39 @@
+import type { Context } from '../../context.ts';
+import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
+import { getRoundedDistanceKm } from '../../lib/geo.ts';
+import { getPublishedPlace } from '../places/place.service.ts';
+import { serializeProfileSummary } from '../profiles/profile.serializer.ts';
+import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
+import { selectPartnerRows, selectPlaceGoingRows, type GoingRow } from './going.queries.ts';
+import type { GoingMember, GoingQuery, Partner, PartnerQuery } from './going.schemas.ts';
+
+function buildGoingPage(rows: GoingRow[]): Page<GoingRow> {
+  return buildPage(rows, ({ sortKey, profile }) => ({ sortKey, id: profile.id }));
+}
+
+function serializeGoingMember(context: Context, row: GoingRow): GoingMember {
+  const { date, dayPeriod, activityType, overlap, sharedInterests, relation } = row;
+  const profile = serializeProfileSummary(context, row.profile);
+  return { profile, date, dayPeriod, activityType, overlap, sharedInterests, relation };
+}
+
+export async function listGoingMembers(
+  context: Context,
+  viewer: Viewer,
+  placeId: string,
+  query: GoingQuery,
+): Promise<Page<GoingMember>> {
+  const place = await getPublishedPlace(placeId);
+  const rows = await selectPlaceGoingRows(context, viewer.id, place.id, query);
+  return mapPage(buildGoingPage(rows), (row) => serializeGoingMember(context, row));
+}
+
+export async function listPartners(context: Context, viewer: Viewer, query: PartnerQuery): Promise<Page<Partner>> {
+  const origin = getViewerOrigin(viewer, query);
+  const rows = await selectPartnerRows(context, viewer.id, query);
+  return mapPage(buildGoingPage(rows), (row) => ({
+    ...serializeGoingMember(context, row),
+    place: row.place,
+    distanceKm: getRoundedDistanceKm(origin, row.place),
+  }));
+}

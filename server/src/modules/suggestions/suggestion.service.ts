@@ -1,0 +1,67 @@
+import { Op } from 'sequelize';
+import type { Context } from '../../context.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import { buildPage, PAGE_SIZE, type Page, type TimeCursor } from '../../http/pagination.ts';
+import type { PlaceFields } from '../places/place.schemas.ts';
+import { createPlace } from '../places/place.service.ts';
+import { PlaceSuggestion } from './placeSuggestion.model.ts';
+import { suggestionErrors } from './suggestion.errors.ts';
+import type { Suggestion, SuggestionCreation, SuggestionStatus } from './suggestion.schemas.ts';
+import { serializeSuggestion } from './suggestion.serializer.ts';
+
+/** A retry returns the pending suggestion instead of adding another to the moderators' queue. */
+export async function createSuggestion(
+  { clock }: Context,
+  profileId: string,
+  creation: SuggestionCreation,
+): Promise<Suggestion> {
+  const fields = { ...creation, profileId, status: 'pending' as const };
+  const suggestion =
+    (await PlaceSuggestion.findOne({ where: fields })) ??
+    (await PlaceSuggestion.create({ ...fields, createdAt: clock.now() }));
+  return serializeSuggestion(suggestion);
+}
+
+/** Oldest first. */
+export async function listSuggestions(status: SuggestionStatus, cursor?: TimeCursor): Promise<Page<Suggestion>> {
+  const afterCursor = cursor && {
+    createdAt: { [Op.gte]: cursor.time },
+    [Op.or]: [{ createdAt: { [Op.gt]: cursor.time } }, { id: { [Op.gt]: cursor.id } }],
+  };
+  const suggestions = await PlaceSuggestion.findAll({
+    where: { status, ...afterCursor },
+    order: ['createdAt', 'id'],
+    limit: PAGE_SIZE + 1,
+  });
+  return buildPage(suggestions.map(serializeSuggestion), ({ createdAt, id }) => ({ time: createdAt, id }));
+}
+
+async function lockPendingSuggestion(suggestionId: string): Promise<PlaceSuggestion> {
+  const suggestion = await PlaceSuggestion.findByPk(suggestionId, { lock: true });
+  if (!suggestion) throw createNotFoundError('suggestion');
+  if (suggestion.status !== 'pending') {
+    throw suggestionErrors.create('suggestion_reviewed', `status (${suggestion.status}) is not pending`);
+  }
+  return suggestion;
+}
+
+/** Publishes the suggested place, with the moderator's `corrections`. */
+export function approveSuggestion(
+  context: Context,
+  suggestionId: string,
+  corrections: Partial<PlaceFields> = {},
+): Promise<Suggestion> {
+  return context.database.runInTransaction(async () => {
+    const suggestion = await lockPendingSuggestion(suggestionId);
+    const { name, category, lat, lng } = suggestion;
+    const place = await createPlace(context, { name, category, lat, lng, address: '', ...corrections });
+    return serializeSuggestion(await suggestion.update({ status: 'approved', placeId: place.id }));
+  });
+}
+
+export function rejectSuggestion({ database }: Context, suggestionId: string): Promise<Suggestion> {
+  return database.runInTransaction(async () => {
+    const suggestion = await lockPendingSuggestion(suggestionId);
+    return serializeSuggestion(await suggestion.update({ status: 'rejected' }));
+  });
+}
