@@ -1,0 +1,33 @@
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// Matches the time zone that the expo-localization mock reports. Workers inherit it.
+process.env.TZ = 'Europe/Helsinki';
+
+const ES_MODULE_PACKAGES = 'rettime|until-async|@open-draft';
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      // msw hides this entry point from the `react-native` export condition.
+      '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
+    },
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(.*(${ES_MODULE_PACKAGES})/|`),
+    ),
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/moduleMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.ts'],
+    clearMocks: true,
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // React Native loads its components on first use, so with an empty cache a test also pays for their transform.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,28 @@
+import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
+
+interface ModalProps {
+  ref?: Ref<{ present: () => void; dismiss: () => void }>;
+  onDismiss?: () => void;
+}
+
+/** Unlike the library's own mock, shows its content only while presented. */
+function BottomSheetModal({ ref, onDismiss, children }: PropsWithChildren<ModalProps>) {
+  const [isPresented, setIsPresented] = useState(false);
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss: () => {
+      setIsPresented(false);
+      onDismiss?.();
+    },
+  }));
+  return isPresented ? children : null;
+}
+
+const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+
+module.exports = {
+  ...libraryMock,
+  __esModule: true,
+  BottomSheetModal,
+  useBottomSheetScrollableCreator: () => libraryMock.BottomSheetScrollView,
+};
