@@ -3,7 +3,8 @@ export const up = `
     id uuid PRIMARY KEY,
     host_id uuid NOT NULL REFERENCES profiles,
     place_id uuid NOT NULL REFERENCES places,
-    place_position point NOT NULL,
+    lat double precision NOT NULL,
+    lng double precision NOT NULL,
     title text NOT NULL CHECK (char_length(title) BETWEEN 3 AND 80),
     description text NOT NULL CHECK (char_length(description) <= 1000),
     starts_at timestamptz NOT NULL,
@@ -18,19 +19,19 @@ export const up = `
   CREATE INDEX events_host ON events (host_id, starts_at);
   CREATE INDEX events_place ON events (place_id, starts_at);
   CREATE INDEX events_start ON events (starts_at, id) WHERE status = 'published';
-  CREATE INDEX events_position ON events USING gist (place_position) WHERE status = 'published';
+  CREATE INDEX events_position ON events USING gist (point(lng, lat)) WHERE status = 'published';
   CREATE INDEX events_cover ON events (cover_key) WHERE cover_key IS NOT NULL;
 
-  -- place_position is a trigger-maintained copy, so that a search by area does not scan every place in that area.
+  -- Triggers copy lat and lng from the place, so that a search by area does not scan every place in that area.
   CREATE FUNCTION copy_place_position() RETURNS trigger LANGUAGE plpgsql AS '
     BEGIN
-      NEW.place_position := (SELECT point(lng, lat) FROM places WHERE id = NEW.place_id);
+      SELECT lat, lng INTO NEW.lat, NEW.lng FROM places WHERE id = NEW.place_id;
       RETURN NEW;
     END';
   CREATE FUNCTION propagate_place_position() RETURNS trigger LANGUAGE plpgsql AS '
     BEGIN
       EXECUTE format(
-        ''UPDATE %I SET place_position = %L WHERE place_id = %L'', TG_ARGV[0], point(NEW.lng, NEW.lat), NEW.id
+        ''UPDATE %I SET lat = %L, lng = %L WHERE place_id = %L'', TG_ARGV[0], NEW.lat, NEW.lng, NEW.id
       );
       RETURN NULL;
     END';

@@ -2,7 +2,8 @@ export const up = `
   CREATE TABLE offers (
     id uuid PRIMARY KEY,
     place_id uuid NOT NULL REFERENCES places,
-    place_position point NOT NULL,
+    lat double precision NOT NULL,
+    lng double precision NOT NULL,
     title text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 60),
     details text NOT NULL CHECK (char_length(details) <= 200),
     valid_from date NOT NULL,
@@ -11,7 +12,7 @@ export const up = `
     created_at timestamptz NOT NULL
   );
   CREATE INDEX offers_place ON offers (place_id, valid_to);
-  CREATE INDEX offers_position ON offers USING gist (place_position) WHERE ended_at IS NULL;
+  CREATE INDEX offers_position ON offers USING gist (point(lng, lat)) WHERE ended_at IS NULL;
 
   CREATE TRIGGER offers_copy_position BEFORE INSERT OR UPDATE OF place_id ON offers
     FOR EACH ROW EXECUTE FUNCTION copy_place_position();

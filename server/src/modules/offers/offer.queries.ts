@@ -1,11 +1,11 @@
 import type { Context } from '../../context.ts';
+import { PAGE_SIZE } from '../../http/pagination.ts';
 import type { Coordinates } from '../../lib/geo.ts';
 import { buildArcExpression, buildNearbyBindings, buildNearbyCondition } from '../../lib/nearby.ts';
 import { buildPlaceSummaryJson } from '../places/place.serializer.ts';
 import type { ActiveOffer, NearbyOffer, NearbyOfferQuery, PlaceOfferQuery } from './offer.schemas.ts';
 
-/** Keeps a page with the longest texts under 40,000 bytes. */
-export const OFFER_PAGE_SIZE = 10;
+const OFFER_POSITION = 'point(offer.lng, offer.lat)';
 
 function buildLocalDateExpression(place: string): string {
   return `($now::timestamptz AT TIME ZONE ${place}.time_zone)::date`;
@@ -31,15 +31,15 @@ export function selectNearbyOffers(
   origin: Coordinates,
   { category, cursor }: NearbyOfferQuery,
 ) {
-  const distance = buildArcExpression('offer.place_position');
+  const distance = buildArcExpression(OFFER_POSITION);
   return database.selectRows<Omit<NearbyOffer, 'distanceKm'>>(
     `SELECT ${OFFER_COLUMNS}, ${buildPlaceSummaryJson('place')} AS place
      FROM ${ACTIVE_OFFER_TABLES}
-     WHERE ${buildNearbyCondition('offer.place_position')}
+     WHERE ${buildNearbyCondition(OFFER_POSITION)}
        ${category ? 'AND place.category = $category' : ''}
        ${cursor ? `AND (${distance}, offer.id) > (${buildArcExpression('point($lng, $lat)')}, $id)` : ''}
      ORDER BY ${distance}, offer.id
-     LIMIT ${OFFER_PAGE_SIZE + 1}`,
+     LIMIT ${PAGE_SIZE + 1}`,
     { now: clock.now(), category, ...cursor, ...buildNearbyBindings(origin) },
   );
 }
@@ -50,7 +50,7 @@ export function selectPlaceOffers({ database, clock }: Context, placeId: string,
      FROM ${ACTIVE_OFFER_TABLES}
      WHERE offer.place_id = $placeId ${cursor ? 'AND (offer.valid_to, offer.id) > ($validTo, $id)' : ''}
      ORDER BY offer.valid_to, offer.id
-     LIMIT ${OFFER_PAGE_SIZE + 1}`,
+     LIMIT ${PAGE_SIZE + 1}`,
     { now: clock.now(), placeId, ...cursor },
   );
 }

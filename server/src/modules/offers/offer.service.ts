@@ -1,9 +1,10 @@
 import type { Context } from '../../context.ts';
-import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
+import { buildBoundedPage } from '../../http/boundedPage.ts';
+import type { Page } from '../../http/pagination.ts';
 import { getRoundedDistanceKm } from '../../lib/geo.ts';
 import { getPublishedPlace } from '../places/place.service.ts';
 import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
-import { OFFER_PAGE_SIZE, selectNearbyOffers, selectPlaceOffers } from './offer.queries.ts';
+import { selectNearbyOffers, selectPlaceOffers } from './offer.queries.ts';
 import type { ActiveOffer, NearbyOffer, NearbyOfferQuery, PlaceOfferQuery } from './offer.schemas.ts';
 
 export async function listNearbyOffers(
@@ -13,8 +14,8 @@ export async function listNearbyOffers(
 ): Promise<Page<NearbyOffer>> {
   const origin = getViewerOrigin(viewer, query);
   const rows = await selectNearbyOffers(context, origin, query);
-  const page = buildPage(rows, ({ id, place }) => ({ id, lat: place.lat, lng: place.lng }), OFFER_PAGE_SIZE);
-  return mapPage(page, (offer) => ({ ...offer, distanceKm: getRoundedDistanceKm(origin, offer.place) }));
+  const offers = rows.map((offer) => ({ ...offer, distanceKm: getRoundedDistanceKm(origin, offer.place) }));
+  return buildBoundedPage(offers, ({ id, place }) => ({ id, lat: place.lat, lng: place.lng }));
 }
 
 export async function listPlaceOffers(
@@ -24,5 +25,5 @@ export async function listPlaceOffers(
 ): Promise<Page<ActiveOffer>> {
   const place = await getPublishedPlace(placeId);
   const rows = await selectPlaceOffers(context, place.id, query);
-  return buildPage(rows, ({ validTo, id }) => ({ validTo, id }), OFFER_PAGE_SIZE);
+  return buildBoundedPage(rows, ({ validTo, id }) => ({ validTo, id }));
 }

@@ -85,7 +85,7 @@ describe('GET /places/:id/offers', () => {
 
 it.each(['/offers', '/places/:id/offers'])('pages %s through equal sort keys', async (pathPattern) => {
   const place = await createTestPlace(server);
-  const offers = await repeatConcurrently(13, () => createTestOffer(server, { placeId: place.id }));
+  const offers = await repeatConcurrently(23, () => createTestOffer(server, { placeId: place.id }));
   const path = pathPattern.replace(':id', place.id);
 
   const firstPage = await getPage(path);

@@ -1,5 +1,7 @@
 import type { Context } from '../../context.ts';
-import { PAGE_SIZE, type TimeCursor } from '../../http/pagination.ts';
+import { buildTimeKeysetClauses, getTimeKeysetBindings } from '../../db/timeKeyset.ts';
+import type { TimeCursor } from '../../http/pagination.ts';
+import { buildPartnerIdExpression } from '../matches/partner.ts';
 import { buildVisibilityCondition } from '../profiles/visibility.ts';
 import type { LedgerEntry } from './wallet.schemas.ts';
 
@@ -16,13 +18,11 @@ export function selectLedgerEntries({ database }: Context, viewerId: string, cur
         WHERE ${buildVisibilityCondition('viewer', 'member')} AND member.id = CASE entry.reason
           WHEN 'referral' THEN entry.ref_id
           WHEN 'unlock_chat' THEN
-            (SELECT CASE a_id WHEN viewer.id THEN b_id ELSE a_id END FROM matches WHERE id = entry.ref_id)
+            (SELECT ${buildPartnerIdExpression('matches', 'viewer')} FROM matches WHERE id = entry.ref_id)
         END) AS "memberFirstName",
        (SELECT title FROM activities WHERE entry.reason = 'activity' AND id = entry.ref_id) AS "activityTitle"
      FROM coin_ledger_entries entry JOIN profiles viewer ON viewer.id = entry.profile_id
-     WHERE entry.profile_id = $viewerId ${cursor ? 'AND (entry.created_at, entry.id) < ($time, $id)' : ''}
-     ORDER BY entry.created_at DESC, entry.id DESC
-     LIMIT ${PAGE_SIZE + 1}`,
-    { viewerId, time: cursor && new Date(cursor.time), id: cursor?.id },
+     WHERE entry.profile_id = $viewerId AND ${buildTimeKeysetClauses('entry.created_at', 'entry.id', 'DESC')}`,
+    { viewerId, ...getTimeKeysetBindings(cursor) },
   );
 }

@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { createEventRequests } from '../../../test/eventRequests.ts';
+import { buildEventCreation, createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
+import { createTestMatch } from '../../../test/factories/matches.ts';
+import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { CoinLedgerEntry } from './coinLedgerEntry.model.ts';
+
+const server = setUpTestServer();
+const { cancelEvent, joinEvent, leaveEvent, removeAttendee } = createEventRequests(server);
+
+const OPERATIONS = {
+  join: ({ member, event }) => joinEvent(member, event),
+  leave: ({ member, event }) => leaveEvent(member, event),
+  remove: ({ member, event }) => removeAttendee(event, member),
+  cancel: ({ event }) => cancelEvent(event.host, event),
+  claim: ({ member }) => server.request(member).post('/activities/get_first_match/claim'),
+  unlock: ({ member, match }) => server.request(member).post(`/matches/${match.id}/unlock`),
+  async publish({ member, events }) {
+    const creation = await buildEventCreation(server, { capacity: 2 });
+    const response = await server.request(member).post('/events').send(creation);
+    if (response.ok) events.push({ ...creation, host: member });
+    return response;
+  },
+};
+
+const balanceArbitrary = fc.constantFrom(5, 9, 15, 20);
+const stepArbitrary = fc.record({
+  name: fc.oneof(fc.constantFrom('join', 'publish', 'unlock'), fc.constantFrom(...Object.keys(OPERATIONS))),
+  memberIndex: fc.nat(2),
+  eventIndex: fc.nat(3),
+});
+/** The steps of one batch run concurrently. */
+const batchesArbitrary = fc.array(fc.array(stepArbitrary, { minLength: 1, maxLength: 5 }), {
+  minLength: 5,
+  maxLength: 10,
+});
+
+async function runBatches([attendeeBalance, visitorBalance], batches) {
+  const events = [await createTestEvent(server)];
+  const attendee = await createTestAttendee(server, events[0], { balance: attendeeBalance });
+  const visitor = await createTestProfile(server, { balance: visitorBalance });
+  const members = [attendee, visitor, events[0].host];
+  const match = await createTestMatch(server, { members: [attendee, visitor] });
+
+  const runStep = ({ name, memberIndex, eventIndex }) =>
+    OPERATIONS[name]({ member: members[memberIndex], event: events[eventIndex % events.length], events, match });
+  for (const steps of batches) {
+    for (const { status } of await Promise.all(steps.map(runStep))) expect(status).toBeLessThan(500);
+    for (const member of members) await assertLedgerInvariants(member.id);
+  }
+}
+
+const sumAmounts = (entries) => entries.reduce((sum, { amount }) => sum + amount, 0);
+
+async function assertLedgerInvariants(profileId) {
+  const entries = await CoinLedgerEntry.findAll({ where: { profileId } });
+  expect(sumAmounts(entries)).toBeGreaterThanOrEqual(0);
+  for (const refund of entries.filter(({ reason }) => reason === 'refund')) {
+    expect(sumAmounts(entries.filter(({ refId }) => refId === refund.refId))).toBe(0);
+  }
+}
+
+it('keeps every balance non-negative and every refund equal to its charge', async () => {
+  const property = fc.asyncProperty(fc.tuple(balanceArbitrary, balanceArbitrary), batchesArbitrary, runBatches);
+
+  await fc.assert(property, { seed: 20270113, numRuns: 25 });
+
+  expect(await CoinLedgerEntry.count({ where: { reason: 'refund' } })).toBeGreaterThan(0);
+});

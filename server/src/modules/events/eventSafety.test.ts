@@ -1,0 +1,103 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createEventRequests } from '../../../test/eventRequests.ts';
+import { createTestBlock } from '../../../test/factories/blocks.ts';
+import { createTestAttendee, createTestEvent, createTestWaitlistedMember } from '../../../test/factories/events.ts';
+import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { getBalance } from '../coins/coin.service.ts';
+import { Profile } from '../profiles/profile.model.ts';
+import { applyBlockToEvents, withdrawFromAllEvents } from './eventSafety.service.ts';
+
+const server = setUpTestServer();
+const { getEvent, listNotifications, requestEvent } = createEventRequests(server);
+
+let event, attendee, otherAttendee;
+
+beforeEach(async () => {
+  event = await createTestEvent(server, { capacity: 3 });
+  attendee = await createTestAttendee(server, event);
+  otherAttendee = await createTestAttendee(server, event);
+});
+
+async function blockMember(blocker, blocked) {
+  await createTestBlock(server, blocker, blocked);
+  await applyBlockToEvents(server.context, blocker.id, blocked.id);
+}
+
+async function suspendMember({ id }) {
+  await Profile.update({ suspendedAt: server.clock.now(), suspensionReason: 'Spam' }, { where: { id } });
+  await withdrawFromAllEvents(server.context, id);
+}
+
+describe.each([
+  ['the host', () => blockMember(event.host, attendee)],
+  ['the attendee', () => blockMember(attendee, event.host)],
+])('a block between host and attendee, by %s', (_blocker, createBlock) => {
+  it('removes the attendee and hides the event', async () => {
+    await createBlock();
+
+    expect((await getEvent(event.host, event)).attendeeCount).toBe(2);
+    await requestEvent(attendee, event).expect(404);
+  });
+
+  it('refunds the attendee before the start', async () => {
+    await createBlock();
+
+    expect(await getBalance(attendee.id)).toBe(20);
+  });
+
+  it('refunds nothing from the start', async () => {
+    server.clock.setTime(event.startsAt);
+
+    await createBlock();
+
+    expect(await getBalance(attendee.id)).toBe(15);
+  });
+});
+
+it('removes a member whom the host blocks from the waitlist', async () => {
+  await blockMember(event.host, await createTestWaitlistedMember(server, event));
+
+  expect((await getEvent(event.host, event)).waitlistCount).toBe(0);
+});
+
+describe('a block between two attendees', () => {
+  beforeEach(() => blockMember(attendee, otherAttendee));
+
+  it('hides each from the other and keeps the count', async () => {
+    for (const member of [attendee, otherAttendee]) {
+      expect(await getEvent(member, event)).toMatchObject({
+        attendeeCount: 3,
+        attendees: [{ id: event.host.id }, { id: member.id }],
+      });
+    }
+  });
+
+  it('empties their shared events', async () => {
+    const { body } = await server.request(attendee).get(`/profiles/${otherAttendee.id}/shared-events`);
+
+    expect(body.items).toEqual([]);
+  });
+});
+
+describe('withdrawFromAllEvents', () => {
+  it("refunds a host's attendees, but not the host", async () => {
+    await suspendMember(event.host);
+
+    expect(await getBalance(attendee.id)).toBe(20);
+    expect(await getBalance(event.host.id)).toBe(5);
+  });
+
+  it("notifies a host's attendees of the cancellation", async () => {
+    await suspendMember(event.host);
+
+    expect(await listNotifications(attendee, 'event_cancelled')).toMatchObject([{ startsAt: event.startsAt }]);
+  });
+
+  it("frees an attendee's spot for the waitlist", async () => {
+    const waitlistedMember = await createTestWaitlistedMember(server, event);
+
+    await suspendMember(attendee);
+
+    expect(await listNotifications(waitlistedMember, 'event_spot_opened')).toHaveLength(1);
+  });
+});

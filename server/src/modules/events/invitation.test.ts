@@ -1,0 +1,84 @@
+import { expect, it } from 'vitest';
+import { createEventRequests } from '../../../test/eventRequests.ts';
+import { createTestAttendee, createTestEvent, createTestInvitee } from '../../../test/factories/events.ts';
+import { createTestMatch } from '../../../test/factories/matches.ts';
+import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { getBalance } from '../coins/coin.service.ts';
+
+const server = setUpTestServer();
+const { declineInvitation, getEvent, joinEvent, leaveEvent, listNotifications } = createEventRequests(server);
+
+function inviteMember(event, member) {
+  return server
+    .request(event.host)
+    .post(`/events/${event.id}/invitations`)
+    .send({ profileIds: [member.id] });
+}
+
+async function createHostMatch(event, overrides = {}) {
+  const member = await createTestProfile(server, overrides);
+  await createTestMatch(server, { members: [event.host, member] });
+  return member;
+}
+
+it('lists the matches who fit the event, with their status', async () => {
+  const event = await createTestEvent(server);
+  await createHostMatch(event, { firstName: 'Mei' });
+  await createHostMatch(event, { firstName: 'Zara', intent: 'dating' });
+  await createTestInvitee(server, event, { firstName: 'Noor' });
+  await joinEvent(await createHostMatch(event, { firstName: 'Jonas' }), event);
+
+  const { body } = await server.request(event.host).get(`/events/${event.id}/invitable-matches`);
+
+  const statusByName = Object.fromEntries(body.items.map(({ profile, status }) => [profile.firstName, status]));
+  expect(statusByName).toEqual({ Mei: 'invitable', Noor: 'invited', Jonas: 'joined' });
+});
+
+it('returns 404 for a member who is not a match', async () => {
+  await inviteMember(await createTestEvent(server), await createTestProfile(server)).expect(404);
+});
+
+it('returns 404 for a match in the other age group', async () => {
+  const event = await createTestEvent(server);
+
+  await inviteMember(event, await createHostMatch(event, { age: 17 })).expect(404);
+});
+
+it('does not repeat a declined invitation', async () => {
+  const event = await createTestEvent(server);
+  const invitee = await createTestInvitee(server, event);
+  await declineInvitation(invitee, event).expect(204);
+
+  await inviteMember(event, invitee).expect(204);
+
+  expect((await getEvent(invitee, event)).role).toBe('visitor');
+  expect(await listNotifications(invitee, 'event_invitation')).toHaveLength(1);
+});
+
+it('reserves no spot', async () => {
+  const event = await createTestEvent(server, { capacity: 2 });
+  const invitee = await createTestInvitee(server, event);
+  await createTestAttendee(server, event);
+
+  expect((await joinEvent(invitee, event)).body.code).toBe('full');
+});
+
+it('does not waive the cost', async () => {
+  const event = await createTestEvent(server);
+  const invitee = await createTestInvitee(server, event);
+
+  await joinEvent(invitee, event);
+
+  expect(await getBalance(invitee.id)).toBe(15);
+});
+
+it("overrides the host's preferences, also after joining and leaving", async () => {
+  const event = await createTestEvent(server, { host: await createTestProfile(server, { friendGenders: ['woman'] }) });
+  const invitee = await createTestInvitee(server, event, { gender: 'man' });
+  await joinEvent(invitee, event).expect(200);
+
+  await leaveEvent(invitee, event);
+
+  expect((await getEvent(invitee, event)).actions.canJoin).toBe(true);
+});

@@ -1,0 +1,59 @@
+import type { Context } from '../../context.ts';
+import { authErrors } from '../auth/auth.errors.ts';
+import { createThread } from '../chat/thread.service.ts';
+import { debitCoins } from '../coins/coin.service.ts';
+import { createEventMeetup } from '../meetups/eventMeetup.service.ts';
+import { getPublishedPlace } from '../places/place.service.ts';
+import { assertIntentAllowed, getAge } from '../profiles/age.ts';
+import { lockProfiles } from '../profiles/profile.service.ts';
+import { replaceCover, type HostCaller } from './cover.service.ts';
+import { eventErrors } from './event.errors.ts';
+import { Event } from './event.model.ts';
+import { isEventIdTaken } from './event.queries.ts';
+import type { EventCreation } from './event.schemas.ts';
+import { EventAttendee } from './eventAttendee.model.ts';
+import { emitEventUpdate } from './eventNotification.service.ts';
+import { assertAgeGroupsUnchanged, assertDurationInRange, assertStartInRange } from './eventValidation.ts';
+
+/** A suspension or deletion that committed after authentication would not have cancelled this event. */
+async function lockActiveHost(hostId: string): Promise<void> {
+  const [host] = await lockProfiles([hostId]);
+  if (!host || host.deletedAt) throw authErrors.create('profile_required', 'profile is deleted');
+  if (host.suspendedAt) throw authErrors.create('account_suspended', 'profile is suspended');
+}
+
+async function insertEvent(context: Context, caller: HostCaller, creation: EventCreation): Promise<Event> {
+  const { viewer } = caller;
+  const now = context.clock.now();
+  const startsAt = new Date(creation.startsAt);
+  const endsAt = new Date(creation.endsAt);
+  assertStartInRange(startsAt, now);
+  assertDurationInRange(startsAt, endsAt);
+  assertIntentAllowed(creation.intent, getAge(viewer.birthDate, now));
+  assertAgeGroupsUnchanged([viewer], endsAt, now);
+  await getPublishedPlace(creation.placeId);
+  if (await isEventIdTaken(context, creation.id)) {
+    throw eventErrors.create('event_id_conflict', `id (${creation.id}) is already in use`);
+  }
+
+  await replaceCover(caller, creation.id, null, creation.coverKey ?? null);
+  return Event.create({ ...creation, startsAt, endsAt, hostId: viewer.id, status: 'published', createdAt: now });
+}
+
+/** Creates the event with its meetup and group chat, and charges the host. A retry with the same id does nothing. */
+export function publishEvent(context: Context, caller: HostCaller, creation: EventCreation): Promise<void> {
+  const hostId = caller.viewer.id;
+  const eventId = creation.id;
+  return context.database.runInTransaction(async () => {
+    await lockActiveHost(hostId);
+    await context.database.acquireAdvisoryLock(`event:${eventId}`);
+    if (await Event.count({ where: { id: eventId, hostId } })) return;
+
+    const { placeId, startsAt, bill, createdAt } = await insertEvent(context, caller, creation);
+    await debitCoins(context, { profileId: hostId, reason: 'create_event', refId: eventId, eventId });
+    await EventAttendee.create({ eventId, profileId: hostId, status: 'joined', joinedAt: createdAt });
+    await createEventMeetup(context, { eventId, placeId, organizerId: hostId, startsAt, bill });
+    await createThread(context, { id: eventId, kind: 'event', memberIds: [hostId] });
+    await emitEventUpdate(context, eventId);
+  });
+}

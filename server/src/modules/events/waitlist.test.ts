@@ -1,0 +1,67 @@
+import { beforeEach, expect, it } from 'vitest';
+import { createEventRequests } from '../../../test/eventRequests.ts';
+import { createTestAttendee, createTestEvent, createTestWaitlistedMember } from '../../../test/factories/events.ts';
+import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { getBalance } from '../coins/coin.service.ts';
+
+const server = setUpTestServer();
+const { getEvent, joinEvent, joinWaitlist, leaveEvent, listNotifications, removeAttendee, updateEvent } =
+  createEventRequests(server);
+
+let event, attendee, member;
+
+beforeEach(async () => {
+  event = await createTestEvent(server, { capacity: 2 });
+  attendee = await createTestAttendee(server, event);
+  member = await createTestWaitlistedMember(server, event);
+});
+
+it('is free and takes no spot', async () => {
+  expect(await getEvent(member, event)).toMatchObject({ role: 'waitlisted', attendeeCount: 2, waitlistCount: 1 });
+  expect(await getBalance(member.id)).toBe(20);
+});
+
+it('returns event_not_full while a spot is free', async () => {
+  expect((await joinWaitlist(member, await createTestEvent(server))).body.code).toBe('event_not_full');
+});
+
+it.each([
+  ['an attendee leaves', () => leaveEvent(attendee, event)],
+  ['an attendee is removed', () => removeAttendee(event, attendee)],
+  ['the capacity grows', () => updateEvent(event, { capacity: 3 })],
+])('notifies its members when %s', async (_cause, openSpot) => {
+  await openSpot();
+
+  expect(await listNotifications(member, 'event_spot_opened')).toMatchObject([{ eventId: event.id }]);
+});
+
+it('sends no notification for a spot that opens after the start', async () => {
+  server.clock.setTime(event.startsAt);
+
+  await leaveEvent(attendee, event).expect(204);
+
+  expect(await listNotifications(member, 'event_spot_opened')).toEqual([]);
+});
+
+it('charges a waitlisted member who takes an open spot', async () => {
+  await leaveEvent(attendee, event);
+
+  expect((await joinEvent(member, event)).body).toMatchObject({ role: 'joined', waitlistCount: 0 });
+  expect(await getBalance(member.id)).toBe(15);
+});
+
+it('lets a member leave the waitlist', async () => {
+  await server.request(member).delete(`/events/${event.id}/waitlist`).expect(204);
+
+  expect(await getEvent(member, event)).toMatchObject({
+    role: 'visitor',
+    joinRefusal: 'full',
+    actions: { canJoinWaitlist: true },
+  });
+});
+
+it('keeps the spot of an attendee who sends a stale request to leave the waitlist', async () => {
+  await server.request(attendee).delete(`/events/${event.id}/waitlist`).expect(204);
+
+  expect((await getEvent(attendee, event)).role).toBe('joined');
+});
