@@ -26,7 +26,8 @@ export function isTransientError(error: unknown): boolean {
 export function convertAxiosError(error: unknown): unknown {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) return error;
   const { response, message } = error;
-  if (!response) return new ApiError({ code: error.code === 'ECONNABORTED' ? 'timeout' : 'network_error', message });
+  const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
+  if (!response) return new ApiError({ code: isTimeout ? 'timeout' : 'network_error', message });
   // A response without a code comes from a proxy in front of the server.
   const { code = 'service_unavailable', details } = response.data ?? {};
   return new ApiError({ code, message: response.data?.message ?? message, details });

@@ -10,6 +10,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
  */
 export async function uploadPhoto(body: FormData, onProgress?: (fraction: number) => void): Promise<Photo> {
   const response = await client.instance.postForm<Photo>('/media', body, {
+    baseURL: client.getConfig().baseURL,
     headers: { Authorization: getAuthorizationHeader() },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
