@@ -12,12 +12,12 @@ import { buildEventAccessCondition, buildParticipantCondition } from './eventVis
 /** A card shows the photos of the host and of this many guests. */
 export const PREVIEW_GUEST_COUNT = 2;
 
-const UPCOMING_CONDITION = "(event.status = 'published' AND event.starts_at > $now)";
+export const UPCOMING_CONDITION = "(event.status = 'published' AND event.starts_at > $now)";
 const ACTIVE_CONDITION = "(event.status = 'published' AND event.ends_at > $now)";
+const ATTENDED_CONDITION = 'event.id IN (SELECT event_id FROM event_attendees WHERE profile_id = $viewerId)';
 
-/** The events that are offered nearby, on the map and at a place. */
-export const PUBLIC_LISTING_CONDITION = `
-  ${UPCOMING_CONDITION} AND place.status = 'published' AND attendance.status IS DISTINCT FROM 'removed'`;
+/** Holds for the upcoming events that are offered nearby, on the map and at a place. */
+export const LISTED_CONDITION = "place.status = 'published' AND attendance.status IS DISTINCT FROM 'removed'";
 
 /** An invitation or a waitlist entry lapses at the start. */
 const ROLE_CONDITIONS: Record<OwnEventQuery['role'], string> = {
@@ -28,6 +28,9 @@ const ROLE_CONDITIONS: Record<OwnEventQuery['role'], string> = {
 };
 
 export interface EventFilter {
+  /** Reads only the alias `event`, and selects the candidates through an index. */
+  candidateCondition: string;
+  /** May also read the aliases of `EVENT_JOINS`. */
   condition: string;
   bindings?: Bindings;
   isDescending?: boolean;
@@ -35,24 +38,34 @@ export interface EventFilter {
 
 export function buildNearbyFilter(origin: Coordinates): EventFilter {
   return {
-    condition: `${PUBLIC_LISTING_CONDITION} AND ${buildNearbyCondition('point(event.lng, event.lat)')}`,
+    candidateCondition: `${UPCOMING_CONDITION} AND ${buildNearbyCondition('point(event.lng, event.lat)')}`,
+    condition: LISTED_CONDITION,
     bindings: buildNearbyBindings(origin),
   };
 }
 
 export function buildPlaceFilter(placeId: string): EventFilter {
-  return { condition: `${PUBLIC_LISTING_CONDITION} AND event.place_id = $placeId`, bindings: { placeId } };
+  return {
+    candidateCondition: `${UPCOMING_CONDITION} AND event.place_id = $placeId`,
+    condition: LISTED_CONDITION,
+    bindings: { placeId },
+  };
 }
 
 export function buildOwnFilter({ role, period }: OwnEventQuery): EventFilter {
   const isPast = period === 'past';
-  return { condition: `${ROLE_CONDITIONS[role]} AND ${isPast ? 'NOT' : ''} ${ACTIVE_CONDITION}`, isDescending: isPast };
+  return {
+    candidateCondition: `${ATTENDED_CONDITION} AND ${isPast ? 'NOT' : ''} ${ACTIVE_CONDITION}`,
+    condition: ROLE_CONDITIONS[role],
+    isDescending: isPast,
+  };
 }
 
 /** Matches nothing once the member is hidden, or a block would become a way to track them. */
 export function buildSharedFilter(memberId: string): EventFilter {
   return {
-    condition: `${ACTIVE_CONDITION} AND attendance.status = 'joined' AND EXISTS (
+    candidateCondition: `${ATTENDED_CONDITION} AND ${ACTIVE_CONDITION}`,
+    condition: `attendance.status = 'joined' AND EXISTS (
       SELECT FROM profiles member
       WHERE member.id = $memberId AND ${buildParticipantCondition('member')}
         AND ${buildVisibilityCondition('viewer', 'member')}
@@ -61,17 +74,36 @@ export function buildSharedFilter(memberId: string): EventFilter {
   };
 }
 
+/**
+ * Selects `columns` of the events that the viewer can access and that pass the filter. The caller orders by
+ * `candidate.starts_at, candidate.id` and sets a limit. OFFSET 0 keeps PostgreSQL from merging the subqueries, so
+ * the costly joins and visibility checks stop at that limit instead of running for every event in a city.
+ */
+export function buildEventSelection(
+  columns: string,
+  { candidateCondition, condition, isDescending }: EventFilter,
+): string {
+  return `
+    SELECT selected.*
+    FROM (
+      SELECT id, starts_at FROM events event WHERE ${candidateCondition}
+      ORDER BY ${isDescending ? 'starts_at DESC, id DESC' : 'starts_at, id'}
+    ) candidate, LATERAL (
+      SELECT ${columns} FROM events event ${EVENT_JOINS}
+      WHERE event.id = candidate.id AND ${condition} AND ${buildEventAccessCondition('viewer')}
+      OFFSET 0
+    ) selected`;
+}
+
 export function selectEventRows(
   { database, clock }: Context,
   viewerId: string,
-  { condition, bindings, isDescending }: EventFilter,
+  filter: EventFilter,
   cursor: TimeCursor,
 ) {
   return database.selectRows<EventRow>(
-    `SELECT ${buildEventColumns(PREVIEW_GUEST_COUNT)}
-     FROM events event ${EVENT_JOINS}
-     WHERE ${condition} AND ${buildEventAccessCondition('viewer')}
-       AND ${buildTimeKeysetClauses('event.starts_at', 'event.id', isDescending ? 'DESC' : 'ASC')}`,
-    { ...bindings, viewerId, now: clock.now(), ...getTimeKeysetBindings(cursor) },
+    `${buildEventSelection(buildEventColumns(PREVIEW_GUEST_COUNT), filter)}
+     WHERE ${buildTimeKeysetClauses('candidate.starts_at', 'candidate.id', filter.isDescending ? 'DESC' : 'ASC')}`,
+    { ...filter.bindings, viewerId, now: clock.now(), ...getTimeKeysetBindings(cursor) },
   );
 }

@@ -95,6 +95,8 @@ describe('GET /event-markers', () => {
     [{ category: 'park' }, { category: 'park' }, {}],
     [{ intent: 'dating' }, {}, { intent: 'both' }],
     [{ date: '2027-01-15' }, {}, { startsAt: '2027-01-14T22:30:00Z' }],
+    [{ date: '2027-01-20' }, { timeZone: 'Pacific/Kiritimati' }, { startsAt: '2027-01-20T00:00:00+14:00' }],
+    [{ date: '2027-01-20' }, { timeZone: 'Pacific/Pago_Pago' }, { startsAt: '2027-01-20T23:59:00-11:00' }],
   ])('applies the filter %j', async (filter, placeFields, eventFields) => {
     await createTestEvent(server);
     const event = await createEventAt(placeFields, eventFields);

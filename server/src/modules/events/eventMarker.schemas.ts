@@ -1,15 +1,9 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, timestampSchema } from '../../lib/schemas.ts';
-import { bboxSchema } from '../map/boundingBox.ts';
-import { placeCategorySchema, placeSummarySchema } from '../places/place.schemas.ts';
-import { singleIntentSchema } from '../profiles/profile.schemas.ts';
+import { idSchema, timestampSchema } from '../../lib/schemas.ts';
+import { mapQuerySchema } from '../map/map.schemas.ts';
+import { placeSummarySchema } from '../places/place.schemas.ts';
 
-export const eventMarkerQuerySchema = z.object({
-  bbox: bboxSchema,
-  category: placeCategorySchema.optional(),
-  date: dateSchema.optional(),
-  intent: singleIntentSchema.optional(),
-});
+export const eventMarkerQuerySchema = mapQuerySchema.pick({ bbox: true, category: true, date: true, intent: true });
 export type EventMarkerQuery = z.output<typeof eventMarkerQuerySchema>;
 
 const eventMarkerSchema = placeSummarySchema

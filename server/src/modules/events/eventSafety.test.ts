@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
 import { createTestBlock } from '../../../test/factories/blocks.ts';
+import { createTestMessage } from '../../../test/factories/chat.ts';
 import { createTestAttendee, createTestEvent, createTestWaitlistedMember } from '../../../test/factories/events.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { getBalance } from '../coins/coin.service.ts';
@@ -70,6 +71,14 @@ describe('a block between two attendees', () => {
         attendees: [{ id: event.host.id }, { id: member.id }],
       });
     }
+  });
+
+  it("hides each one's messages in the group chat", async () => {
+    const message = await createTestMessage(server, { threadId: event.id, sender: attendee });
+
+    const { body } = await server.request(otherAttendee).get(`/threads/${event.id}/messages`).expect(200);
+
+    expect(body.items.map(({ id }) => id)).not.toContain(message.id);
   });
 
   it('empties their shared events', async () => {
