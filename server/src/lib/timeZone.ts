@@ -5,6 +5,8 @@ import type { Coordinates } from './geo.ts';
  * The default dataset merges zones that agree since 1970, and would put Copenhagen in Europe/Berlin.
  */
 export async function loadTimeZoneFinder(): Promise<(point: Coordinates) => string> {
-  const { find } = await import('geo-tz/all');
+  const { find, setCache } = await import('geo-tz/all');
+  // geo-tz keeps every boundary that it reads. A new cache releases those of earlier callers.
+  setCache({ store: new Map() });
   return ({ lat, lng }) => find(lat, lng)[0] ?? 'UTC';
 }

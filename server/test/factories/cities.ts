@@ -8,8 +8,11 @@ const MIN_TEST_ID = 100_000_000;
 const MAX_TEST_ID = 2_000_000_000;
 
 /** Helsinki, unless `overrides` say otherwise. */
-export function createTestCity(_server: FactoryTarget, overrides: Partial<CityRow> = {}) {
-  return City.create({
+export async function createTestCity(
+  { context }: FactoryTarget,
+  { alternateNames = [], ...overrides }: Partial<CityRow> & { alternateNames?: string[] } = {},
+) {
+  const city = await City.create({
     id: randomInt(MIN_TEST_ID, MAX_TEST_ID),
     name: 'Helsinki',
     region: 'Uusimaa',
@@ -20,4 +23,10 @@ export function createTestCity(_server: FactoryTarget, overrides: Partial<CityRo
     timeZone: 'Europe/Helsinki',
     ...overrides,
   });
+  await context.database.executeStatement(
+    `INSERT INTO city_alternate_names (search_name, city_id)
+     SELECT DISTINCT normalize_search_text(unnest($alternateNames::text[])), $cityId::integer`,
+    { alternateNames, cityId: city.id },
+  );
+  return city;
 }

@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { geocodeRoutes } from './geocode.routes.ts';
 
-export const geocodeModule: Module = {};
+export const geocodeModule: Module = { routes: geocodeRoutes };

@@ -66,6 +66,6 @@ export function buildFeature(element: OsmElement, elementsById: ElementsById): O
   return {
     sourceId: formatSourceId(element.type, element.id),
     tags: element.tags ?? {},
-    geometry: buildGeometry(parts) ?? buildPoint(element.center),
+    geometry: buildPoint(element.center) ?? buildGeometry(parts),
   };
 }
