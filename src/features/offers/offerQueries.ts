@@ -1,0 +1,17 @@
+import { listNearbyOffers, listPlaceOffers, type Coordinates, type PlaceCategory } from '@/api/generated';
+import { usePagedQuery } from '@/api/pagination';
+
+export function useNearbyOffers(center: Coordinates, category: PlaceCategory | undefined) {
+  return usePagedQuery({
+    queryKey: ['listNearbyOffers', { ...center, category }],
+    fetchPage: (cursor) => listNearbyOffers({ query: { ...center, category, cursor } }),
+    meta: { isPersisted: category === undefined },
+  });
+}
+
+export function usePlaceOffers(placeId: string) {
+  return usePagedQuery({
+    queryKey: ['listPlaceOffers', placeId],
+    fetchPage: (cursor) => listPlaceOffers({ path: { id: placeId }, query: { cursor } }),
+  });
+}
