@@ -29,7 +29,7 @@ export const up = `
     removal_reason text CHECK (removal_reason IN ('deleted_user', 'moderated')),
     created_at timestamptz NOT NULL,
     UNIQUE (thread_id, sequence),
-    UNIQUE (sender_id, client_id),
+    CONSTRAINT messages_client_id UNIQUE (sender_id, client_id),
     CHECK ((body IS NOT NULL) = (kind = 'text' AND removal_reason IS NULL))
   );
 `;

@@ -1,9 +1,10 @@
+import pg from 'pg';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { Context } from '../../context.ts';
 import { buildMutedCondition } from '../notifications/notification.queries.ts';
 import type { Message } from './message.model.ts';
-import type { MessageQuery } from './message.schemas.ts';
-import { buildMessageJson, type MessageRow } from './message.serializer.ts';
+import type { MessageCreation, MessageQuery } from './message.schemas.ts';
+import { MESSAGE_JSON, type MessageRow } from './message.serializer.ts';
 import {
   buildAudienceArray,
   FROM_VISIBLE_MESSAGES,
@@ -22,51 +23,60 @@ interface InsertedMessageRow {
   eventTitle: string | null;
 }
 
-const WRITABLE_THREAD_CONDITION = `EXISTS (
+/**
+ * Numbers and stores a message if `condition` holds, and finds its recipients. The thread's row lock makes messages
+ * commit in sequence order, so a catch-up by sequence skips none.
+ */
+function buildInsertStatement(condition: string): string {
+  return `
+    WITH thread AS (
+      UPDATE threads SET last_sequence = last_sequence + 1 WHERE id = $threadId AND ${condition}
+      RETURNING id, last_sequence
+    ), message AS (
+      INSERT INTO messages
+        (id, thread_id, sequence, sender_id, client_id, kind, body, system_code, proposal_id, created_at)
+      SELECT $id, id, last_sequence, $viewerId, $clientId, $kind, $body, $systemCode, $proposalId, $now FROM thread
+      RETURNING *
+    )
+    SELECT ${MESSAGE_JSON} AS message, ${buildAudienceArray('sender')} AS "audienceIds",
+      ARRAY(
+        SELECT profile_id FROM thread_members
+        WHERE thread_id = $threadId AND ${buildMutedCondition('thread_members.profile_id', 'messages')}
+      ) AS "mutedIds",
+      (SELECT title FROM events WHERE id = $threadId) AS "eventTitle"
+    FROM message JOIN profiles sender ON sender.id = message.sender_id`;
+}
+
+const INSERT_TEXT_STATEMENT = buildInsertStatement(`EXISTS (
   SELECT FROM ${THREAD_TABLES}
   WHERE membership.thread_id = $threadId AND ${READABLE_THREAD_CONDITION} AND ${SEND_REFUSAL_EXPRESSION} IS NULL
-)`;
+)`);
+
+function buildInsertBindings({ clock }: Context, { senderId, ...fields }: MessageFields) {
+  const { threadId, kind, clientId = null, body = null, systemCode = null, proposalId = null } = fields;
+  const id = generateUuidV7();
+  return { id, threadId, viewerId: senderId, kind, clientId, body, systemCode, proposalId, now: clock.now() };
+}
 
 /**
- * Authorizes, numbers and stores a message and finds its recipients, in one statement because every send runs it.
- * The thread's row lock makes messages commit in sequence order, so a catch-up by sequence skips none.
- * Returns nothing for a text whose sender may not write. The other kinds are authorized by the action they record.
+ * Every send runs this, so it is one prepared statement, outside any open transaction.
+ * Returns nothing when the sender may not write to the thread, or has used `creation.clientId` before.
  */
-export async function insertMessage(
-  { database, clock }: Context,
-  fields: MessageFields,
-): Promise<InsertedMessageRow | undefined> {
-  const { threadId, senderId, kind, clientId = null, body = null, systemCode = null, proposalId = null } = fields;
-  const isText = kind === 'text';
-  const [row] = await database.selectRows<InsertedMessageRow>(
-    `WITH thread AS (
-       UPDATE threads SET last_sequence = last_sequence + 1
-       WHERE id = $threadId AND ${isText ? WRITABLE_THREAD_CONDITION : 'true'}
-       RETURNING id, last_sequence
-     ), message AS (
-       INSERT INTO messages (id, thread_id, sequence, sender_id, client_id, kind, body, system_code, proposal_id, created_at)
-       SELECT $id, id, last_sequence, $viewerId, $clientId, $kind, $body, $systemCode, $proposalId, $now FROM thread
-       RETURNING *
-     )
-     SELECT ${buildMessageJson({ isText })} AS message, ${buildAudienceArray('sender')} AS "audienceIds",
-       ARRAY(
-         SELECT profile_id FROM thread_members
-         WHERE thread_id = $threadId AND ${buildMutedCondition('thread_members.profile_id', 'messages')}
-       ) AS "mutedIds",
-       (SELECT title FROM events WHERE id = $threadId) AS "eventTitle"
-     FROM message JOIN profiles sender ON sender.id = message.sender_id`,
-    {
-      id: generateUuidV7(),
-      threadId,
-      viewerId: senderId,
-      clientId,
-      kind,
-      body,
-      systemCode,
-      proposalId,
-      now: clock.now(),
-    },
-  );
+export async function insertTextMessage(context: Context, senderId: string, creation: MessageCreation) {
+  const bindings = buildInsertBindings(context, { ...creation, senderId, kind: 'text' });
+  try {
+    const [row] = await context.database.selectPreparedRows<InsertedMessageRow>(INSERT_TEXT_STATEMENT, bindings);
+    return row;
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.constraint === 'messages_client_id') return undefined;
+    throw error;
+  }
+}
+
+/** For a proposal or system message, which the action that it records has authorized. */
+export async function insertActionMessage(context: Context, fields: MessageFields) {
+  const bindings = buildInsertBindings(context, fields);
+  const [row] = await context.database.selectRows<InsertedMessageRow>(buildInsertStatement('true'), bindings);
   return row;
 }
 
@@ -79,7 +89,7 @@ export async function selectMessages(
 ): Promise<MessageRow[] | undefined> {
   const [row] = await database.selectRows<{ messages: MessageRow[] }>(
     `SELECT array_to_json(ARRAY(
-       SELECT ${buildMessageJson()} ${FROM_VISIBLE_MESSAGES}
+       SELECT ${MESSAGE_JSON} ${FROM_VISIBLE_MESSAGES}
          AND ($beforeSequence::int IS NULL OR message.sequence < $beforeSequence)
          AND ($afterSequence::int IS NULL OR message.sequence > $afterSequence)
        ORDER BY message.sequence ${afterSequence === undefined ? 'DESC' : 'ASC'}
@@ -98,7 +108,7 @@ export async function selectMessage(
 ): Promise<MessageRow | undefined> {
   const [row] = await database.selectRows<{ message: MessageRow }>(
     `SELECT visible.message FROM ${THREAD_TABLES}
-     CROSS JOIN LATERAL (SELECT ${buildMessageJson()} AS message ${FROM_VISIBLE_MESSAGES} AND message.id = $messageId) visible
+     CROSS JOIN LATERAL (SELECT ${MESSAGE_JSON} AS message ${FROM_VISIBLE_MESSAGES} AND message.id = $messageId) visible
      WHERE ${READABLE_THREAD_CONDITION}`,
     { viewerId, messageId },
   );

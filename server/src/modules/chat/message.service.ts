@@ -1,4 +1,3 @@
-import { UniqueConstraintError } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { getBoundedPageSize } from '../../http/boundedPage.ts';
 import { createNotFoundError } from '../../http/errors.ts';
@@ -6,7 +5,13 @@ import { newNotificationEvent } from '../notifications/notification.events.ts';
 import { chatErrors, createSendRefusalError } from './chat.errors.ts';
 import { newMessageEvent } from './chat.events.ts';
 import { Message } from './message.model.ts';
-import { insertMessage, selectMessage, selectMessages, type MessageFields } from './message.queries.ts';
+import {
+  insertActionMessage,
+  insertTextMessage,
+  selectMessage,
+  selectMessages,
+  type MessageFields,
+} from './message.queries.ts';
 import type { ChatMessage, MessageCreation, MessagePage, MessageQuery, SystemCode } from './message.schemas.ts';
 import { serializeMessage, serializeMessageNotification } from './message.serializer.ts';
 import { getThreadAccess } from './thread.service.ts';
@@ -33,10 +38,6 @@ export async function getMessage(context: Context, viewerId: string, messageId: 
   return serializeMessage(context, row, viewerId);
 }
 
-function ignoreDuplicateError(error: unknown): undefined {
-  if (!(error instanceof UniqueConstraintError)) throw error;
-}
-
 /** Explains a send that stored nothing: returns the original of a resend, or throws the refusal. */
 async function resolveUnstoredSend(
   context: Context,
@@ -54,7 +55,7 @@ async function resolveUnstoredSend(
 
 /** Idempotent by `creation.clientId`. */
 export async function sendMessage(context: Context, senderId: string, creation: MessageCreation): Promise<ChatMessage> {
-  const row = await insertMessage(context, { ...creation, senderId, kind: 'text' }).catch(ignoreDuplicateError);
+  const row = await insertTextMessage(context, senderId, creation);
   if (!row) return resolveUnstoredSend(context, senderId, creation);
 
   const message = serializeMessage(context, row.message, senderId);
@@ -65,7 +66,7 @@ export async function sendMessage(context: Context, senderId: string, creation: 
 }
 
 async function createActionMessage(context: Context, fields: MessageFields): Promise<void> {
-  const row = await insertMessage(context, fields);
+  const row = await insertActionMessage(context, fields);
   if (!row) throw createNotFoundError('thread');
   // A proposal's bill and actions differ by reader; any other message is one broadcast.
   const { message, audienceIds } = row;

@@ -3,7 +3,7 @@ import { buildTimeKeysetClauses, getTimeKeysetBindings } from '../../db/timeKeys
 import type { PlaceCategory } from '../places/place.schemas.ts';
 import { buildPlaceSummarySubquery } from '../places/placeSummarySubquery.ts';
 import { buildProfileSummaryJson, type ProfileSummaryRow } from '../profiles/profile.serializer.ts';
-import { buildMessageJson, type MessageRow } from './message.serializer.ts';
+import { MESSAGE_JSON, type MessageRow } from './message.serializer.ts';
 import type { SendRefusal, ThreadDetail, ThreadQuery, ThreadSummary } from './thread.schemas.ts';
 import {
   buildAudienceArray,
@@ -62,7 +62,7 @@ const SUMMARY_COLUMNS = `
     SELECT json_build_object('title', event.title, 'category', category, 'coverKey', event.cover_key)
     FROM places WHERE id = event.place_id
   ) AS event,
-  ${buildLastMessageSubquery(buildMessageJson())} AS "lastMessage",
+  ${buildLastMessageSubquery(MESSAGE_JSON)} AS "lastMessage",
   ${LAST_ACTIVITY_EXPRESSION} AS "lastActivityAt", ${UNREAD_COUNT_SUBQUERY} AS "unreadCount"`;
 
 export function selectThreads({ database }: Context, viewerId: string, { kind, lockState, cursor }: ThreadQuery) {

@@ -1,4 +1,5 @@
 import type { Context } from '../../context.ts';
+import { buildEventAccessCondition, buildParticipantCondition } from '../events/eventVisibility.ts';
 import { buildReceivedLikeCondition } from '../likes/likeConditions.ts';
 import type { Profile } from '../profiles/profile.model.ts';
 import type { Intent } from '../profiles/profile.schemas.ts';
@@ -19,10 +20,17 @@ export interface ProfileCardRow
 
 const ACTIVE_PLAN_CONDITION = 'EXISTS (SELECT FROM place_plans WHERE profile_id = member.id AND expires_at > $now)';
 
+/** Both take part in an event, or the viewer can open an upcoming one that shows the member to visitors. */
 const SHARED_EVENT_CONDITION = `EXISTS (
-  SELECT FROM event_attendees attendance JOIN event_attendees own_attendance USING (event_id)
-  WHERE attendance.profile_id = member.id AND attendance.status = 'joined'
-    AND own_attendance.profile_id = viewer.id AND own_attendance.status = 'joined'
+  SELECT FROM event_attendees attendance
+  JOIN events event ON event.id = attendance.event_id
+  JOIN profiles host ON host.id = event.host_id
+  WHERE attendance.profile_id = $profileId AND attendance.status = 'joined' AND (
+    ${buildParticipantCondition('viewer')} OR (
+      event.status = 'published' AND event.ends_at > $now AND ${buildEventAccessCondition('viewer')}
+      AND (member.id = host.id OR discovery.is_discoverable)
+    )
+  )
 )`;
 
 /** Returns nothing unless the viewer has a context with the member, or is the member. */
@@ -30,7 +38,7 @@ export async function selectProfileCard({ database, clock }: Context, viewerId: 
   const [row] = await database.selectRows<ProfileCardRow>(
     `SELECT ${buildProfileSummaryJson('member')} AS summary, member.gender, member.bio, member.photos, member.interests,
        viewer.intent AS "viewerIntent", viewer.interests AS "viewerInterests",
-       ${buildDiscoveryCondition('viewer', 'member')} AS "isDiscoverable",
+       discovery.is_discoverable AS "isDiscoverable",
        ${buildSharedPlansJson('viewer', 'member')} AS "sharedPlans", received.intent AS "receivedLikeIntent",
        (
          SELECT json_build_object('kind', kind, 'intent', intent) FROM likes WHERE from_id = viewer.id AND to_id = member.id
@@ -38,12 +46,13 @@ export async function selectProfileCard({ database, clock }: Context, viewerId: 
        CASE WHEN match.id IS NOT NULL THEN json_build_object('id', match.id, 'intent', match.intent) END AS match
      FROM profiles viewer
      JOIN profiles member ON member.id = $profileId
+     CROSS JOIN LATERAL (SELECT ${buildDiscoveryCondition('viewer', 'member')} AS is_discoverable) discovery
      LEFT JOIN likes received ON ${buildReceivedLikeCondition('received', 'viewer', 'member')}
      LEFT JOIN matches match ON match.status = 'active'
        AND match.a_id = least(viewer.id, member.id) AND match.b_id = greatest(viewer.id, member.id)
      WHERE viewer.id = $viewerId AND ${buildVisibilityCondition('viewer', 'member')} AND (
        member.id = viewer.id OR match.id IS NOT NULL OR received.from_id IS NOT NULL
-       OR (${ACTIVE_PLAN_CONDITION} AND ${buildDiscoveryCondition('viewer', 'member')})
+       OR (${ACTIVE_PLAN_CONDITION} AND discovery.is_discoverable)
        OR (${SHARED_EVENT_CONDITION} AND ${buildAgeGroupCondition('viewer', 'member')})
      )`,
     { viewerId, profileId, now: clock.now() },

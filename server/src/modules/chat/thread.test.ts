@@ -1,0 +1,178 @@
+import { describe, expect, it } from 'vitest';
+import { createTestBlock } from '../../../test/factories/blocks.ts';
+import { createTestMessage, createTestMessageHistory } from '../../../test/factories/chat.ts';
+import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
+import { createTestMatch } from '../../../test/factories/matches.ts';
+import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { repeatConcurrently } from '../../../test/requests.ts';
+import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { recordSocketEvents } from '../../../test/socketRecorder.ts';
+import { waitForEvent } from '../../../test/sockets.ts';
+
+const server = setUpTestServer();
+
+const listThreads = async (member, query = {}) => (await server.request(member).get('/threads').query(query)).body;
+const getThread = async (member, threadId) => (await server.request(member).get(`/threads/${threadId}`)).body;
+const markRead = (member, threadId, sequence) =>
+  server.request(member).post(`/threads/${threadId}/read`).send({ sequence });
+
+async function createMatchOf(member, isUnlocked = true) {
+  return createTestMatch(server, { members: [member, await createTestProfile(server)], isUnlocked });
+}
+
+async function createUnreadChat(reader, count) {
+  const { id: threadId, members } = await createMatchOf(reader);
+  await createTestMessageHistory(server, { threadId, sender: members[1], count });
+  return { threadId, reader, sender: members[1] };
+}
+
+describe('GET /threads', () => {
+  it('sorts matches and events by their last message', async () => {
+    const event = await createTestEvent(server);
+    const { threadId, sender } = await createUnreadChat(event.host, 1);
+    server.clock.advanceBy({ minutes: 1 });
+    await createTestMessage(server, { threadId, sender, body: 'Latest' });
+
+    expect((await listThreads(event.host)).items).toMatchObject([
+      { kind: 'match', partner: { id: sender.id }, lastMessage: { body: 'Latest' }, unreadCount: 2 },
+      { kind: 'event', event: { title: event.title, category: 'cafe' }, isLocked: false, unreadCount: 0 },
+    ]);
+  });
+
+  it('filters by kind', async () => {
+    const event = await createTestEvent(server);
+    await createMatchOf(event.host);
+
+    expect((await listThreads(event.host, { kind: 'event' })).items).toMatchObject([{ id: event.id }]);
+  });
+
+  it('filters new matches by their lock state', async () => {
+    const member = await createTestProfile(server);
+    await createMatchOf(member);
+    const { id } = await createMatchOf(member, false);
+
+    expect((await listThreads(member, { lockState: 'locked' })).items).toMatchObject([{ id, isLocked: true }]);
+  });
+
+  it('pages without repeating a thread', async () => {
+    const member = await createTestProfile(server);
+    await repeatConcurrently(21, () => createMatchOf(member));
+
+    const firstPage = await listThreads(member);
+    const secondPage = await listThreads(member, { cursor: firstPage.nextCursor });
+
+    expect(secondPage.items).toHaveLength(1);
+    expect(firstPage.items).not.toContainEqual(secondPage.items[0]);
+  });
+});
+
+describe('GET /threads/:id', () => {
+  it('describes a locked match', async () => {
+    const { id, members, place } = await createTestMatch(server, { intent: 'dating' });
+
+    expect(await getThread(members[0], id)).toMatchObject({
+      intent: 'dating',
+      place: { id: place.id },
+      unlockCost: 10,
+      sendRefusal: 'chat_locked',
+      allowedActions: ['unlock', 'unmatch'],
+    });
+  });
+});
+
+describe('POST /threads/:id/read', () => {
+  it('lowers the row count and the badge alike', async () => {
+    const { threadId, reader } = await createUnreadChat(await createTestProfile(server), 3);
+    await createUnreadChat(reader, 4);
+
+    await markRead(reader, threadId, 2);
+
+    expect((await getThread(reader, threadId)).unreadCount).toBe(1);
+    expect((await server.request(reader).get('/me/badges')).body.unreadMessageCount).toBe(5);
+  });
+
+  it.each(['reader', 'sender'])("sends chat:read to the %s's sockets", async (role) => {
+    const chat = await createUnreadChat(await createTestProfile(server), 1);
+    const event = waitForEvent(await server.connectSocket(chat[role]), 'chat:read');
+
+    await markRead(chat.reader, chat.threadId, 1);
+
+    expect(await event).toMatchObject({ threadId: chat.threadId, profileId: chat.reader.id, sequence: 1 });
+  });
+
+  it.each([
+    ['backwards', [3, 1]],
+    ['past the last message', [99]],
+  ])('does not move the position %s', async (_, sequences) => {
+    const { threadId, reader, sender } = await createUnreadChat(await createTestProfile(server), 3);
+
+    for (const sequence of sequences) await markRead(reader, threadId, sequence);
+
+    expect((await getThread(sender, threadId)).partnerReadReceipt.sequence).toBe(3);
+  });
+});
+
+describe('chat:typing', () => {
+  it('reaches the other member', async () => {
+    const { id: threadId, members } = await createTestMatch(server, { isUnlocked: true });
+    const event = waitForEvent(await server.connectSocket(members[1]), 'chat:typing');
+
+    await (await server.connectSocket(members[0])).emitWithAck('chat:typing', { threadId });
+
+    expect(await event).toEqual({ threadId, profileId: members[0].id, firstName: 'Aino' });
+  });
+
+  it('refuses the 61st event in a minute', async () => {
+    const { id: threadId, members } = await createTestMatch(server, { isUnlocked: true });
+    const socket = await server.connectSocket(members[0]);
+    await repeatConcurrently(60, () => socket.emitWithAck('chat:typing', { threadId }));
+
+    expect((await socket.emitWithAck('chat:typing', { threadId })).error.code).toBe('rate_limited');
+  });
+
+  it('refuses a non-member', async () => {
+    const { id: threadId } = await createTestMatch(server, { isUnlocked: true });
+    const socket = await server.connectSocket(await createTestProfile(server));
+
+    expect((await socket.emitWithAck('chat:typing', { threadId })).error.code).toBe('not_found');
+  });
+});
+
+describe('a block between two attendees', () => {
+  async function createGroupWithBlock() {
+    const event = await createTestEvent(server);
+    const [blocker, sender] = [await createTestAttendee(server, event), await createTestAttendee(server, event)];
+    await createTestBlock(server, blocker, sender);
+    return { threadId: event.id, host: event.host, blocker, sender };
+  }
+
+  it('delivers a message to everyone but the blocker', async () => {
+    const group = await createGroupWithBlock();
+    const hostEvent = waitForEvent(await server.connectSocket(group.host), 'message:new');
+    const listBlockerPayloads = await recordSocketEvents(server, group.blocker);
+
+    await createTestMessage(server, group);
+
+    expect(await hostEvent).toMatchObject({ body: 'Hello' });
+    expect(await listBlockerPayloads('message:new')).toEqual([]);
+  });
+
+  it("omits the blocked member from the blocker's history", async () => {
+    const group = await createGroupWithBlock();
+    await createTestMessage(server, group);
+
+    const { body } = await server.request(group.blocker).get(`/threads/${group.threadId}/messages`);
+
+    expect(body.items.map(({ sender }) => sender.id)).toEqual([group.blocker.id]);
+  });
+
+  it("leaves the blocker's thread unchanged by a hidden message", async () => {
+    const group = await createGroupWithBlock();
+    const threadBefore = await getThread(group.blocker, group.threadId);
+    server.clock.advanceBy({ minutes: 1 });
+
+    await createTestMessage(server, group);
+
+    expect(await getThread(group.blocker, group.threadId)).toEqual({ ...threadBefore, memberCount: 3 });
+  });
+});

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { defineServerEvent } from '../src/realtime/realtime.ts';
+import type { FactoryTarget } from './factories/factoryTarget.ts';
+import { connectTestSocket, waitForEvent } from './sockets.ts';
+
+const markerEvent = defineServerEvent('test:marker', z.object({}));
+
+/** Connects `member`. The returned function lists the payloads of one event that were emitted before its call. */
+export async function recordSocketEvents(
+  server: FactoryTarget & { url: string },
+  member: { id: string; token: string },
+) {
+  const socket = await connectTestSocket(server.url, member.token);
+  const events: { name: string; payload: unknown }[] = [];
+  socket.onAny((name: string, payload: unknown) => events.push({ name, payload }));
+
+  return async function listPayloads(eventName: string): Promise<unknown[]> {
+    const marker = waitForEvent(socket, markerEvent.name);
+    server.context.realtime.emit(markerEvent, [member.id], {});
+    await marker;
+    return events.filter(({ name }) => name === eventName).map(({ payload }) => payload);
+  };
+}
