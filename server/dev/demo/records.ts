@@ -1,0 +1,9 @@
+/** Builds a record with the keys of `source`, one value at a time, since a transaction has one connection. */
+export async function mapRecordSequentially<Key extends string, Value>(
+  source: Record<Key, unknown>,
+  createValue: (key: Key, index: number) => Promise<Value>,
+): Promise<Record<Key, Value>> {
+  const result = {} as Record<Key, Value>;
+  for (const [index, key] of (Object.keys(source) as Key[]).entries()) result[key] = await createValue(key, index);
+  return result;
+}
