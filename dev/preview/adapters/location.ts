@@ -1,0 +1,23 @@
+import type { LocationService } from '@/platform/services';
+import { updateDevice, useDeviceStore } from '../deviceStore';
+
+const PRECISE_ACCURACY_METERS = 10;
+const APPROXIMATE_ACCURACY_METERS = 3000;
+
+export const location: LocationService = {
+  async getPermission() {
+    const { locationAccess } = useDeviceStore.getState();
+    return locationAccess === 'denied' || locationAccess === 'undetermined' ? locationAccess : 'granted';
+  },
+  async requestPosition(precision) {
+    const { locationAccess, position } = useDeviceStore.getState();
+    if (locationAccess === 'denied') return { failure: 'permission_denied' };
+    if (locationAccess === 'unavailable' || locationAccess === 'timeout') return { failure: locationAccess };
+    if (locationAccess === 'undetermined') updateDevice({ locationAccess: 'precise' });
+
+    const isApproximate = locationAccess === 'approximate';
+    if (isApproximate && precision === 'precise') return { failure: 'approximate_only' };
+    const accuracyMeters = isApproximate ? APPROXIMATE_ACCURACY_METERS : PRECISE_ACCURACY_METERS;
+    return { position: { lat: position.lat, lng: position.lng, accuracyMeters } };
+  },
+};

@@ -1,0 +1,30 @@
+// The e2e tests import this file in Node, so it imports nothing.
+
+/** Keys in `sessionStorage`, which is separate for each tab and survives a reload. */
+export const STORAGE_KEYS = { device: 'device', token: 'token', appPrefix: 'app:' };
+
+/** `undetermined` becomes `precise` when the app prompts. `unavailable` and `timeout` have permission but no fix. */
+export type LocationAccess = 'precise' | 'approximate' | 'undetermined' | 'denied' | 'unavailable' | 'timeout';
+
+/** A request that a phone would hand to another app. */
+export interface DeviceLogEntry {
+  type: 'calendar' | 'share' | 'download' | 'directions' | 'settings';
+  text: string;
+}
+
+/** The simulated phone, which the side panel and the e2e tests control. */
+export interface DeviceState {
+  apiUrl: string;
+  hasSystemBars: boolean;
+  isOffline: boolean;
+  position: { lat: number; lng: number };
+  locationAccess: LocationAccess;
+  calendarPermission: 'granted' | 'denied';
+  reminderPermission: 'granted' | 'denied' | 'undetermined';
+  reminders: { id: string; title: string; body: string; firesAt: string; path: string }[];
+  /** Setting it acts as a tap on the reminder with this path. */
+  openedReminderPath: string | null;
+  log: DeviceLogEntry[];
+}
+
+export const CENTRAL_HELSINKI = { lat: 60.1705, lng: 24.9435 };

@@ -1,0 +1,26 @@
+import { createTestProfile } from '../server/test/factories/profiles.ts';
+import { restartApp, setOffline } from './harness/device.ts';
+import { expect, test } from './harness/fixtures.ts';
+
+test('opens the tab that a deep link names', async ({ server, openApp }) => {
+  const page = await openApp({ member: await createTestProfile(server), path: '/chats' });
+
+  await expect(page.getByRole('tab', { name: 'Chats', selected: true })).toBeVisible();
+});
+
+test('keeps the session after a restart', async ({ server, openApp }) => {
+  const page = await openApp({ member: await createTestProfile(server) });
+
+  await restartApp(page);
+
+  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+});
+
+test('loads the account once a phone that started offline reconnects', async ({ server, openApp }) => {
+  const page = await openApp({ member: await createTestProfile(server), isOffline: true });
+  await page.getByText('No connection').waitFor();
+
+  await setOffline(page, false);
+
+  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+});
