@@ -84,8 +84,10 @@ const createPlannedPlaces = `
     expires_at timestamptz NOT NULL,
     UNIQUE NULLS NOT DISTINCT (place_id, date)
   );
-  CREATE INDEX planned_places_any_date ON planned_places USING gist (point(lng, lat), plan_count) WHERE date IS NULL;
-  CREATE INDEX planned_places_one_date ON planned_places USING gist (date, point(lng, lat), plan_count) WHERE date IS NOT NULL;
+  CREATE INDEX planned_places_any_date ON planned_places USING gist (point(lng, lat), plan_count, category)
+    WHERE date IS NULL;
+  CREATE INDEX planned_places_one_date ON planned_places USING gist (date, point(lng, lat), plan_count, category)
+    WHERE date IS NOT NULL;
 
   CREATE FUNCTION refresh_planned_places(place_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
   BEGIN

@@ -1,8 +1,7 @@
-import type { ClientBase, QueryResultRow } from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { createConnectionError } from './connectionError.ts';
 import type { ModelDefinition } from './model.ts';
-import { buildPreparedQuery } from './preparedStatement.ts';
+import { PreparedReader } from './preparedReader.ts';
 import { getCurrentTransaction, transactionNamespace } from './transactionNamespace.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -12,7 +11,10 @@ const POOL_ACQUIRE_TIMEOUT_MS = 10_000;
 export type Bindings = Record<string, unknown>;
 
 export class Database {
-  constructor(readonly sequelize: Sequelize) {}
+  constructor(
+    readonly sequelize: Sequelize,
+    private readonly preparedReader: PreparedReader,
+  ) {}
 
   /** Runs `callback` in a READ COMMITTED transaction, or in the caller's if one is open. */
   runInTransaction<Result>(callback: () => Promise<Result>): Promise<Result> {
@@ -24,17 +26,11 @@ export class Database {
   }
 
   /**
-   * For a hot read that takes longer to plan than to run. Sequelize cannot prepare a statement, so this runs on one of
-   * its pooled connections, outside any open transaction. Each distinct `sql` is kept, so it must contain no values.
+   * For a hot read that takes longer to plan than to run. It never joins an open transaction, and a `date` column
+   * arrives as a Date. Each distinct `sql` is kept, so it must contain no values.
    */
-  async selectPreparedRows<Row extends QueryResultRow>(sql: string, bindings: Bindings): Promise<Row[]> {
-    const { connectionManager } = this.sequelize;
-    const connection = (await connectionManager.getConnection({ type: 'read' })) as ClientBase;
-    try {
-      return (await connection.query<Row>(buildPreparedQuery(sql, bindings))).rows;
-    } finally {
-      connectionManager.releaseConnection(connection);
-    }
+  selectPreparedRows<Row extends object>(sql: string, bindings: Bindings): Promise<Row[]> {
+    return this.preparedReader.selectRows<Row>(sql, bindings);
   }
 
   async executeStatement(sql: string, bindings: Bindings): Promise<void> {
@@ -46,8 +42,8 @@ export class Database {
     return this.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($key, 0))', { key });
   }
 
-  close(): Promise<void> {
-    return this.sequelize.close();
+  async close(): Promise<void> {
+    await Promise.all([this.sequelize.close(), this.preparedReader.close()]);
   }
 }
 
@@ -69,5 +65,6 @@ export async function connectDatabase(url: string, models: ModelDefinition[], po
     await sequelize.close();
     throw createConnectionError(url, error);
   }
-  return new Database(sequelize);
+  const poolConfig = { connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
+  return new Database(sequelize, new PreparedReader(poolConfig));
 }

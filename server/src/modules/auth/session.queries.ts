@@ -11,9 +11,9 @@ export interface SessionRow {
   viewer: Viewer | null;
 }
 
-/** Runs on every request, so it is one statement and builds no model instance. */
+/** Runs on every request, so it is one prepared statement and builds no model instance. */
 export async function findSessionByToken({ database, clock }: Context, token: string): Promise<SessionRow | undefined> {
-  const [row] = await database.selectRows<SessionRow>(
+  const [row] = await database.selectPreparedRows<SessionRow>(
     `SELECT session.id AS "sessionId", session.expires_at AS "expiresAt", account.id AS "accountId", account.email,
        profile.suspended_at IS NOT NULL AS "isSuspended",
        CASE WHEN profile.id IS NOT NULL THEN json_build_object(

@@ -47,7 +47,10 @@ export function buildDiscoveryCondition(viewer: string, member: string): string 
     AND (${buildSharedIntentCondition(viewer, member, "'friends'")} OR ${buildSharedIntentCondition(viewer, member, "'dating'")})
     AND ${buildAgeGroupCondition(viewer, member)}
     AND ${buildVisibilityCondition(viewer, member)}
-    AND NOT EXISTS (SELECT FROM matches WHERE a_id = ${viewer}.id AND b_id = ${member}.id AND status = 'unmatched')
-    AND NOT EXISTS (SELECT FROM matches WHERE a_id = ${member}.id AND b_id = ${viewer}.id AND status = 'unmatched')
+    AND NOT EXISTS (
+      SELECT FROM matches
+      WHERE a_id = least(${viewer}.id, ${member}.id) AND b_id = greatest(${viewer}.id, ${member}.id)
+        AND status = 'unmatched'
+    )
   )`;
 }
