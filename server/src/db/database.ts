@@ -1,7 +1,7 @@
 import { QueryTypes, Sequelize } from 'sequelize';
 import { createConnectionError } from './connectionError.ts';
 import type { ModelDefinition } from './model.ts';
-import { PreparedReader } from './preparedReader.ts';
+import { PreparedStatementPool } from './preparedStatementPool.ts';
 import { getCurrentTransaction, transactionNamespace } from './transactionNamespace.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -13,7 +13,7 @@ export type Bindings = Record<string, unknown>;
 export class Database {
   constructor(
     readonly sequelize: Sequelize,
-    private readonly preparedReader: PreparedReader,
+    private readonly preparedStatementPool: PreparedStatementPool,
   ) {}
 
   /** Runs `callback` in a READ COMMITTED transaction, or in the caller's if one is open. */
@@ -26,11 +26,11 @@ export class Database {
   }
 
   /**
-   * For a hot read that takes longer to plan than to run. It never joins an open transaction, and a `date` column
+   * For a hot statement that takes longer to plan than to run. It never joins an open transaction, and a `date` column
    * arrives as a Date. Each distinct `sql` is kept, so it must contain no values.
    */
   selectPreparedRows<Row extends object>(sql: string, bindings: Bindings): Promise<Row[]> {
-    return this.preparedReader.selectRows<Row>(sql, bindings);
+    return this.preparedStatementPool.selectRows<Row>(sql, bindings);
   }
 
   async executeStatement(sql: string, bindings: Bindings): Promise<void> {
@@ -43,7 +43,7 @@ export class Database {
   }
 
   async close(): Promise<void> {
-    await Promise.all([this.sequelize.close(), this.preparedReader.close()]);
+    await Promise.all([this.sequelize.close(), this.preparedStatementPool.close()]);
   }
 }
 
@@ -66,5 +66,5 @@ export async function connectDatabase(url: string, models: ModelDefinition[], po
     throw createConnectionError(url, error);
   }
   const poolConfig = { connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
-  return new Database(sequelize, new PreparedReader(poolConfig));
+  return new Database(sequelize, new PreparedStatementPool(poolConfig));
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
+import { loadTimeZoneFinder } from '../../lib/timeZone.ts';
+import { findCityAt } from '../cities/city.queries.ts';
 import { Place } from './place.model.ts';
 import type { PlaceFields, PlaceStatus } from './place.schemas.ts';
-import { buildLocationFields } from './placeLocation.ts';
 
 export async function getPublishedPlace(placeId: string, { include }: { include?: 'city' } = {}): Promise<Place> {
   const place = await Place.findOne({ where: { id: placeId, status: 'published' }, include });
@@ -19,7 +20,9 @@ async function getPlace(placeId: string): Promise<Place> {
 }
 
 async function buildEditedFields(context: Context, { name, category, address, lat, lng }: PlaceFields) {
-  const locationFields = await buildLocationFields(context, { lat, lng });
+  const findTimeZone = await loadTimeZoneFinder();
+  const city = await findCityAt(context.database, { lat, lng });
+  const locationFields = { lat, lng, timeZone: findTimeZone({ lat, lng }), cityId: city?.id ?? null };
   return { name, category, address, ...locationFields, editedAt: context.clock.now() };
 }
 

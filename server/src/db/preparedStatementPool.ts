@@ -27,8 +27,8 @@ function isConnectionFailure(error: unknown): error is Error {
   return error instanceof pg.DatabaseError ? error.severity === 'FATAL' : error instanceof Error;
 }
 
-/** Runs reads as prepared statements, which Sequelize cannot do, on a pool of its own. */
-export class PreparedReader {
+/** Runs prepared statements, which Sequelize cannot do. */
+export class PreparedStatementPool {
   private readonly statementsBySql = new Map<string, PreparedStatement>();
   private readonly pool: pg.Pool;
 
