@@ -1,0 +1,58 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { getData } from '@/api/client';
+import {
+  getMapContent,
+  getPlace,
+  listClusterPlaces,
+  searchLocations,
+  type Coordinates,
+  type GetMapContentData,
+  type PlaceSummary,
+} from '@/api/generated';
+import { usePagedQuery } from '@/api/pagination';
+
+/** Each viewport and each search text is a query of its own, so unused ones are dropped early. */
+const TRANSIENT_GC_TIME_MS = 60_000;
+
+/** A `bbox` with the filters that apply to it. */
+export type AreaQuery = GetMapContentData['query'];
+
+/** `query` is undefined until the map reports its viewport. */
+export function useMapContent(query: AreaQuery | undefined) {
+  return useQuery({
+    queryKey: ['getMapContent', query],
+    queryFn: query ? () => getData(getMapContent({ query })) : skipToken,
+    placeholderData: keepPreviousData,
+    gcTime: TRANSIENT_GC_TIME_MS,
+  });
+}
+
+export function useAreaPlaces(query: AreaQuery) {
+  return usePagedQuery({
+    queryKey: ['listClusterPlaces', query],
+    fetchPage: (cursor) => listClusterPlaces({ query: { ...query, cursor } }),
+  });
+}
+
+export function useLocationSearch(text: string, origin: Coordinates) {
+  const query = { q: text, ...origin };
+  return useQuery({
+    queryKey: ['searchLocations', query],
+    queryFn: () => getData(searchLocations({ query })),
+    placeholderData: keepPreviousData,
+    gcTime: TRANSIENT_GC_TIME_MS,
+  });
+}
+
+export function pickPlaceSummary({ id, name, category, address, lat, lng, timeZone }: PlaceSummary): PlaceSummary {
+  return { id, name, category, address, lat, lng, timeZone };
+}
+
+/** Loads what a marker lacks: the address and the time zone. */
+export function usePlaceSummary(placeId: string) {
+  return useQuery({
+    queryKey: ['getPlace', placeId],
+    queryFn: () => getData(getPlace({ path: { id: placeId } })),
+    select: pickPlaceSummary,
+  });
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { City, ClusterMarker, MapPlace, PlaceCategory, PlaceSummary } from '@/api/generated';
+import type { MapCamera, MapViewport } from '@/platform/mapView';
+import { useExploredArea } from '../exploredArea';
+import { useMapViewport } from '../hooks/useMapViewport';
+import { CITY_ZOOM, formatBbox } from '../mapGeometry';
+import { useMapContent } from '../mapQueries';
+import { buildContentMarkers, buildHighlightedMarker, type MarkerHandlers } from '../markers/markerBuilders';
+import { insertMarker } from '../markers/markerLayout';
+
+/** Close enough for many places to have a marker of their own. */
+const PICKER_ZOOM = 17;
+
+export function usePlacePicker(initialPlace: PlaceSummary | null) {
+  const { center } = useExploredArea();
+  const { mapRef, viewport, onViewportChange, fitBounds } = useMapViewport();
+  const { lat, lng } = initialPlace ?? center;
+  // Search results replace the map, which then mounts again at this camera.
+  const [camera, setCamera] = useState<MapCamera>({ center: { lat, lng }, zoom: PICKER_ZOOM });
+  const [text, setText] = useState('');
+  const [category, setCategory] = useState<PlaceCategory>();
+  const [selection, setSelection] = useState<{ place?: MapPlace; cluster?: ClusterMarker }>(
+    initialPlace ? { place: { ...initialPlace, goingCount: 0 } } : {},
+  );
+  const contentQuery = useMapContent(viewport && { bbox: formatBbox(viewport.bounds), category });
+
+  const handlers: MarkerHandlers = {
+    onPlacePress: (place) => setSelection({ place }),
+    onClusterPress: (cluster) => (cluster.zoomTarget ? fitBounds(cluster.zoomTarget) : setSelection({ cluster })),
+  };
+  const contentMarkers = buildContentMarkers(contentQuery.data, handlers);
+  const markers = selection.place
+    ? insertMarker(contentMarkers, buildHighlightedMarker(selection.place, selection.place.name, handlers), camera.zoom)
+    : contentMarkers;
+
+  function trackViewport(nextViewport: MapViewport) {
+    setCamera(nextViewport);
+    onViewportChange(nextViewport);
+  }
+
+  function showCity(city: City) {
+    Keyboard.dismiss();
+    setText('');
+    setSelection({});
+    setCamera({ center: { lat: city.lat, lng: city.lng }, zoom: CITY_ZOOM });
+  }
+
+  return {
+    mapProps: { ref: mapRef, initialCamera: camera, markers, onViewportChange: trackViewport },
+    center: camera.center,
+    contentQuery,
+    text,
+    setText,
+    category,
+    setCategory,
+    selectedPlace: selection.place,
+    selectedArea: selection.cluster && { bbox: formatBbox(selection.cluster.bounds), category },
+    selectPlace: handlers.onPlacePress,
+    showCity,
+  };
+}
