@@ -25,7 +25,8 @@ export const up = `
 
   CREATE TABLE media_files (
     key uuid PRIMARY KEY,
-    account_id uuid NOT NULL REFERENCES accounts,
+    -- Null between the account's deletion and the purge of its files.
+    account_id uuid REFERENCES accounts ON DELETE SET NULL,
     is_attached boolean NOT NULL,
     created_at timestamptz NOT NULL
   );

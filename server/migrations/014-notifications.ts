@@ -16,6 +16,7 @@ export const up = `
   CREATE INDEX notifications_recipient ON notifications (recipient_id, created_at DESC, id DESC);
   CREATE INDEX notifications_unread ON notifications (recipient_id) WHERE NOT is_read;
   CREATE INDEX notifications_actor ON notifications (actor_id);
+  CREATE INDEX notifications_event ON notifications (event_id) WHERE event_id IS NOT NULL;
   CREATE INDEX notifications_age ON notifications (created_at);
   -- Alternating between like and pass does not notify the recipient again.
   CREATE UNIQUE INDEX notifications_one_like ON notifications (recipient_id, actor_id) WHERE kind = 'like';

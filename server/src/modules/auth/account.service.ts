@@ -1,7 +1,11 @@
 import type { Context } from '../../context.ts';
 import { Account } from './account.model.ts';
-import { consumeLoginCode } from './loginCode.service.ts';
-import { createSession } from './session.service.ts';
+import { consumeLoginCode, deleteLoginCodes } from './loginCode.service.ts';
+import { createSession, revokeAccountSessions } from './session.service.ts';
+
+export function findAccount(email: string): Promise<Account | null> {
+  return Account.findOne({ where: { email } });
+}
 
 export async function findOrCreateAccount({ clock }: Context, email: string): Promise<Account> {
   await Account.bulkCreate([{ email, createdAt: clock.now() }], { ignoreDuplicates: true });
@@ -13,4 +17,11 @@ export async function signInWithCode(context: Context, email: string, code: stri
   await consumeLoginCode(context, email, 'member_sign_in', code);
   const account = await findOrCreateAccount(context, email);
   return createSession(context, account.id);
+}
+
+/** Deletes the account's sessions and every row that holds its address. */
+export async function deleteCredentials(context: Context, { id, email }: Pick<Account, 'id' | 'email'>): Promise<void> {
+  await revokeAccountSessions(context, id);
+  await deleteLoginCodes(email);
+  await Account.destroy({ where: { id } });
 }

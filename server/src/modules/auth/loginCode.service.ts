@@ -72,6 +72,10 @@ export async function consumeLoginCode(
   if (!isValid) throw authErrors.create('invalid_code', 'code is wrong, expired or out of attempts');
 }
 
+export async function deleteLoginCodes(email: string): Promise<void> {
+  await LoginCode.destroy({ where: { email } });
+}
+
 export async function deleteExpiredLoginCodes({ clock }: Context): Promise<void> {
   await LoginCode.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
 }

@@ -1,4 +1,10 @@
 import type { Module } from '../module.ts';
+import { visibilityUpdateEvent } from './block.events.ts';
 import { blockModel } from './block.model.ts';
+import { blockRoutes } from './block.routes.ts';
 
-export const blocksModule: Module = { models: [blockModel] };
+export const blocksModule: Module = {
+  models: [blockModel],
+  routes: blockRoutes,
+  serverEvents: [visibilityUpdateEvent],
+};

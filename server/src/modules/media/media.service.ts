@@ -44,14 +44,28 @@ export async function replaceAttachments(accountId: string, previousKeys: string
   await MediaFile.update({ isAttached: false }, { where: { key: removedKeys } });
 }
 
+export async function listMediaKeys(accountId: string): Promise<string[]> {
+  return (await MediaFile.findAll({ where: { accountId } })).map(({ key }) => key);
+}
+
+/** The copy has no row, so the caller must delete it with `deleteImageFiles`. */
+export async function copyImageFiles({ storage }: Context, sourceKey: string, targetKey: string): Promise<void> {
+  for (const variant of IMAGE_VARIANTS) {
+    const content = await storage.readFile(getImageFileName(sourceKey, variant));
+    if (content) await storage.writeFile(getImageFileName(targetKey, variant), content);
+  }
+}
+
+export async function deleteImageFiles({ storage }: Context, key: string): Promise<void> {
+  await Promise.all(IMAGE_VARIANTS.map((variant) => storage.deleteFile(getImageFileName(key, variant))));
+}
+
 /** Deletes the matching rows and their files. */
-export function deleteMediaFiles({ database, storage }: Context, where: WhereOptions<MediaFile>): Promise<void> {
-  return database.runInTransaction(async () => {
+export function deleteMediaFiles(context: Context, where: WhereOptions<MediaFile>): Promise<void> {
+  return context.database.runInTransaction(async () => {
     const keys = (await MediaFile.findAll({ where, lock: true })).map(({ key }) => key);
     await MediaFile.destroy({ where: { key: keys } });
-    for (const key of keys) {
-      await Promise.all(IMAGE_VARIANTS.map((variant) => storage.deleteFile(getImageFileName(key, variant))));
-    }
+    for (const key of keys) await deleteImageFiles(context, key);
   });
 }
 

@@ -3,7 +3,7 @@ import { buildRandomIdAttribute, type ModelDefinition } from '../../db/model.ts'
 
 export class MediaFile extends Model<InferAttributes<MediaFile>, InferCreationAttributes<MediaFile>> {
   declare key: CreationOptional<string>;
-  declare accountId: string;
+  declare accountId: string | null;
   declare isAttached: boolean;
   declare createdAt: Date;
 }

@@ -8,7 +8,7 @@ import { replaceAttachments } from '../media/media.service.ts';
 import { assertIntentAllowed, getAge } from '../profiles/age.ts';
 import type { Profile } from '../profiles/profile.model.ts';
 import type { ProfileCreation } from '../profiles/profile.schemas.ts';
-import { findInviter, findSuspensionReason, insertProfile, listMailboxProfiles } from '../profiles/profile.service.ts';
+import { findInviter, insertProfile, lockMailbox } from '../profiles/profile.service.ts';
 import { COIN_REWARDS } from '../rules/rules.constants.ts';
 import { buildHomeFields } from './home.ts';
 import { ownProfileErrors } from './ownProfile.errors.ts';
@@ -37,13 +37,14 @@ export async function createProfile(
   assertIntentAllowed(fields.intent, age);
 
   const emailHash = hashEmail(context.config, email);
-  if (await findSuspensionReason(emailHash)) throw authErrors.create('account_suspended', 'mailbox is suspended');
   const inviterId = inviteCode ? await getInviterId(inviteCode) : null;
   const homeFields = await buildHomeFields(context, home);
 
   return context.database.runInTransaction(async () => {
-    await context.database.acquireAdvisoryLock(`mailbox:${emailHash}`);
-    const earlierProfiles = await listMailboxProfiles(emailHash);
+    const earlierProfiles = await lockMailbox(context, emailHash);
+    if (earlierProfiles.some(({ suspendedAt }) => suspendedAt)) {
+      throw authErrors.create('account_suspended', 'mailbox is suspended');
+    }
     if (earlierProfiles.some(({ authId }) => authId === accountId)) {
       throw ownProfileErrors.create('profile_exists', 'account already has a profile');
     }

@@ -1,4 +1,5 @@
 import { Op, Transaction, type CreationAttributes } from 'sequelize';
+import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { generateInviteCode, normalizeInviteCode } from './inviteCode.ts';
 import { Profile } from './profile.model.ts';
@@ -24,8 +25,12 @@ export function findInviter(typedCode: string): Promise<Profile | null> {
   return Profile.findOne({ where: { inviteCode: normalizeInviteCode(typedCode), deletedAt: null, suspendedAt: null } });
 }
 
-/** Every profile that one mailbox has registered, deleted ones included. */
-export function listMailboxProfiles(emailHash: string): Promise<Profile[]> {
+/**
+ * Serializes the open transaction with the mailbox's registrations, blocks, suspensions and deletions, and returns every
+ * profile that it has registered, deleted ones included. Call it before `lockProfiles`.
+ */
+export async function lockMailbox({ database }: Context, emailHash: string): Promise<Profile[]> {
+  await database.acquireAdvisoryLock(`mailbox:${emailHash}`);
   return Profile.findAll({ where: { emailHash } });
 }
 
