@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { useBadgeCounts } from '@/api/badgeCountsQuery';
 import { Avatar } from '@/components/Avatar';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
@@ -41,7 +42,8 @@ function TabIcon({ tabName, isSelected }: { tabName: string; isSelected: boolean
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const badgeCountByTab: Partial<Record<string, number>> = {};
+  const { interestedCount, unreadMessageCount } = useBadgeCounts();
+  const badgeCountByTab: Partial<Record<string, number>> = { Interested: interestedCount, Chats: unreadMessageCount };
 
   return (
     <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
