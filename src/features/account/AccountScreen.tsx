@@ -1,10 +1,55 @@
+import { Card } from '@/components/Card';
+import { Hint } from '@/components/Hint';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsSection } from '@/features/settings/SettingsSection';
+import { AccountDataSection } from './AccountDataSection';
+import { useOwnAccount } from './ownAccountQueries';
+import { useSignOut, useSignOutEverywhere } from './useSignOut';
+
+const SIGNING_OUT_TEXT = 'Signing out…';
 
 export function AccountScreen() {
+  const { email } = useOwnAccount();
+  const { signOut, isSigningOut } = useSignOut();
+  const signOutEverywhere = useSignOutEverywhere();
   return (
     <Screen>
-      <ScreenHeader title="Account" />
+      <ScreenHeader title="Account and data" />
+      <ScrollBody>
+        <Card>
+          <ListRow
+            leading={<IconTile icon="mail" tone="brand" />}
+            title={email}
+            subtitle="Your sign-in email. Members never see it."
+          />
+        </Card>
+        <SettingsSection title="Signing out">
+          <SettingsRow
+            icon="log-out-outline"
+            label="Sign out"
+            description={isSigningOut ? SIGNING_OUT_TEXT : 'On this phone only'}
+            onPress={signOut}
+          />
+          <SettingsRow
+            icon="phone-portrait-outline"
+            label="Sign out everywhere"
+            description={
+              signOutEverywhere.isPending ? SIGNING_OUT_TEXT : "If you've lost a phone or used someone else's"
+            }
+            onPress={signOutEverywhere.confirmAndMutate}
+          />
+        </SettingsSection>
+        <AccountDataSection />
+        <Hint
+          icon="shield-checkmark-outline"
+          text="After deletion we keep an unreadable fingerprint of your email, so that nobody can dodge a block or a suspension by starting again."
+        />
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,10 +1,50 @@
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Column } from '@/components/layout';
+import { PageTitle } from '@/components/PageTitle';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { HeaderBar } from '@/components/ScreenHeader';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Text } from '@/components/Text';
+import { useContactSupport } from '@/features/settings/useContactSupport';
+import { AccountDataSection } from './AccountDataSection';
+import { useOwnAccount } from './ownAccountQueries';
+import { useSignOut } from './useSignOut';
 
 export function SuspendedScreen() {
+  const { email, suspensionReason } = useOwnAccount();
+  const { supportEmail, contactSupport } = useContactSupport();
+  const { signOut, isSigningOut } = useSignOut();
   return (
     <Screen>
-      <ScreenHeader title="Suspended" />
+      <HeaderBar>
+        <Column isFlexible>
+          <IconTile icon="lock-closed" tone="danger" />
+        </Column>
+        <Button isCompact variant="secondary" label="Sign out" isLoading={isSigningOut} onPress={signOut} />
+      </HeaderBar>
+      <ScrollBody>
+        <PageTitle title="Your account is suspended">
+          Your profile is hidden, and your meetups and events have been cancelled.
+        </PageTitle>
+        <Card>
+          <Column gap="xxs">
+            <Text variant="overline" color="dangerText">
+              Why
+            </Text>
+            <Text variant="bodyBold">{suspensionReason}</Text>
+          </Column>
+        </Card>
+        <Text selectable color="textSecondary">
+          {`Think we got it wrong? Write to ${supportEmail} from ${email}, and we'll take another look.`}
+        </Text>
+        <AccountDataSection />
+      </ScrollBody>
+      <ActionBar>
+        <Button icon="mail-outline" label="Contact us" onPress={contactSupport} />
+      </ActionBar>
     </Screen>
   );
 }

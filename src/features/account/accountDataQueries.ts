@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { getAuthorizationHeader } from '@/api/client';
+import { deleteOwnAccount, type ExportOwnDataData } from '@/api/generated';
+import { endSession } from '@/api/sessionStore';
+import { showErrorToast, showToast } from '@/components/ToastHost';
+import { useConfirmedMutation } from '@/components/useConfirmedMutation';
+import { useServices } from '@/platform/services';
+
+const EXPORT_PATH: ExportOwnDataData['url'] = '/me/export';
+
+export function useDataExport() {
+  const { apiUrl, shareSheet } = useServices();
+  return useMutation({
+    mutationFn: () =>
+      shareSheet.shareDownload({
+        url: apiUrl + EXPORT_PATH,
+        headers: { Authorization: getAuthorizationHeader() },
+        fileName: 'samespot-data.zip',
+      }),
+    // The download bypasses the API client, so its failure has no error code.
+    onError: () => showErrorToast("We couldn't download your data. Check your connection or try again later."),
+    meta: { handlesError: true },
+  });
+}
+
+export function useAccountDeletion() {
+  return useConfirmedMutation(
+    {
+      title: 'Delete your account?',
+      message:
+        "Your profile, photos, plans, messages and coins will be erased, and your meetups and events cancelled. This can't be undone.",
+      confirmLabel: 'Delete for good',
+      cancelLabel: 'Keep my account',
+      isDestructive: true,
+    },
+    {
+      mutationFn: () => deleteOwnAccount(),
+      onSuccess() {
+        endSession();
+        showToast('Your account has been deleted');
+      },
+    },
+  );
+}
