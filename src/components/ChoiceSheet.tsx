@@ -7,7 +7,7 @@ import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChoiceSheetProps<Value> extends SheetProps {
+interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string; icon: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
@@ -21,30 +21,38 @@ export function RadioMark({ isSelected }: { isSelected: boolean }) {
   );
 }
 
+export function RadioGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value> & { label: string }) {
+  return (
+    <Column role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Touchable
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.option}
+        >
+          <Icon name={option.icon} />
+          <Column isFlexible>
+            <Text variant="bodyBold">{option.label}</Text>
+          </Column>
+          <RadioMark isSelected={option.value === value} />
+        </Touchable>
+      ))}
+    </Column>
+  );
+}
+
 /** One value out of a few. Choosing closes the sheet. */
-export function ChoiceSheet<Value>({ options, value, onChange, ...sheet }: ChoiceSheetProps<Value>) {
+export function ChoiceSheet<Value>({ options, value, onChange, ...sheet }: ChoiceProps<Value> & SheetProps) {
+  function handleChange(chosenValue: Value) {
+    sheet.onClose();
+    onChange(chosenValue);
+  }
+
   return (
     <Sheet {...sheet}>
-      <Column role="radiogroup" aria-label={sheet.title}>
-        {options.map((option) => (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={option.value === value}
-            onPress={() => {
-              sheet.onClose();
-              onChange(option.value);
-            }}
-            style={styles.option}
-          >
-            <Icon name={option.icon} />
-            <Column isFlexible>
-              <Text variant="bodyBold">{option.label}</Text>
-            </Column>
-            <RadioMark isSelected={option.value === value} />
-          </Touchable>
-        ))}
-      </Column>
+      <RadioGroup label={sheet.title} options={options} value={value} onChange={handleChange} />
     </Sheet>
   );
 }
