@@ -5,12 +5,12 @@ import { createChats } from './chats.ts';
 import { createEvents } from './events.ts';
 import { createLikesAndMatches } from './matches.ts';
 import { createMembers } from './members.ts';
-import { replaceOffers } from './offers.ts';
+import { createOffers } from './offers.ts';
 import { findOrCreatePlaces } from './places.ts';
 import { createPlans } from './plans.ts';
 import { getPastContext } from './timeline.ts';
 
-export const MEMBERSHIP_DURATION = { hours: 21 * 24 };
+const MEMBERSHIP_DURATION = { days: 21 };
 const UNREAD_NOTIFICATION_COUNT = 4;
 
 export type DemoData = Awaited<ReturnType<typeof createDemoData>>;
@@ -22,18 +22,17 @@ async function markOlderNotificationsRead(context: Context, profileId: string): 
 }
 
 /** Creates the demo members and their last three weeks through the server's services, dated from `context.clock`. */
-export function createDemoData(context: Context) {
-  return context.database.runInTransaction(async () => {
-    const members = await createMembers(getPastContext(context, MEMBERSHIP_DURATION));
-    const places = await findOrCreatePlaces(context);
-    const demo = { context, members, places };
-    await createPlans(demo);
-    await replaceOffers(demo);
-    await claimActivity(getPastContext(context, { days: 14 }), members.sofia.id, 'write_bio');
-    const matches = await createLikesAndMatches(demo);
-    const meetups = await createChats(demo, matches);
-    const events = await createEvents(demo);
-    await markOlderNotificationsRead(context, members.sofia.id);
-    return { members, places, matches, meetups, events };
-  });
+export async function createDemoData(context: Context) {
+  const members = await createMembers(getPastContext(context, MEMBERSHIP_DURATION));
+  const places = await findOrCreatePlaces(context);
+  const demo = { context, members, places };
+  await createPlans(demo);
+  await claimActivity(getPastContext(context, { days: 14 }), members.sofia.id, 'write_bio');
+  const matches = await createLikesAndMatches(demo);
+  const meetups = await createChats(demo, matches);
+  const events = await createEvents(demo);
+  await markOlderNotificationsRead(context, members.sofia.id);
+  // Last, because the offers mark the data as complete.
+  await createOffers(demo);
+  return { members, places, matches, meetups, events };
 }

@@ -1,7 +1,9 @@
+import { Op } from 'sequelize';
+import type { Context } from '../../src/context.ts';
 import { Offer } from '../../src/modules/offers/offer.model.ts';
 import type { DemoContext } from './demoContext.ts';
 import type { PlaceKey } from './places.ts';
-import { getRelativeDate } from './timeline.ts';
+import { getRelativeDate, getRelativeTime } from './timeline.ts';
 
 const OFFERS: [place: PlaceKey, title: string, details: string, remainingDayCount: number][] = [
   ['cafeAalto', '2 for 1 filter coffee', 'Weekdays before 11:00', 18],
@@ -12,12 +14,23 @@ const OFFERS: [place: PlaceKey, title: string, details: string, remainingDayCoun
   ['tennisCourts', 'Rackets on the house', 'With any court booking', 12],
 ];
 
-export async function replaceOffers({ context, places }: DemoContext): Promise<void> {
+const DEMO_OFFER_FILTER = { title: OFFERS.map(([, title]) => title), details: OFFERS.map(([, , details]) => details) };
+
+export async function hasCurrentOffers(context: Context): Promise<boolean> {
+  const createdAt = { [Op.gte]: getRelativeTime(context, 0, '00:00') };
+  return (await Offer.count({ where: { ...DEMO_OFFER_FILTER, createdAt } })) > 0;
+}
+
+export async function deleteOffers(): Promise<void> {
+  await Offer.destroy({ where: DEMO_OFFER_FILTER });
+}
+
+export async function createOffers({ context, places }: DemoContext): Promise<void> {
   for (const [placeKey, title, details, remainingDayCount] of OFFERS) {
-    const fields = { placeId: places[placeKey].id, title, details };
-    await Offer.destroy({ where: fields });
     await Offer.create({
-      ...fields,
+      placeId: places[placeKey].id,
+      title,
+      details,
       validFrom: getRelativeDate(context, -7),
       validTo: getRelativeDate(context, remainingDayCount),
       createdAt: context.clock.now(),

@@ -1,4 +1,4 @@
-/** Builds a record with the keys of `source`, one value at a time, since a transaction has one connection. */
+/** Builds a record with the keys of `source`, in order, so that a value can depend on earlier ones. */
 export async function mapRecordSequentially<Key extends string, Value>(
   source: Record<Key, unknown>,
   createValue: (key: Key, index: number) => Promise<Value>,
