@@ -1,7 +1,8 @@
 import type { Context } from '../../context.ts';
 import type { Account } from '../auth/account.model.ts';
-import { deleteCredentials } from '../auth/account.service.ts';
+import { deleteCredentials, findAccount } from '../auth/account.service.ts';
 import { hashEmail } from '../auth/emailIdentity.ts';
+import { consumeLoginCode } from '../auth/loginCode.service.ts';
 import { replaceMessagesWithDeletedUserMarker } from '../chat/messageRemoval.service.ts';
 import { lockMailbox, lockProfiles } from '../profiles/profile.service.ts';
 import { deactivateProfile } from './deactivation.service.ts';
@@ -21,4 +22,12 @@ export function deleteAccount(context: Context, account: Pick<Account, 'id' | 'e
     await deleteCredentials(context, account);
     await purgeJob.enqueue(context, { profileId: profile?.id ?? null });
   });
+}
+
+/** Returns false if `code` is valid but `email` has no account. */
+export async function deleteAccountWithCode(context: Context, email: string, code: string): Promise<boolean> {
+  await consumeLoginCode(context, email, 'account_deletion', code);
+  const account = await findAccount(email);
+  if (account) await deleteAccount(context, account);
+  return account !== null;
 }

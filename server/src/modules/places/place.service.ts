@@ -6,8 +6,12 @@ import { findCityAt } from '../cities/city.queries.ts';
 import { Place } from './place.model.ts';
 import type { PlaceFields, PlaceStatus } from './place.schemas.ts';
 
-export async function getPublishedPlace(placeId: string, { include }: { include?: 'city' } = {}): Promise<Place> {
-  const place = await Place.findOne({ where: { id: placeId, status: 'published' }, include });
+export function findPublishedPlace(placeId: string, { include }: { include?: 'city' } = {}): Promise<Place | null> {
+  return Place.findOne({ where: { id: placeId, status: 'published' }, include });
+}
+
+export async function getPublishedPlace(placeId: string, options?: { include?: 'city' }): Promise<Place> {
+  const place = await findPublishedPlace(placeId, options);
   if (!place) throw createNotFoundError('place');
   return place;
 }

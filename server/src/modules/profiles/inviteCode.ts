@@ -12,3 +12,7 @@ export function generateInviteCode(): string {
 export function normalizeInviteCode(typedCode: string): string {
   return typedCode.replace(/[\s-]/g, '').toUpperCase();
 }
+
+export function isWellFormedInviteCode(code: string): boolean {
+  return new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`).test(code);
+}

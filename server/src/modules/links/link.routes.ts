@@ -1,0 +1,22 @@
+import { Router } from 'express';
+import type { Context } from '../../context.ts';
+import { definePage } from '../pages/pageRenderer.ts';
+import { findLandingContent } from './link.service.ts';
+
+const renderLandingPage = definePage('landing', "This link doesn't work");
+
+const NOT_FOUND_CONTENT = {
+  overline: 'Not found',
+  description: 'It may be incomplete, or what it led to has been removed.',
+  appPath: '',
+};
+
+export function createLinkRouter(context: Context): Router {
+  return Router().get('/link/:kind/:value', async ({ params }, response) => {
+    const content = await findLandingContent(params.kind, params.value);
+    response
+      .status(content ? 200 : 404)
+      .set('X-Robots-Tag', 'noindex')
+      .send(renderLandingPage(context, content ?? NOT_FOUND_CONTENT));
+  });
+}
