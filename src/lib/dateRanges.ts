@@ -1,0 +1,7 @@
+import { eachDayOfInterval, formatISO, parseISO } from 'date-fns';
+
+/** Every `YYYY-MM-DD` date from `firstDate` to `lastDate`, inclusive. */
+export function listDates(firstDate: string, lastDate: string): string[] {
+  const days = eachDayOfInterval({ start: parseISO(firstDate), end: parseISO(lastDate) });
+  return days.map((day) => formatISO(day, { representation: 'date' }));
+}
