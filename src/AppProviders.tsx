@@ -5,7 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from '@/api/queryClient';
 import { ConfirmationHost } from '@/components/ConfirmationHost';
 import { showErrorToast, ToastHost } from '@/components/ToastHost';
@@ -32,7 +32,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
 
   return (
     <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>

@@ -1,5 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { useRefreshControl } from './useRefreshControl';
@@ -7,22 +9,38 @@ import { useRefreshControl } from './useRefreshControl';
 /** Keeps a focused input, and the error below it, above the action bar. */
 const FOCUSED_INPUT_OFFSET = 120;
 
+/**
+ * `Screen` already ends above the keyboard, and the scroll view adds an inset of the keyboard's height as well.
+ * Extending it by that height, out of sight, keeps the inset from showing as blank space.
+ */
+function KeyboardInsetClip({ children }: PropsWithChildren) {
+  const { height: negativeKeyboardHeight } = useReanimatedKeyboardAnimation();
+  const extension = useAnimatedStyle(() => ({ marginBottom: negativeKeyboardHeight.value }));
+  return (
+    <View style={{ flex: 1, overflow: 'hidden' }}>
+      <Animated.View style={[{ flex: 1 }, extension]}>{children}</Animated.View>
+    </View>
+  );
+}
+
 /** The scrolling content of a screen, inside the gutter and with even gaps. */
 export function ScrollBody({ onRefresh, children }: PropsWithChildren<{ onRefresh?: () => Promise<unknown> }>) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_INPUT_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={{
-        flexGrow: 1,
-        gap: spacing.lg,
-        paddingHorizontal: SCREEN_GUTTER,
-        paddingBottom: insets.bottom + spacing.lg,
-      }}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <KeyboardInsetClip>
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_INPUT_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={useRefreshControl(onRefresh)}
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: spacing.lg,
+          paddingHorizontal: SCREEN_GUTTER,
+          paddingBottom: insets.bottom + spacing.lg,
+        }}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </KeyboardInsetClip>
   );
 }

@@ -68,7 +68,10 @@ export function Sheet({ isOpen, onClose, title, subtitle, hasCustomHeader, child
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
       animationConfigs={{ duration: MOTION_DURATION_MS }}
+      // An edge-to-edge window does not resize for the keyboard, so the sheet has to move itself.
+      android_keyboardInputMode="adjustPan"
       keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

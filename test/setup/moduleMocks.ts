@@ -17,7 +17,15 @@ jest.mock(
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: { name: 'Samespot', scheme: 'samespot', version: '1.0.0' } },
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: {
+      name: 'Samespot',
+      scheme: 'samespot',
+      version: '1.0.0',
+      extra: { apiUrl: 'https://api.samespot.test' },
+    },
+  },
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));

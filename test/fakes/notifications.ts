@@ -1,0 +1,14 @@
+/* Replaces expo-notifications, whose Android modules jest-expo does not mock. */
+
+export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date' };
+
+export const setNotificationHandler = jest.fn();
+export const setNotificationChannelAsync = jest.fn();
+export const getPermissionsAsync = jest.fn(async () => ({ granted: true }));
+export const requestPermissionsAsync = jest.fn(async () => ({ granted: true }));
+export const scheduleNotificationAsync = jest.fn();
+export const cancelAllScheduledNotificationsAsync = jest.fn();
+export const getLastNotificationResponse = jest.fn(() => null);
+export const clearLastNotificationResponse = jest.fn();
+export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
