@@ -18,17 +18,17 @@ function isUpcoming(localDateTime: LocalDateTime, timeZone: string): boolean {
 
 /** The first preset window from `preferredDate` on that has not started, on a day without a plan at `place`. */
 export function buildDefaultValues(place: PlaceDetail, preferredDate = place.today): PlanValues {
-  const { defaultActivityType: activityType, lastPlanDate, ownPlans, timeZone } = place;
+  const { defaultActivityType: activityType, today, lastPlanDate, ownPlans, timeZone } = place;
   const dayPeriods: DayPeriod[] = EVENING_ACTIVITY_TYPES.includes(activityType)
     ? ['evening']
     : ['morning', 'afternoon', 'evening'];
   const buildValues = (date: string, dayPeriod: DayPeriod) => ({ date, ...PRESET_WINDOWS[dayPeriod], activityType });
 
-  const firstAvailable = listDates(preferredDate, lastPlanDate)
-    .filter((date) => !ownPlans.some((plan) => plan.date === date))
+  const firstAvailable = listDates(today, lastPlanDate)
+    .filter((date) => date >= preferredDate && !ownPlans.some((plan) => plan.date === date))
     .flatMap((date) => dayPeriods.map((dayPeriod) => buildValues(date, dayPeriod)))
     .find(({ date, windowStart }) => isUpcoming({ date, time: windowStart }, timeZone));
-  return firstAvailable ?? buildValues(preferredDate, 'evening');
+  return firstAvailable ?? buildValues(lastPlanDate, 'evening');
 }
 
 function getWindowError(values: PlanValues, timeZone: string, { planMaxHours }: Rules['limits']): string | undefined {

@@ -28,6 +28,12 @@ export function formatDayPeriod({ date, dayPeriod }: Pick<OwnPlan, 'date' | 'day
   return `${countDaysUntil(date, timeZone) === 0 ? 'This' : formatDay(date, timeZone)} ${dayPeriod}`;
 }
 
+/** A day inside a sentence: "today", "tomorrow" or "on Monday". */
+export function formatDayPhrase(date: string, timeZone: string): string {
+  const dayName = formatDay(date, timeZone);
+  return Math.abs(countDaysUntil(date, timeZone)) <= 1 ? dayName.toLowerCase() : `on ${dayName}`;
+}
+
 /** "10:00–12:00", with the zone's name when the phone's differs. */
 export function formatPlanWindow({ windowStart, windowEnd, startsAt, place }: OwnPlan): string {
   return appendTimeZone(`${formatLocalTime(windowStart)}–${formatLocalTime(windowEnd)}`, startsAt, place.timeZone);

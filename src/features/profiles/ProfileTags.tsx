@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import type { Intent, ProfileSummary } from '@/api/generated';
 import { Row } from '@/components/layout';
 import { Tag } from '@/components/Tag';
@@ -10,11 +11,16 @@ export function IntentTag({ intent }: { intent: Intent }) {
   return <Tag {...INTENT_STYLES[isFriendsOnly ? 'friends' : intent]} />;
 }
 
-export function ProfileTags({ profile }: { profile: Pick<ProfileSummary, 'intent' | 'billPref'> }) {
+/** `children` are further tags. */
+export function ProfileTags({
+  profile,
+  children,
+}: PropsWithChildren<{ profile: Pick<ProfileSummary, 'intent' | 'billPref'> }>) {
   return (
     <Row gap="xxs" isWrapping>
       <IntentTag intent={profile.intent} />
       <Tag icon="receipt-outline" label={BILL_PREFERENCE_LABELS[profile.billPref]} />
+      {children}
     </Row>
   );
 }
