@@ -1,5 +1,5 @@
 import { createContext, use, type ComponentType } from 'react';
-import type { Coordinates } from '@/api/generated';
+import type { Coordinates, MemberNotification } from '@/api/generated';
 import type { MapViewProps } from './mapView';
 
 export type Unsubscribe = () => void;
@@ -77,6 +77,11 @@ export interface ReminderService {
   onOpen: (listener: (path: string) => void) => Unsubscribe;
 }
 
+export interface PushGateway {
+  register: (token: string) => Promise<void>;
+  onReceive: (listener: (notification: MemberNotification) => void) => Unsubscribe;
+}
+
 /** Shown while mounted. Values are `YYYY-MM-DD` in date mode and `HH:mm` in time mode, so no time zone applies. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -100,6 +105,7 @@ export interface PlatformServices {
   photoLibrary: PhotoLibrary;
   shareSheet: ShareSheet;
   reminders: ReminderService;
+  pushGateway: PushGateway;
   /** Opens the calendar's own editor with `entry` filled in. */
   addCalendarEntry: (entry: CalendarEntry) => Promise<'opened' | 'permission_denied'>;
   openDirections: (destination: Coordinates & { name: string }) => Promise<void>;

@@ -1,4 +1,5 @@
 import type { KeyValueStorage, PlatformServices } from '@/platform/services';
+import { FakePushGateway } from '../../dev/fakes/FakePushGateway';
 import { API_URL } from '../api';
 import { HELSINKI_CENTER } from '../builders/place';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
@@ -44,6 +45,7 @@ export function createFakeServices(overrides: ServiceOverrides = {}): PlatformSe
     tokenStorage: { readToken: jest.fn(async () => null), writeToken: jest.fn(async () => {}) },
     keyValueStorage: createMemoryStorage(),
     network: createFakeNetwork(true),
+    pushGateway: new FakePushGateway(),
     addCalendarEntry: jest.fn(async () => 'opened'),
     openDirections: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),

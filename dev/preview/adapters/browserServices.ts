@@ -5,6 +5,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { location } from './location';
 import { network } from './network';
 import { photoLibrary } from './photoLibrary';
+import { pushGateway } from './pushGateway';
 import { reminders } from './reminders';
 import { shareSheet } from './shareSheet';
 import { keyValueStorage, tokenStorage } from './storage';
@@ -20,6 +21,7 @@ export const browserServices: PlatformServices = {
   photoLibrary,
   shareSheet,
   reminders,
+  pushGateway,
   async addCalendarEntry(entry) {
     if (useDeviceStore.getState().calendarPermission === 'denied') return 'permission_denied';
     appendDeviceLog('calendar', `${entry.title}, ${entry.startsAt.toISOString()}, ${entry.location}`);

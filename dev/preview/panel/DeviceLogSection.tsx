@@ -1,3 +1,5 @@
+import { buildTestNotification } from '../../fakes/FakePushGateway';
+import { pushGateway } from '../adapters/pushGateway';
 import { updateDevice, useDeviceStore } from '../deviceStore';
 
 export function DeviceLogSection() {
@@ -16,6 +18,7 @@ export function DeviceLogSection() {
           {title} <small>Reminder for {new Date(firesAt).toLocaleString()}</small>
         </button>
       ))}
+      <button onClick={() => pushGateway.emitNotification(buildTestNotification())}>Send a test notification</button>
     </section>
   );
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Linking } from 'react-native';
 import type { PlatformServices } from '../services';
+import { socketPushGateway } from '../socketPushGateway';
 import { resolveApiUrl } from './apiUrl';
 import { addCalendarEntry } from './calendar';
 import { openDirections } from './directions';
@@ -25,6 +26,7 @@ export const nativeServices: PlatformServices = {
   photoLibrary,
   shareSheet,
   reminders,
+  pushGateway: socketPushGateway,
   addCalendarEntry,
   openDirections,
   openSettings: () => Linking.openSettings(),

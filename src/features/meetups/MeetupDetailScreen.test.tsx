@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse, mockApi } from '@test/api';
+import { buildMeetup } from '@test/builders/meetup';
+import { buildProfileSummary } from '@test/builders/profile';
+import { renderScreen } from '@test/renderScreen';
+import { MeetupDetailScreen } from './MeetupDetailScreen';
+
+const CHECKED_IN_AT = '2027-01-13T10:00:00.000Z';
+
+async function renderMeetup(overrides = {}, options = {}) {
+  mockApi('getMeetup', buildMeetup(overrides));
+  const result = await renderScreen(MeetupDetailScreen, { params: { meetupId: 'meetup-1' }, ...options });
+  await screen.findByRole('heading', { name: 'Café Aalto' });
+  return result;
+}
+
+const getCheckinButton = () => screen.getByRole('button', { name: 'Check in and earn 10 coins' });
+
+it('counts down to the start', async () => {
+  await renderMeetup();
+
+  expect(screen.getByText('Starts in 12 minutes')).toBeOnTheScreen();
+});
+
+it("shows the partner's check-in", async () => {
+  await renderMeetup({ otherParticipants: [{ profile: buildProfileSummary(), isOrganizer: true, isCheckedIn: true }] });
+
+  expect(screen.getByText('Checked in')).toBeOnTheScreen();
+});
+
+it.each([
+  { status: 'completed', checkedInAt: CHECKED_IN_AT, expectedText: 'You met!' },
+  { status: 'missed', checkedInAt: CHECKED_IN_AT, expectedText: 'Only you checked in' },
+  { status: 'missed', checkedInAt: null, expectedText: 'Check-in has closed' },
+  { status: 'cancelled', checkedInAt: null, expectedText: 'This meetup was cancelled' },
+])('shows "$expectedText" for a $status meetup', async ({ expectedText, ...state }) => {
+  await renderMeetup({ ...state, allowedActions: ['open_chat'] });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it("adds a calendar entry with the place's time zone and address", async () => {
+  const { user, services } = await renderMeetup();
+
+  await user.press(screen.getByRole('button', { name: 'Calendar' }));
+
+  expect(services.addCalendarEntry).toHaveBeenCalledWith(
+    expect.objectContaining({ timeZone: 'Europe/Helsinki', location: 'Café Aalto, Pohjoisesplanadi 39' }),
+  );
+});
+
+it('shares who, where and when', async () => {
+  const { user, services } = await renderMeetup();
+
+  await user.press(screen.getByRole('button', { name: /Tell someone you trust/ }));
+
+  expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+    "I'm meeting Aino (27) from Samespot.\nWhere: Café Aalto, Pohjoisesplanadi 39\nWhen: Wednesday 13 January, 12:12 (Helsinki time)",
+  );
+});
+
+it('cancels after a confirmation', async () => {
+  const requests = mockApi('cancelMeetup', buildMeetup({ status: 'cancelled' }));
+  const { user } = await renderMeetup();
+
+  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await user.press(screen.getByRole('button', { name: 'Cancel meetup' }));
+
+  expect(requests).toHaveLength(1);
+});
+
+describe('check-in', () => {
+  it('shows the reward after the server accepts the position', async () => {
+    mockApi('createCheckin', buildMeetup({ checkedInAt: CHECKED_IN_AT }));
+    const { user } = await renderMeetup();
+
+    await user.press(getCheckinButton());
+
+    expect(await screen.findByText(/10 coins are in your wallet/)).toBeOnTheScreen();
+  });
+
+  it('is disabled with a reason before the window opens', async () => {
+    await renderMeetup({ allowedActions: ['open_chat', 'cancel'] });
+
+    expect(getCheckinButton()).toBeDisabled();
+    expect(screen.getByText('Check-in opens 30 minutes before the start.')).toBeOnTheScreen();
+  });
+
+  it('is disabled with a reason while offline', async () => {
+    const { setOnline } = await renderMeetup();
+
+    await setOnline(false);
+
+    expect(getCheckinButton()).toBeDisabled();
+    expect(screen.getByText('Checking in needs a connection.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['checkin_too_early', /too early/],
+    ['checkin_too_late', /too late/],
+    ['checkin_too_far', /within 150 m/],
+    ['checkin_inaccurate', /isn't precise enough/],
+  ] as const)('explains the error %s', async (code, expectedText) => {
+    mockApi('createCheckin', createErrorResponse(code, { radiusMeters: 150 }));
+    const { user } = await renderMeetup();
+
+    await user.press(getCheckinButton());
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['approximate_only', /Turn on Precise Location/],
+    ['unavailable', /Location is turned on/],
+    ['timeout', /took too long/],
+  ])('explains the position failure %s', async (failure, expectedText) => {
+    const { user } = await renderMeetup({}, { services: { location: { requestPosition: async () => ({ failure }) } } });
+
+    await user.press(getCheckinButton());
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens Settings when the permission is denied', async () => {
+    const location = { requestPosition: async () => ({ failure: 'permission_denied' }) };
+    const { user, services } = await renderMeetup({}, { services: { location } });
+
+    await user.press(getCheckinButton());
+    await user.press(await screen.findByRole('button', { name: 'Open Settings' }));
+
+    expect(services.openSettings).toHaveBeenCalled();
+  });
+});

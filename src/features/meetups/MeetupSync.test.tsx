@@ -1,0 +1,48 @@
+import { waitFor } from '@testing-library/react-native';
+import { mockApi } from '@test/api';
+import { buildMeetup } from '@test/builders/meetup';
+import { buildPage } from '@test/builders/page';
+import { renderScreen } from '@test/renderScreen';
+import { emitServerEvent } from '@test/socket';
+import { MeetupSync } from './MeetupSync';
+
+const startsAt = '2027-01-14T17:00:00.000Z';
+
+async function renderSync(meetupOverrides = {}, reminders = {}) {
+  mockApi('listUpcomingMeetups', buildPage([buildMeetup({ startsAt, ...meetupOverrides })]));
+  const { services } = await renderScreen(MeetupSync, { services: { reminders } });
+  await waitFor(() => expect(services.reminders.replaceReminders).toHaveBeenCalled());
+  return services.reminders;
+}
+
+it('schedules a reminder one hour before a meetup', async () => {
+  const reminders = await renderSync();
+
+  expect(reminders.replaceReminders).toHaveBeenLastCalledWith([
+    expect.objectContaining({ firesAt: new Date('2027-01-14T16:00:00Z'), path: '/meetup/meetup-1' }),
+  ]);
+});
+
+it('schedules no reminder for a meetup less than an hour ahead', async () => {
+  const reminders = await renderSync({ startsAt: '2027-01-13T10:59:00.000Z' });
+
+  expect(reminders.replaceReminders).toHaveBeenLastCalledWith([]);
+});
+
+it('requests the permission for the first reminder', async () => {
+  const reminders = await renderSync({}, { getPermission: async () => 'undetermined' });
+
+  expect(reminders.requestPermission).toHaveBeenCalled();
+});
+
+it.each([
+  ['match', {}],
+  ['event', { partner: null, event: { id: 'event-1', title: 'Jazz night', endsAt: startsAt } }],
+])("removes the reminder when a %s's meetup is cancelled", async (_kind, overrides) => {
+  const reminders = await renderSync(overrides);
+  mockApi('listUpcomingMeetups', buildPage([]));
+
+  await emitServerEvent('meetup:update', { meetupId: 'meetup-1', threadId: 'thread-1', status: 'cancelled', startsAt });
+
+  await waitFor(() => expect(reminders.replaceReminders).toHaveBeenLastCalledWith([]));
+});

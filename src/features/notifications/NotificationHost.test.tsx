@@ -1,0 +1,42 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { advanceTime } from '@test/device';
+import { renderScreen } from '@test/renderScreen';
+import { buildTestNotification, FakePushGateway } from '../../../dev/fakes/FakePushGateway';
+import { NotificationHost } from './NotificationHost';
+
+const MESSAGE = buildTestNotification({ kind: 'message', threadId: 'thread-1', messagePreview: 'On my way' });
+
+async function renderHost(options = {}) {
+  const pushGateway = new FakePushGateway();
+  const result = await renderScreen(NotificationHost, { services: { pushGateway }, ...options });
+  act(() => pushGateway.emitNotification(MESSAGE));
+  return { ...result, pushGateway };
+}
+
+it('registers one token', async () => {
+  const { pushGateway } = await renderHost();
+
+  await waitFor(() => expect(pushGateway.registeredTokens).toHaveLength(1));
+});
+
+it('opens the chat from a message banner', async () => {
+  const { user, onNavigate } = await renderHost();
+
+  await user.press(screen.getByRole('button', { name: 'Open notification' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Chat', { threadId: 'thread-1' });
+});
+
+it('hides the banner after 5 seconds', async () => {
+  await renderHost();
+
+  await advanceTime(5000);
+
+  expect(screen.queryByText('On my way')).not.toBeOnTheScreen();
+});
+
+it('shows no banner for the open thread', async () => {
+  await renderHost({ params: { threadId: 'thread-1' } });
+
+  expect(screen.queryByText('On my way')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,48 @@
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { getData } from '@/api/client';
+import {
+  getNotificationSettings,
+  listNotifications,
+  markNotificationsRead,
+  updateNotificationSettings,
+  type NotificationSettingsUpdate,
+} from '@/api/generated';
+import { usePagedQuery } from '@/api/pagination';
+import type { OperationId } from '@/api/queryClient';
+
+export const NOTIFICATION_OPERATIONS: OperationId[] = ['listNotifications', 'getBadgeCounts'];
+
+const settingsQuery = queryOptions({
+  queryKey: ['getNotificationSettings'],
+  queryFn: () => getData(getNotificationSettings()),
+});
+
+export function useNotifications() {
+  return usePagedQuery({
+    queryKey: ['listNotifications'],
+    fetchPage: (cursor) => listNotifications({ query: { cursor } }),
+    meta: { isPersisted: true },
+  });
+}
+
+/** Mutating without `ids` marks every notification. */
+export function useMarkNotificationsRead() {
+  return useMutation({
+    mutationFn: (ids: string[] | undefined) => markNotificationsRead({ body: { ids } }),
+    meta: { invalidates: NOTIFICATION_OPERATIONS },
+  });
+}
+
+export function useNotificationSettings() {
+  return useQuery(settingsQuery);
+}
+
+export function useUpdateNotificationSettings() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    // Updates run one at a time, so that the last response holds all of them.
+    scope: { id: 'updateNotificationSettings' },
+    mutationFn: (body: NotificationSettingsUpdate) => getData(updateNotificationSettings({ body })),
+    onSuccess: (settings) => queryClient.setQueryData(settingsQuery.queryKey, settings),
+  });
+}
