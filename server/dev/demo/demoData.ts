@@ -5,6 +5,7 @@ import { createChats } from './chats.ts';
 import { createEvents } from './events.ts';
 import { createLikesAndMatches } from './matches.ts';
 import { createMembers } from './members.ts';
+import { createModerationHistory } from './moderation.ts';
 import { createOffers } from './offers.ts';
 import { findOrCreatePlaces } from './places.ts';
 import { createPlans } from './plans.ts';
@@ -31,6 +32,7 @@ export async function createDemoData(context: Context) {
   const matches = await createLikesAndMatches(demo);
   const meetups = await createChats(demo, matches);
   const events = await createEvents(demo);
+  await createModerationHistory(demo);
   await markOlderNotificationsRead(context, members.sofia.id);
   // Last, because the offers mark the data as complete.
   await createOffers(demo);

@@ -38,5 +38,5 @@ export function renderPortrait(appearance: Appearance, variantIndex: number, siz
     clothingColor: selectVariant(CLOTHING_COLORS),
     backgroundColor: selectVariant(BACKGROUND_COLORS),
   });
-  return sharp(Buffer.from(avatar.toString())).png().toBuffer();
+  return sharp(Buffer.from(avatar.toString())).png({ compressionLevel: 0 }).toBuffer();
 }
