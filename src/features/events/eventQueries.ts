@@ -1,8 +1,19 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { getData } from '@/api/client';
-import { getEvent, listPlaceEvents } from '@/api/generated';
+import {
+  getEvent,
+  listInvitableMatches,
+  listNearbyEvents,
+  listOwnEvents,
+  listPlaceEvents,
+  type ListOwnEventsData,
+} from '@/api/generated';
 import { usePagedQuery } from '@/api/pagination';
 import type { OperationId } from '@/api/queryClient';
+import { useDistanceOrigin } from '@/features/map/useDistanceOrigin';
+import { useNearbyOrigin } from './hooks/useNearbyOrigin';
+
+export type OwnEventFilter = Required<Pick<ListOwnEventsData['query'], 'role' | 'period'>>;
 
 /** Everything that shows an event or who attends it. */
 export const EVENT_OPERATIONS: OperationId[] = [
@@ -16,18 +27,43 @@ export const EVENT_OPERATIONS: OperationId[] = [
 ];
 
 export function useEvent(eventId: string) {
-  return useQuery(
-    queryOptions({
-      queryKey: ['getEvent', eventId],
-      queryFn: () => getData(getEvent({ path: { id: eventId } })),
-      meta: { isPersisted: true },
-    }),
-  );
+  const origin = useDistanceOrigin();
+  return useQuery({
+    // `origin` affects only the distance. Leaving it out of the key keeps the event available offline.
+    queryKey: ['getEvent', eventId],
+    queryFn: () => getData(getEvent({ path: { id: eventId }, query: origin })),
+    meta: { isPersisted: true },
+  });
+}
+
+export function useNearbyEvents() {
+  const origin = useNearbyOrigin();
+  return usePagedQuery({
+    queryKey: ['listNearbyEvents', origin],
+    fetchPage: (cursor) => listNearbyEvents({ query: { ...origin, cursor } }),
+    meta: { isPersisted: true },
+  });
+}
+
+export function useOwnEvents(filter: OwnEventFilter) {
+  const origin = useDistanceOrigin();
+  return usePagedQuery({
+    queryKey: ['listOwnEvents', filter],
+    fetchPage: (cursor) => listOwnEvents({ query: { ...filter, ...origin, cursor } }),
+    meta: { isPersisted: true },
+  });
 }
 
 export function usePlaceEvents(placeId: string) {
   return usePagedQuery({
     queryKey: ['listPlaceEvents', placeId],
     fetchPage: (cursor) => listPlaceEvents({ path: { id: placeId }, query: { cursor } }),
+  });
+}
+
+export function useInvitableMatches(eventId: string) {
+  return usePagedQuery({
+    queryKey: ['listInvitableMatches', eventId],
+    fetchPage: (cursor) => listInvitableMatches({ path: { id: eventId }, query: { cursor } }),
   });
 }

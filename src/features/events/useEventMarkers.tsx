@@ -11,7 +11,6 @@ import { EventMarkerLabel } from './components/EventMarkerLabel';
 
 const DAYS_PER_WEEK = 7;
 const VIEWPORT_CACHE_LIFETIME_MS = 60_000;
-const MARKER_Z_INDEX = 3;
 
 const useLastMarkerList = createPersistedStore<EventMarkerList>({
   storageKey: 'lastEventMarkers',
@@ -55,7 +54,6 @@ export function useEventMarkers(query: ListEventMarkersData['query'] | undefined
         accessibilityLabel: `Event: ${marker.title}, ${formatDateTime(marker.startsAt, marker.timeZone)}`,
         content: <EventMarkerLabel text={text} />,
         contentKey: text,
-        zIndex: MARKER_Z_INDEX,
         onPress: () => navigation.navigate('EventDetail', { eventId: marker.id }),
       };
     });

@@ -1,10 +1,10 @@
 import { listNearbyOffers, listPlaceOffers, type Coordinates, type PlaceCategory } from '@/api/generated';
 import { usePagedQuery } from '@/api/pagination';
 
-export function useNearbyOffers(center: Coordinates, category: PlaceCategory | undefined) {
+export function useNearbyOffers(origin: Coordinates, category: PlaceCategory | undefined) {
   return usePagedQuery({
-    queryKey: ['listNearbyOffers', { ...center, category }],
-    fetchPage: (cursor) => listNearbyOffers({ query: { ...center, category, cursor } }),
+    queryKey: ['listNearbyOffers', { ...origin, category }],
+    fetchPage: (cursor) => listNearbyOffers({ query: { ...origin, category, cursor } }),
     meta: { isPersisted: category === undefined },
   });
 }

@@ -29,8 +29,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentSurface,
   },
   floating: {
-    minHeight: sizes.input,
-    borderRadius: radii.lg,
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.md,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },

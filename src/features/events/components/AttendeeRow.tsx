@@ -1,0 +1,67 @@
+import type { EventDetail, ProfileSummary } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { confirmAction } from '@/components/ConfirmationHost';
+import { Column, Row } from '@/components/layout';
+import { Chevron, ListRow } from '@/components/ListRow';
+import { Tag } from '@/components/Tag';
+import { formatNameAndAge } from '@/features/profiles/profileLabels';
+import { IntentTag } from '@/features/profiles/ProfileTags';
+import { useRemoveAttendee } from '../eventMutations';
+import { useOpenAttendee } from '../hooks/useOpenAttendee';
+
+export const ATTENDEE_AVATAR_SIZE = 56;
+
+interface AttendeeRowProps {
+  event: EventDetail;
+  attendee: ProfileSummary;
+}
+
+function RemoveButton({ event, attendee }: AttendeeRowProps) {
+  const removal = useRemoveAttendee(event.id, attendee);
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirmAction({
+      title: `Remove ${attendee.firstName}?`,
+      message: `They get their ${event.joinCost} coins back, leave the group chat and can't join again.`,
+      confirmLabel: 'Remove and refund',
+      isDestructive: true,
+    });
+    if (isConfirmed) removal.mutate();
+  }
+
+  return (
+    <Button
+      label="Remove"
+      accessibilityLabel={`Remove ${attendee.firstName}`}
+      variant="secondary"
+      isCompact
+      isLoading={removal.isPending}
+      onPress={() => void confirmRemoval()}
+    />
+  );
+}
+
+export function AttendeeRow({ event, attendee }: AttendeeRowProps) {
+  const openAttendee = useOpenAttendee();
+  const isHost = attendee.id === event.host.id;
+  const canRemove = event.actions.canRemoveAttendees && !isHost;
+  return (
+    <Row gap="xs">
+      <Column isFlexible>
+        <ListRow
+          leading={<Avatar photo={attendee.photo} size={ATTENDEE_AVATAR_SIZE} />}
+          title={formatNameAndAge(attendee)}
+          trailing={!canRemove && <Chevron />}
+          onPress={() => openAttendee(attendee.id)}
+        >
+          <Row gap="xxs" isWrapping>
+            {isHost && <Tag icon="star" label="Host" tone="accent" />}
+            <IntentTag intent={attendee.intent} />
+          </Row>
+        </ListRow>
+      </Column>
+      {canRemove && <RemoveButton event={event} attendee={attendee} />}
+    </Row>
+  );
+}

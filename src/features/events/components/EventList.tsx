@@ -1,0 +1,70 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+import type { EventSummary } from '@/api/generated';
+import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
+import { Column } from '@/components/layout';
+import { PagedList } from '@/components/PagedList';
+import { SectionHeader } from '@/components/SectionHeader';
+import { ShowMoreButton } from '@/components/ShowMoreButton';
+import { SkeletonCards } from '@/components/Skeleton';
+import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { formatDayHeading, getStartDate } from '../eventLabels';
+import { useOwnEvents } from '../eventQueries';
+import { EventCard } from './EventCard';
+import { EventRow } from './EventRow';
+
+type EventListQuery = UseInfiniteQueryResult<EventSummary[]>;
+
+function Invitations({ query }: { query: EventListQuery }) {
+  return (
+    <Column gap="sm" style={styles.invitations}>
+      <SectionHeader title="Invitations" />
+      {query.data?.map((event) => (
+        <EventRow key={event.id} event={event} note={`${event.host.firstName} invited you`} />
+      ))}
+      <ShowMoreButton query={query} label="More invitations" />
+    </Column>
+  );
+}
+
+function renderEvent(event: EventSummary, previousEvent: EventSummary | undefined) {
+  const isFirstOfDay = !previousEvent || getStartDate(previousEvent) !== getStartDate(event);
+  return (
+    <Column gap="sm">
+      {isFirstOfDay && (
+        <View style={previousEvent && styles.laterDay}>
+          <SectionHeader title={formatDayHeading(event)} />
+        </View>
+      )}
+      <EventCard event={event} />
+    </Column>
+  );
+}
+
+interface EventListProps {
+  query: EventListQuery;
+  emptyState: EmptyStateProps;
+  /** Puts the member's open invitations on top. */
+  showsInvitations: boolean;
+}
+
+/** Events grouped by day. */
+export function EventList({ query, emptyState, showsInvitations }: EventListProps) {
+  const invitations = useOwnEvents({ role: 'invited', period: 'upcoming' });
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={({ id }) => id}
+      renderItem={renderEvent}
+      header={showsInvitations && invitations.data?.length ? <Invitations query={invitations} /> : undefined}
+      skeleton={<SkeletonCards height={246} />}
+      emptyState={<EmptyState {...emptyState} />}
+      onRefresh={invitations.refetch}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  invitations: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.lg },
+  laterDay: { marginTop: spacing.xs },
+});

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { EventDetail } from '@/api/generated';
+import { Celebration } from '@/components/Celebration';
+import { HeroPanel } from '@/components/HeroPanel';
+import { Column, Row } from '@/components/layout';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useRefreshControl } from '@/components/useRefreshControl';
+import { spacing } from '@/design/tokens';
+import { IntentTag } from '@/features/profiles/ProfileTags';
+import { InsufficientCoinsSheet } from '@/features/wallet/InsufficientCoinsSheet';
+import { EventCover } from '../components/EventCover';
+import { formatEventBill } from '../eventLabels';
+import { useJoinEvent } from '../eventMutations';
+import { AttendeePreview } from './AttendeePreview';
+import { EventFacts } from './EventFacts';
+import { EventHeader } from './EventHeader';
+import { EventStatusNotice } from './EventStatusNotice';
+import { InviteSheet } from './InviteSheet';
+import { JoinBar } from './JoinBar';
+import { ParticipantActions } from './ParticipantActions';
+import { ParticipantBar } from './ParticipantBar';
+
+export const HERO_HEIGHT = 176;
+
+interface EventDetailViewProps {
+  event: EventDetail;
+  isJustPublished: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function EventDetailView({ event, isJustPublished, onRefresh }: EventDetailViewProps) {
+  const refreshControl = useRefreshControl(onRefresh);
+  const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(isJustPublished);
+  const join = useJoinEvent(event.id);
+  const notice = <EventStatusNotice event={event} />;
+  return (
+    <>
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <HeroPanel hero={<EventCover cover={event.cover} category={event.place.category} />} heroHeight={HERO_HEIGHT}>
+          <Column gap="xs">
+            <Row gap="xxs" isWrapping>
+              <IntentTag intent={event.intent} />
+              <Tag icon="receipt-outline" label={formatEventBill(event)} />
+            </Row>
+            <Text role="heading" variant="title">
+              {event.title}
+            </Text>
+          </Column>
+          {join.isSuccess && event.role === 'joined' ? <Celebration>{notice}</Celebration> : notice}
+          <EventFacts event={event} />
+          <ParticipantActions event={event} />
+          {event.description ? <Text selectable>{event.description}</Text> : null}
+          <AttendeePreview event={event} />
+        </HeroPanel>
+      </ScrollView>
+      <EventHeader event={event} />
+      {event.threadId ? (
+        <ParticipantBar event={event} threadId={event.threadId} onInvite={() => setIsInviteSheetOpen(true)} />
+      ) : (
+        <JoinBar event={event} isJoining={join.isPending} onJoin={join.mutate} />
+      )}
+      <InviteSheet
+        event={event}
+        title={isJustPublished ? 'Your event is live' : 'Invite people'}
+        isOpen={isInviteSheetOpen && event.actions.canInvite}
+        onClose={() => setIsInviteSheetOpen(false)}
+      />
+      <InsufficientCoinsSheet error={join.error} onClose={join.reset} actionLabel="Joining" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.lg } });
