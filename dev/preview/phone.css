@@ -56,3 +56,8 @@ body:has(.system-bars) > [style*='safe-area-inset'] {
   margin: auto;
   border-radius: 3px;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,15 +1,16 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import type { MeetupDetail } from '@/api/generated';
+import { HeroHeader, useHeroScroll } from '@/components/HeroHeader';
 import { HeroPanel } from '@/components/HeroPanel';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { FloatingHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/design/tokens';
 import { PlaceMap } from '@/features/places/PlaceMap';
 import { MeetupActionBar } from './components/MeetupActionBar';
 import { MeetupHeading } from './components/MeetupHeading';
+import { MeetupMenu } from './components/MeetupMenu';
 import { MeetupShortcuts } from './components/MeetupShortcuts';
 import { MeetupStatusNotice } from './components/MeetupStatusNotice';
 import { MeetupTerms } from './components/MeetupTerms';
@@ -18,10 +19,10 @@ import { useMeetup } from './meetupQueries';
 
 const HERO_HEIGHT = 216;
 
-function MeetupContent({ meetup }: { meetup: MeetupDetail }) {
+function MeetupContent({ meetup, onScroll }: { meetup: MeetupDetail } & Pick<ScrollViewProps, 'onScroll'>) {
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView onScroll={onScroll} scrollEventThrottle={16} contentContainerStyle={styles.content}>
         <HeroPanel
           heroHeight={HERO_HEIGHT}
           hero={<PlaceMap place={meetup.place} radiusMeters={meetup.checkinRadiusMeters} />}
@@ -51,12 +52,15 @@ function MeetupSkeleton() {
 
 export function MeetupDetailScreen({ route }: StaticScreenProps<{ meetupId: string }>) {
   const query = useMeetup(route.params.meetupId);
+  const { isHeroHidden, onScroll } = useHeroScroll(HERO_HEIGHT);
   return (
     <Screen>
       <QueryView query={query} skeleton={<MeetupSkeleton />}>
-        {(meetup) => <MeetupContent key={meetup.id} meetup={meetup} />}
+        {(meetup) => <MeetupContent key={meetup.id} meetup={meetup} onScroll={onScroll} />}
       </QueryView>
-      <FloatingHeader />
+      <HeroHeader title="Meetup" isHeroHidden={isHeroHidden}>
+        {query.data && <MeetupMenu meetup={query.data} isFloating={!isHeroHidden} />}
+      </HeroHeader>
     </Screen>
   );
 }

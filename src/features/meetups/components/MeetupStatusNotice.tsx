@@ -21,12 +21,5 @@ export function MeetupStatusNotice({ meetup }: { meetup: MeetupDetail }) {
     );
   }
   if (isMeetupOpen(meetup)) return null;
-  return (
-    <Notice
-      icon="time"
-      tone="muted"
-      title="Check-in has closed"
-      subtitle="There's no penalty. Plans change, and so does GPS."
-    />
-  );
+  return <Notice icon="time" tone="muted" title="Check-in has closed" subtitle="Plans change. There's no penalty." />;
 }
