@@ -3,6 +3,7 @@ import { buildTimeKeysetClauses, getTimeKeysetBindings } from '../../db/timeKeys
 import type { PlaceCategory } from '../places/place.schemas.ts';
 import { buildPlaceSummarySubquery } from '../places/placeSummarySubquery.ts';
 import { buildProfileSummaryJson, type ProfileSummaryRow } from '../profiles/profile.serializer.ts';
+import { buildProposalSubquery, type ProposalRow } from '../proposals/proposal.serializer.ts';
 import { MESSAGE_JSON, type MessageRow } from './message.serializer.ts';
 import type { SendRefusal, ThreadDetail, ThreadQuery, ThreadSummary } from './thread.schemas.ts';
 import {
@@ -23,8 +24,9 @@ export interface ThreadSummaryRow extends Pick<ThreadSummary, 'id' | 'kind' | 'i
   lastActivityAt: Date;
 }
 
-type DetailField = 'intent' | 'place' | 'memberCount' | 'lastReadSequence' | 'partnerReadReceipt' | 'pendingProposalId';
-export type ThreadDetailRow = ThreadSummaryRow & Pick<ThreadDetail, DetailField | 'sendRefusal'>;
+type DetailField = 'intent' | 'place' | 'memberCount' | 'lastReadSequence' | 'partnerReadReceipt' | 'sendRefusal';
+export type ThreadDetailRow = ThreadSummaryRow &
+  Pick<ThreadDetail, DetailField> & { pendingProposal: ProposalRow | null };
 
 export interface ThreadAccessRow extends Pick<ThreadSummary, 'kind'> {
   lastSequence: number;
@@ -37,6 +39,10 @@ const FROM_READABLE_THREADS = `
   FROM ${THREAD_TABLES} JOIN threads thread ON thread.id = membership.thread_id WHERE ${READABLE_THREAD_CONDITION}`;
 
 const IS_LOCKED_EXPRESSION = '(match.chat_unlocked IS FALSE)';
+
+const PENDING_PROPOSAL_ID_SUBQUERY = `(
+  SELECT id FROM proposals WHERE match_id = match.id AND status = 'pending' AND starts_at > $now
+)`;
 
 /** A group's system messages, such as each join, are not worth a badge. */
 const UNREAD_COUNT_SUBQUERY = `(
@@ -85,7 +91,7 @@ export async function selectThreadDetail({ database, clock }: Context, viewerId:
          SELECT json_build_object('sequence', last_read_sequence, 'readAt', last_read_at) FROM thread_members
          WHERE thread_id = thread.id AND profile_id = partner.id AND last_read_at IS NOT NULL
        ) AS "partnerReadReceipt",
-       (SELECT id FROM proposals WHERE match_id = match.id AND status = 'pending' AND starts_at > $now) AS "pendingProposalId"
+       ${buildProposalSubquery(PENDING_PROPOSAL_ID_SUBQUERY)} AS "pendingProposal"
      ${FROM_READABLE_THREADS} AND thread.id = $threadId`,
     { viewerId, threadId, now: clock.now() },
   );

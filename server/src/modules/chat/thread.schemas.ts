@@ -4,6 +4,7 @@ import { idSchema, timestampSchema } from '../../lib/schemas.ts';
 import { photoSchema } from '../media/media.schemas.ts';
 import { placeCategorySchema, placeSummarySchema } from '../places/place.schemas.ts';
 import { intentSchema, profileSummarySchema } from '../profiles/profile.schemas.ts';
+import { proposalCardSchema } from '../proposals/proposal.schemas.ts';
 import { chatMessageSchema } from './message.schemas.ts';
 
 const threadKindSchema = z.enum(['match', 'event']).meta({ id: 'ThreadKind' });
@@ -55,7 +56,7 @@ export const threadDetailSchema = z
     unlockCost: z.int(),
     lastReadSequence: z.int(),
     partnerReadReceipt: readReceiptSchema.or(z.null()),
-    pendingProposalId: idSchema.nullable(),
+    pendingProposal: proposalCardSchema.or(z.null()),
     sendRefusal: sendRefusalSchema.or(z.null()),
     allowedActions: z.array(threadActionSchema),
   })

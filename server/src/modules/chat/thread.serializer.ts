@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { serializePhoto } from '../media/media.serializer.ts';
 import { serializeProfileSummary } from '../profiles/profile.serializer.ts';
+import { serializeProposal } from '../proposals/proposal.serializer.ts';
 import { COIN_COSTS } from '../rules/rules.constants.ts';
 import { serializeMessage } from './message.serializer.ts';
 import type { ThreadDetailRow, ThreadSummaryRow } from './thread.queries.ts';
@@ -24,11 +25,11 @@ export function serializeThreadSummary(context: Context, row: ThreadSummaryRow, 
   };
 }
 
-function listThreadActions({ kind, sendRefusal, pendingProposalId }: ThreadDetailRow): ThreadAction[] {
+function listThreadActions({ kind, sendRefusal, pendingProposal }: ThreadDetailRow): ThreadAction[] {
   if (sendRefusal === 'chat_locked') return ['unlock', 'unmatch'];
   if (kind === 'event') return sendRefusal ? [] : ['send'];
   if (sendRefusal) return ['unmatch'];
-  return pendingProposalId ? ['send', 'unmatch'] : ['send', 'propose', 'unmatch'];
+  return pendingProposal ? ['send', 'unmatch'] : ['send', 'propose', 'unmatch'];
 }
 
 export function serializeThreadDetail(context: Context, row: ThreadDetailRow, viewerId: string): ThreadDetail {
@@ -41,7 +42,7 @@ export function serializeThreadDetail(context: Context, row: ThreadDetailRow, vi
     unlockCost: COIN_COSTS.unlock_chat,
     lastReadSequence: row.lastReadSequence,
     partnerReadReceipt: receipt && { sequence: receipt.sequence, readAt: new Date(receipt.readAt).toISOString() },
-    pendingProposalId: row.pendingProposalId,
+    pendingProposal: row.pendingProposal && serializeProposal(context, row.pendingProposal, viewerId),
     sendRefusal: row.sendRefusal,
     allowedActions: listThreadActions(row),
   };

@@ -25,6 +25,20 @@ const listMessages = async ({ proposer, match }) =>
   (await server.request(proposer).get(`/threads/${match.id}/messages`)).body.items;
 const createUnlockedMatch = (options = {}) => createTestMatch(server, { isUnlocked: true, ...options });
 
+describe('GET /threads/:id', () => {
+  it.each([
+    [{ minutes: 119 }, expect.objectContaining({ isOwn: false, status: 'pending' })],
+    [{ minutes: 120 }, null],
+  ])('has a pendingProposal only before its start, after %j', async (elapsed, expected) => {
+    const { match, recipient } = await createTestProposal(server);
+    server.clock.setTime(server.clock.getTimeAfter(elapsed));
+
+    const { body } = await server.request(recipient).get(`/threads/${match.id}`);
+
+    expect(body.pendingProposal).toEqual(expected);
+  });
+});
+
 describe('POST /proposals', () => {
   it('words the bill and the actions for each member', async () => {
     const match = await createUnlockedMatch();
