@@ -1,0 +1,108 @@
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Message, ThreadDetail } from '@/api/generated';
+import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/layout';
+import { NextPageStatus } from '@/components/PagedList';
+import { QueryView } from '@/components/QueryView';
+import { ScrollBody } from '@/components/ScrollBody';
+import { TextButton } from '@/components/TextButton';
+import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { useOwnProfile } from '@/features/account/ownAccountQueries';
+import { useMessageHistory } from '../messageQueries';
+import { useOutboxMessages } from '../outbox/outboxStore';
+import { RoundButton } from '../thread/RoundButton';
+import { buildTimelineItems } from './timelineItems';
+import { TimelineRow } from './TimelineRow';
+import { TimelineSkeleton } from './TimelineSkeleton';
+import { TypingIndicator } from './TypingIndicator';
+import { useReadReceipt } from './useReadReceipt';
+import { END_THRESHOLD, useTimelineScroll } from './useTimelineScroll';
+
+const NO_MESSAGES: Message[] = [];
+
+const FIRST_MESSAGE_HINTS = {
+  match: 'Write a message, or suggest a time and a place.',
+  event: 'Everyone who joins the event can read this chat.',
+};
+
+/** A thread's messages, with the newest at the bottom. */
+export function Timeline({ thread }: { thread: ThreadDetail }) {
+  const insets = useSafeAreaInsets();
+  const viewerId = useOwnProfile().id;
+  const query = useMessageHistory(thread.id);
+  const history = query.data ?? NO_MESSAGES;
+  const outbox = useOutboxMessages(thread.id);
+  const readReceipt = thread.partnerReadReceipt;
+  const items = useMemo(
+    () => buildTimelineItems({ history, outbox, viewerId, readReceipt }),
+    [history, outbox, viewerId, readReceipt],
+  );
+  const { listRef, isAtEnd, scrollToEnd, trackScroll, trackInsets } = useTimelineScroll(outbox.at(-1)?.clientId);
+  useReadReceipt(thread, history, isAtEnd);
+
+  if (items.length === 0) {
+    return (
+      <QueryView query={query} skeleton={<TimelineSkeleton />} isCompact>
+        {() => (
+          <ScrollBody>
+            <EmptyState isCompact icon="hand-left" title="Say hello" message={FIRST_MESSAGE_HINTS[thread.kind]} />
+            <TypingIndicator threadId={thread.id} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    );
+  }
+
+  return (
+    <Column isFlexible>
+      <FlatList
+        ref={listRef}
+        inverted
+        testID="timeline"
+        data={items}
+        initialNumToRender={20}
+        renderItem={({ item }) => <TimelineRow {...item} viewerId={viewerId} isGroupChat={thread.kind === 'event'} />}
+        renderScrollComponent={(props) => (
+          <KeyboardChatScrollView {...props} inverted offset={insets.bottom} onContentInsetChange={trackInsets} />
+        )}
+        ListHeaderComponent={
+          <View>
+            <TypingIndicator threadId={thread.id} />
+            {query.isError && !query.isFetchNextPageError && (
+              <TextButton label="Couldn't load new messages. Retry" onPress={() => void query.refetch()} />
+            )}
+          </View>
+        }
+        ListFooterComponent={<NextPageStatus query={query} />}
+        onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+        onEndReachedThreshold={0.3}
+        onScroll={trackScroll}
+        maintainVisibleContentPosition={
+          isAtEnd ? undefined : { minIndexForVisible: 0, autoscrollToTopThreshold: END_THRESHOLD }
+        }
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {!isAtEnd && (
+        <View style={styles.endButton}>
+          <RoundButton
+            icon="chevron-down"
+            label="Go to the latest message"
+            variant="inverse"
+            badgeCount={thread.unreadCount}
+            onPress={scrollToEnd}
+          />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.md },
+  endButton: { position: 'absolute', right: SCREEN_GUTTER, bottom: spacing.md },
+});
