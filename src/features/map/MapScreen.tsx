@@ -1,10 +1,43 @@
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/IconButton';
+import { Column } from '@/components/layout';
+import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { useServices } from '@/platform/services';
+import { ClusterSheet } from './components/ClusterSheet';
+import { MAP_HEADER_HEIGHT, MapHeader } from './components/MapHeader';
+import { useMapScreen } from './hooks/useMapScreen';
+import { MapSheet } from './sheet/MapSheet';
+import { useCollapsedSheetHeight } from './sheet/sheetLayout';
 
 export function MapScreen() {
+  const { MapView } = useServices();
+  const { mapProps, sheetProps, contentQuery, clusterSheet, clusterArea, isLocating, showOwnPosition } = useMapScreen();
+  // A banner in the header leaves the padding alone, so that it does not change the viewport.
+  const padding = { top: useSafeAreaInsets().top + MAP_HEADER_HEIGHT, bottom: useCollapsedSheetHeight() };
+  const [headerHeight, setHeaderHeight] = useState(0);
+
   return (
-    <Screen>
-      <ScreenHeader title="Map" />
-    </Screen>
+    <Column isFlexible>
+      <MapView {...mapProps} padding={padding} />
+      <MapHeader contentQuery={contentQuery} onHeightChange={setHeaderHeight} />
+      <View style={[styles.locateButton, { bottom: padding.bottom + spacing.md }]}>
+        <IconButton
+          icon="navigate"
+          label="Show my location"
+          color="brandText"
+          isFloating
+          isDisabled={isLocating}
+          onPress={() => void showOwnPosition()}
+        />
+      </View>
+      <MapSheet {...sheetProps} topInset={Math.max(headerHeight, padding.top)} />
+      <ClusterSheet isOpen={clusterSheet.isOpen} onClose={clusterSheet.close} area={clusterArea} />
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  locateButton: { position: 'absolute', right: SCREEN_GUTTER },
+});

@@ -1,9 +1,10 @@
 import type { Coordinates } from '@/api/generated';
 import type { MapBounds, MapCamera } from '@/platform/mapView';
 
+export const CITY_ZOOM = 14;
 /** About a kilometre across a phone. */
 export const NEIGHBORHOOD_ZOOM = 15;
-export const CITY_ZOOM = 14;
+export const STREET_ZOOM = 17;
 
 const TILE_SIZE = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;

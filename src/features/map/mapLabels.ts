@@ -1,5 +1,10 @@
-import type { MapPlace } from '@/api/generated';
+import type { MapContent, MapPlace } from '@/api/generated';
 import { CATEGORY_STYLES } from '@/design/categories';
+import { formatDate, formatDay, formatLocalTime, getDeviceTimeZone, getToday } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
+import { getLocalDateTime, type Instant } from '@/lib/timeZones';
+
+export const SEARCH_LABEL = 'Search places or cities';
 
 export function formatGoingCount(goingCount: number): string {
   return `${goingCount} going`;
@@ -15,4 +20,31 @@ export function formatCompactCount(count: number): string {
 export function describePlace({ name, category, goingCount }: MapPlace): string {
   const description = `${name}, ${CATEGORY_STYLES[category].label}`;
   return goingCount > 0 ? `${description}, ${formatGoingCount(goingCount)}` : description;
+}
+
+export function formatDateFilter(date: string | undefined, timeZone: string | undefined): string {
+  return date ? formatDay(date, timeZone) : 'Any day';
+}
+
+export function hasPlaces({ places, clusters }: MapContent): boolean {
+  return places.length + clusters.length > 0;
+}
+
+export function formatAreaTitle(content: MapContent | undefined): string {
+  if (!content || content.isBeyondCity) return 'Explore the map';
+  if (!hasPlaces(content)) return 'No places here yet';
+  const { goingCount, isGoingCountPartial } = content;
+  if (goingCount === 0) return 'No plans here yet';
+  return `${isGoingCountPartial ? `${goingCount}+ people` : formatCount(goingCount, 'person', 'people')} going nearby`;
+}
+
+/** "Tomorrow in Helsinki". */
+export function formatAreaSubtitle(content: MapContent | undefined, date: string | undefined): string {
+  const day = formatDateFilter(date, content?.timeZone ?? undefined);
+  return content?.cityName ? `${day} in ${content.cityName}` : day;
+}
+
+export function formatSnapshotAge(loadedAt: Instant): string {
+  const { date, time } = getLocalDateTime(loadedAt, getDeviceTimeZone());
+  return `Showing pins from ${date === getToday() ? formatLocalTime(time) : formatDate(date, 'd MMM')}.`;
 }

@@ -3,10 +3,12 @@ import { getData } from '@/api/client';
 import {
   getMapContent,
   getPlace,
-  listClusterPlaces,
+  listAreaPlaces,
+  listPartners,
   searchLocations,
   type Coordinates,
   type GetMapContentData,
+  type ListPartnersData,
   type PlaceSummary,
 } from '@/api/generated';
 import { usePagedQuery } from '@/api/pagination';
@@ -29,8 +31,15 @@ export function useMapContent(query: AreaQuery | undefined) {
 
 export function useAreaPlaces(query: AreaQuery) {
   return usePagedQuery({
-    queryKey: ['listClusterPlaces', query],
-    fetchPage: (cursor) => listClusterPlaces({ query: { ...query, cursor } }),
+    queryKey: ['listAreaPlaces', query],
+    fetchPage: (cursor) => listAreaPlaces({ query: { ...query, cursor } }),
+  });
+}
+
+export function usePartners(query: ListPartnersData['query']) {
+  return usePagedQuery({
+    queryKey: ['listPartners', query],
+    fetchPage: (cursor) => listPartners({ query: { ...query, cursor } }),
   });
 }
 

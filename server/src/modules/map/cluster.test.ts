@@ -116,8 +116,8 @@ describe('clusters of GET /places', () => {
     );
 
     const bbox = formatBbox((await followZoomTargets(WORLD_BBOX)).clusters[0].bounds);
-    const firstPage = await getBody('/cluster-places', { bbox });
-    const secondPage = await getBody('/cluster-places', { bbox, cursor: firstPage.nextCursor });
+    const firstPage = await getBody('/area-places', { bbox });
+    const secondPage = await getBody('/area-places', { bbox, cursor: firstPage.nextCursor });
 
     expect([...firstPage.items, ...secondPage.items].map(({ name }) => name)).toEqual(names);
   });

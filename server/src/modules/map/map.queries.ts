@@ -5,7 +5,7 @@ import { buildActiveOfferCondition } from '../offers/offer.queries.ts';
 import { buildGoingBindings, buildGoingSource } from '../plans/goingSource.ts';
 import { LIMITS } from '../rules/rules.constants.ts';
 import { formatSqlBox, getBoundingBoxCenter, type BoundingBox } from './boundingBox.ts';
-import type { ClusterQuery, MapFilters, MapPlace } from './map.schemas.ts';
+import type { AreaPlaceQuery, MapFilters, MapPlace } from './map.schemas.ts';
 import {
   buildAreaBindings,
   buildAreaCondition,
@@ -16,6 +16,7 @@ import {
 /** How many of a viewport's busiest places have their members counted for the viewer. */
 const CANDIDATE_COUNT = 30;
 const PREVIEW_PHOTO_COUNT = 3;
+const MAX_AREA_PLACE_COUNT = 200;
 /** GiST sorts only by distance. Nearest to an unreachable count is highest first, and reads no other rows. */
 const BUSIEST_FIRST = 'plan_count <-> 1000000';
 
@@ -31,7 +32,7 @@ interface GoingSummaryRow {
   goingPlaces: GoingPlaceRow[];
   goingCount: number;
   isGoingCountPartial: boolean;
-  cityName: string | null;
+  city: { name: string; timeZone: string } | null;
 }
 
 function buildMapBindings(context: Context, viewerId: string, filters: MapFilters) {
@@ -69,7 +70,8 @@ export async function selectGoingSummary(context: Context, viewerId: string, fil
        (SELECT coalesce(json_agg(going_place ORDER BY "goingCount" DESC, id), '[]') FROM going_place) AS "goingPlaces",
        (SELECT count(DISTINCT member_id)::integer FROM going) AS "goingCount",
        (SELECT count(*) = ${CANDIDATE_COUNT} FROM candidate) AS "isGoingCountPartial",
-       (SELECT name FROM cities WHERE id = ${buildCityIdSubquery('$lat', '$lng')}) AS "cityName"`,
+       (SELECT json_build_object('name', name, 'timeZone', time_zone) FROM cities
+        WHERE id = ${buildCityIdSubquery('$lat', '$lng')}) AS city`,
     { ...buildMapBindings(context, viewerId, filters), ...getBoundingBoxCenter(filters.bbox) },
   );
   if (!summary) throw new Error('going summary statement returned no row');
@@ -96,12 +98,17 @@ export async function selectSinglePlaces(
   );
 }
 
-export function selectClusterPlaces(context: Context, viewerId: string, query: ClusterQuery): Promise<MapPlace[]> {
+/** The limit is a subquery: with a constant, the planner underestimates the box and sorts all of its places. */
+export function selectAreaPlaces(context: Context, viewerId: string, query: AreaPlaceQuery): Promise<MapPlace[]> {
   return context.database.selectRows<MapPlace>(
-    `SELECT ${buildCountedPlaceColumns(query)} FROM places place
-     WHERE status = 'published' AND ${buildAreaCondition('place', query)}
-       ${query.cursor ? 'AND (place.name, place.id) > (SELECT name, id FROM places WHERE id = $cursor)' : ''}
-     ORDER BY place.name, place.id LIMIT ${PAGE_SIZE + 1}`,
-    { ...buildMapBindings(context, viewerId, query), cursor: query.cursor },
+    `WITH nearest AS (
+       SELECT id, name, category, lat, lng, point(lng, lat) <-> point($lng, $lat) AS distance FROM places place
+       WHERE status = 'published' AND ${buildAreaCondition('place', query)}
+       ORDER BY distance LIMIT (SELECT ${MAX_AREA_PLACE_COUNT})
+     )
+     SELECT ${buildCountedPlaceColumns(query)} FROM nearest place
+     ${query.cursor ? 'WHERE (distance, name, id) > (SELECT distance, name, id FROM nearest WHERE id = $cursor)' : ''}
+     ORDER BY place.distance, place.name, place.id LIMIT ${PAGE_SIZE + 1}`,
+    { ...buildMapBindings(context, viewerId, query), ...getBoundingBoxCenter(query.bbox), cursor: query.cursor },
   );
 }

@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/route.ts';
 import { memberGuard } from '../auth/auth.guards.ts';
-import { clusterQuerySchema, mapContentSchema, mapPlacePageSchema, mapQuerySchema } from './map.schemas.ts';
-import { getMapContent, listClusterPlaces } from './map.service.ts';
+import { areaPlaceQuerySchema, mapContentSchema, mapPlacePageSchema, mapQuerySchema } from './map.schemas.ts';
+import { getMapContent, listAreaPlaces } from './map.service.ts';
 
 export const mapRoutes = [
   defineRoute({
@@ -16,12 +16,12 @@ export const mapRoutes = [
   }),
   defineRoute({
     method: 'get',
-    path: '/cluster-places',
-    operationId: 'listClusterPlaces',
-    summary: 'List, by name, the places of a cluster that has no zoom target',
+    path: '/area-places',
+    operationId: 'listAreaPlaces',
+    summary: 'List up to 200 places of a viewport or cluster, from its centre outwards',
     guard: memberGuard,
-    query: clusterQuerySchema,
+    query: areaPlaceQuerySchema,
     response: mapPlacePageSchema,
-    handler: ({ context, viewer, query }) => listClusterPlaces(context, viewer, query),
+    handler: ({ context, viewer, query }) => listAreaPlaces(context, viewer, query),
   }),
 ];

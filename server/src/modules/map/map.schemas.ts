@@ -4,9 +4,8 @@ import { idSchema, originQuerySchema } from '../../lib/schemas.ts';
 import { photoSchema } from '../media/media.schemas.ts';
 import { placeCategorySchema, placeSummarySchema } from '../places/place.schemas.ts';
 import { goingFiltersSchema } from '../plans/going.schemas.ts';
-import { bboxSchema, boundingBoxSchema, getLngSpan } from './boundingBox.ts';
-
-const MAX_CLUSTER_SPAN_DEGREES = 0.02;
+import { bboxSchema, boundingBoxSchema } from './boundingBox.ts';
+import { Viewport } from './viewport.ts';
 
 const mapFiltersSchema = goingFiltersSchema
   .pick({ date: true, intent: true })
@@ -16,14 +15,11 @@ export type MapFilters = z.output<typeof mapFiltersSchema>;
 export const mapQuerySchema = mapFiltersSchema.extend(originQuerySchema.shape);
 export type MapQuery = z.output<typeof mapQuerySchema>;
 
-export const clusterQuerySchema = mapFiltersSchema.extend({
-  bbox: bboxSchema.refine(
-    (box) => Math.max(getLngSpan(box), box.north - box.south) <= MAX_CLUSTER_SPAN_DEGREES,
-    `must not span more than ${MAX_CLUSTER_SPAN_DEGREES} degrees`,
-  ),
+export const areaPlaceQuerySchema = mapFiltersSchema.extend({
+  bbox: bboxSchema.refine((box) => !new Viewport(box).isBeyondCity, 'must not be larger than a city'),
   cursor: createCursorSchema(idSchema),
 });
-export type ClusterQuery = z.output<typeof clusterQuerySchema>;
+export type AreaPlaceQuery = z.output<typeof areaPlaceQuerySchema>;
 
 const mapPlaceSchema = placeSummarySchema
   .pick({ id: true, name: true, category: true, lat: true, lng: true })
@@ -49,7 +45,7 @@ const clusterMarkerSchema = z
   })
   .meta({
     id: 'ClusterMarker',
-    description: 'A tap fits the map to `zoomTarget`. When that is null, pass `bounds` to `listClusterPlaces`.',
+    description: 'A tap fits the map to `zoomTarget`. When that is null, pass `bounds` to `listAreaPlaces`.',
   });
 export type ClusterMarker = z.output<typeof clusterMarkerSchema>;
 
@@ -66,6 +62,7 @@ export const mapContentSchema = z
     goingCount: z.int().meta({ description: 'Members going to places in the viewport, each counted once.' }),
     isGoingCountPartial: z.boolean().meta({ description: 'Only the busiest places were counted.' }),
     cityName: z.string().nullable(),
+    timeZone: z.string().nullable().meta({ description: "The city's zone, which decides the date of today there." }),
     isBeyondCity: z.boolean().meta({ description: 'The viewport is larger than a city, so it has only clusters.' }),
   })
   .meta({ id: 'MapContent' });

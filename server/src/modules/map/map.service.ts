@@ -2,8 +2,8 @@ import type { Context } from '../../context.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
 import { selectCells } from './cell.queries.ts';
-import { selectClusterPlaces, selectGoingSummary, selectSinglePlaces } from './map.queries.ts';
-import type { ClusterQuery, MapContent, MapPlace, MapQuery } from './map.schemas.ts';
+import { selectAreaPlaces, selectGoingSummary, selectSinglePlaces } from './map.queries.ts';
+import type { AreaPlaceQuery, MapContent, MapPlace, MapQuery } from './map.schemas.ts';
 import { serializeClusterMarker, serializePlaceCard, serializePlaceMarker } from './map.serializer.ts';
 import { layOutMarkers, type GroupFrame } from './markerLayout.ts';
 import { Viewport } from './viewport.ts';
@@ -23,6 +23,7 @@ async function getOverviewContent({ database }: Context, query: MapQuery, viewpo
     goingCount: 0,
     isGoingCountPartial: true,
     cityName: null,
+    timeZone: null,
     isBeyondCity: true,
   };
 }
@@ -33,7 +34,7 @@ async function getCityContent(
   query: MapQuery,
   viewport: Viewport,
 ): Promise<MapContent> {
-  const [cells, { goingPlaces, goingCount, isGoingCountPartial, cityName }] = await Promise.all([
+  const [cells, { goingPlaces, goingCount, isGoingCountPartial, city }] = await Promise.all([
     selectCells(context.database, query, viewport.zoom),
     selectGoingSummary(context, viewer.id, query),
   ]);
@@ -54,7 +55,8 @@ async function getCityContent(
     busiestPlaces: goingPlaces.slice(0, MAX_CARD_COUNT).map((place) => serializePlaceCard(context, place, origin)),
     goingCount,
     isGoingCountPartial,
-    cityName,
+    cityName: city?.name ?? null,
+    timeZone: city?.timeZone ?? null,
     isBeyondCity: false,
   };
 }
@@ -66,10 +68,10 @@ export function getMapContent(context: Context, viewer: Viewer, query: MapQuery)
     : getCityContent(context, viewer, query, viewport);
 }
 
-export async function listClusterPlaces(
+export async function listAreaPlaces(
   context: Context,
   viewer: Viewer,
-  query: ClusterQuery,
+  query: AreaPlaceQuery,
 ): Promise<Page<MapPlace>> {
-  return buildPage(await selectClusterPlaces(context, viewer.id, query), ({ id }) => id);
+  return buildPage(await selectAreaPlaces(context, viewer.id, query), ({ id }) => id);
 }

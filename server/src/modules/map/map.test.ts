@@ -46,10 +46,10 @@ describe('GET /places', () => {
     expect((await getMap({ category: 'gym' })).places).toMatchObject([{ id: gym.id }]);
   });
 
-  it("names the viewport's city", async () => {
+  it("names the viewport's city and its time zone", async () => {
     await createTestCity(server);
 
-    expect((await getMap()).cityName).toBe('Helsinki');
+    expect(await getMap()).toMatchObject({ cityName: 'Helsinki', timeZone: 'Europe/Helsinki' });
   });
 
   it.each([

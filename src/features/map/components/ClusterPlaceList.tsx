@@ -1,7 +1,7 @@
 import type { MapPlace } from '@/api/generated';
-import { Button } from '@/components/Button';
 import { Column } from '@/components/layout';
 import { QueryView } from '@/components/QueryView';
+import { ShowMoreButton } from '@/components/ShowMoreButton';
 import { SkeletonRows } from '@/components/Skeleton';
 import { useAreaPlaces, type AreaQuery } from '../mapQueries';
 import { MapPlaceRow } from './MapPlaceRow';
@@ -16,15 +16,7 @@ export function ClusterPlaceList({ area, onPlacePress }: { area: AreaQuery; onPl
           {places.map((place) => (
             <MapPlaceRow key={place.id} place={place} onPress={onPlacePress} />
           ))}
-          {query.hasNextPage && (
-            <Button
-              label="Show more"
-              variant="secondary"
-              isCompact
-              isLoading={query.isFetchingNextPage}
-              onPress={() => void query.fetchNextPage()}
-            />
-          )}
+          <ShowMoreButton query={query} label="Show more" />
         </Column>
       )}
     </QueryView>

@@ -5,6 +5,7 @@ import { CategoryPin } from '@/components/CategoryPin';
 import { CountBadge } from '@/components/CountBadge';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
+import { applyOpacity } from '@/design/colors';
 import { createThemedStyles } from '@/design/theme';
 import { FLOATING_SHADOW, radii, spacing } from '@/design/tokens';
 import { formatCompactCount } from '../mapLabels';
@@ -72,6 +73,15 @@ export function CountMarker({ count }: { count: number }) {
   );
 }
 
+export function PositionMarker() {
+  const styles = useStyles();
+  return (
+    <View style={styles.positionHalo}>
+      <View style={styles.position} />
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   frame: { padding: spacing.xs },
   surface: { borderRadius: radii.pill, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
@@ -79,4 +89,13 @@ const useStyles = createThemedStyles((colors) => ({
   highlighted: { backgroundColor: colors.text },
   badge: { position: 'absolute', top: 0, right: 0 },
   count: { minWidth: CLUSTER_SIZE, height: CLUSTER_SIZE, paddingHorizontal: 6 },
+  positionHalo: { padding: 5, borderRadius: radii.pill, backgroundColor: applyOpacity(colors.position, 0.2) },
+  position: {
+    width: 18,
+    height: 18,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.textOnFill,
+    backgroundColor: colors.position,
+  },
 }));

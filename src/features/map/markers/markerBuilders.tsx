@@ -1,14 +1,21 @@
-import type { ClusterMarker, MapContent, MapPlace, PlaceMarker } from '@/api/generated';
+import type { ClusterMarker, Coordinates, MapContent, MapPlace, PlaceMarker } from '@/api/generated';
 import { formatCount } from '@/lib/text';
+import type { MapMarker } from '@/platform/mapView';
 import { describePlace, formatGoingCount } from '../mapLabels';
-import type { SizedMarker } from './markerLayout';
-import { CLUSTER_SIZE, CountMarker, LabelMarker, PIN_SIZE, PinMarker } from './MarkerViews';
+import { insertEventMarkers, removeOverlaps, type SizedMarker } from './markerLayout';
+import { CLUSTER_SIZE, CountMarker, LabelMarker, PIN_SIZE, PinMarker, PositionMarker } from './MarkerViews';
 
-const LABEL_WIDTH = 96;
-const HIGHLIGHTED_LABEL_WIDTH = 108;
-const Z_INDEX = { cluster: 1, place: 2, going: 3, highlighted: 5 };
+const MAX_MARKER_COUNT = 80;
+const LABEL_WIDTH = 92;
+const HIGHLIGHTED_LABEL_WIDTH = 104;
+const Z_INDEX = { cluster: 1, place: 2, going: 3, highlighted: 5, ownPosition: 6 };
 
-export interface MarkerHandlers {
+interface Highlight {
+  place: MapPlace;
+  label: string;
+}
+
+interface MarkerHandlers {
   onPlacePress: (place: MapPlace) => void;
   onClusterPress: (cluster: ClusterMarker) => void;
 }
@@ -50,15 +57,7 @@ function buildClusterMarker(cluster: ClusterMarker, { onClusterPress }: MarkerHa
   };
 }
 
-export function buildContentMarkers(content: MapContent | undefined, handlers: MarkerHandlers): SizedMarker[] {
-  if (!content) return [];
-  return [
-    ...content.places.map((place) => buildPlaceMarker(place, handlers)),
-    ...content.clusters.map((cluster) => buildClusterMarker(cluster, handlers)),
-  ];
-}
-
-export function buildHighlightedMarker(place: MapPlace, label: string, handlers: MarkerHandlers): SizedMarker {
+function buildHighlightedMarker({ place, label }: Highlight, handlers: MarkerHandlers): SizedMarker {
   return {
     ...buildPinMarker(place, handlers),
     content: <LabelMarker place={place} label={label} isHighlighted />,
@@ -67,4 +66,38 @@ export function buildHighlightedMarker(place: MapPlace, label: string, handlers:
     width: HIGHLIGHTED_LABEL_WIDTH,
     isEssential: true,
   };
+}
+
+function buildPositionMarker(position: Coordinates): MapMarker {
+  return {
+    id: 'ownPosition',
+    position,
+    accessibilityLabel: 'You are here',
+    content: <PositionMarker />,
+    contentKey: '',
+    zIndex: Z_INDEX.ownPosition,
+  };
+}
+
+interface MarkerSources extends MarkerHandlers {
+  content: MapContent | undefined;
+  zoom: number;
+  highlight: Highlight | undefined;
+  eventMarkers?: MapMarker[];
+  ownPosition?: Coordinates;
+}
+
+/** Everything that a map mounts, most important first. */
+export function buildMarkers(sources: MarkerSources): MapMarker[] {
+  const { content, zoom, highlight, eventMarkers = [], ownPosition, ...handlers } = sources;
+  const { places = [], clusters = [] } = content ?? {};
+  const contentMarkers = [
+    ...(highlight ? [buildHighlightedMarker(highlight, handlers)] : []),
+    ...places.filter(({ id }) => id !== highlight?.place.id).map((place) => buildPlaceMarker(place, handlers)),
+    ...clusters.map((cluster) => buildClusterMarker(cluster, handlers)),
+  ];
+  return [
+    ...(ownPosition ? [buildPositionMarker(ownPosition)] : []),
+    ...insertEventMarkers(removeOverlaps(contentMarkers, zoom), eventMarkers, zoom),
+  ].slice(0, MAX_MARKER_COUNT);
 }

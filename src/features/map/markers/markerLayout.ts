@@ -1,27 +1,64 @@
 import type { MapMarker } from '@/platform/mapView';
-import { projectPosition } from '../mapGeometry';
+import { projectPosition, unprojectPoint } from '../mapGeometry';
 
-/* The server keeps its own markers apart. These functions make room for the ones that the app adds. */
+/*
+ * The server keeps its markers apart at the zoom that they were loaded for. These functions do the same for the
+ * markers that the app adds, and for any other zoom, as while offline.
+ */
 
 const MARKER_HEIGHT = 36;
+const EVENT_WIDTH = 112;
+const EVENT_Z_INDEX = 4;
+const MAX_EVENT_COUNT = 6;
+/** In points: at the event's place, above it, below it. */
+const EVENT_OFFSETS = [0, 41, -41];
 
 export interface SizedMarker extends MapMarker {
   /** Of the visible shape, in points. */
   width: number;
-  /** An event never takes its spot. */
+  /** An event marker never replaces it. */
   isEssential: boolean;
 }
 
-function areOverlapping(first: SizedMarker, second: SizedMarker, zoom: number): boolean {
-  const firstPoint = projectPosition(first.position, zoom);
-  const secondPoint = projectPosition(second.position, zoom);
+function listOverlaps(marker: SizedMarker, others: SizedMarker[], zoom: number): SizedMarker[] {
+  const point = projectPosition(marker.position, zoom);
+  return others.filter((other) => {
+    const { x, y } = projectPosition(other.position, zoom);
+    return Math.abs(point.x - x) < (marker.width + other.width) / 2 && Math.abs(point.y - y) < MARKER_HEIGHT;
+  });
+}
+
+/** Of two markers that overlap, keeps the earlier one. */
+export function removeOverlaps(markers: SizedMarker[], zoom: number): SizedMarker[] {
+  const keptMarkers: SizedMarker[] = [];
+  for (const marker of markers) {
+    if (listOverlaps(marker, keptMarkers, zoom).length === 0) keptMarkers.push(marker);
+  }
+  return keptMarkers;
+}
+
+function positionEvent(event: MapMarker, markers: SizedMarker[], zoom: number): SizedMarker | undefined {
+  const { x, y } = projectPosition(event.position, zoom);
+  const candidates = EVENT_OFFSETS.map((offset) => ({
+    ...event,
+    position: unprojectPoint({ x, y: y + offset }, zoom),
+    zIndex: EVENT_Z_INDEX,
+    width: EVENT_WIDTH,
+    isEssential: true,
+  }));
   return (
-    Math.abs(firstPoint.x - secondPoint.x) < (first.width + second.width) / 2 &&
-    Math.abs(firstPoint.y - secondPoint.y) < MARKER_HEIGHT
+    candidates.find((candidate) => listOverlaps(candidate, markers, zoom).length === 0) ??
+    candidates.find((candidate) => !listOverlaps(candidate, markers, zoom).some(({ isEssential }) => isEssential))
   );
 }
 
-/** Puts `marker` first and removes the markers that it would cover. */
-export function insertMarker(markers: SizedMarker[], marker: SizedMarker, zoom: number): SizedMarker[] {
-  return [marker, ...markers.filter((other) => !areOverlapping(marker, other, zoom))];
+/** Adds the events that there is room for. The others appear on zooming in. */
+export function insertEventMarkers(markers: SizedMarker[], events: MapMarker[], zoom: number): SizedMarker[] {
+  const eventMarkers: SizedMarker[] = [];
+  for (const event of events) {
+    const marker = positionEvent(event, [...eventMarkers, ...markers], zoom);
+    if (marker) eventMarkers.push(marker);
+    if (eventMarkers.length === MAX_EVENT_COUNT) break;
+  }
+  return removeOverlaps([...eventMarkers, ...markers], zoom);
 }

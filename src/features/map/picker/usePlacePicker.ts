@@ -4,20 +4,16 @@ import type { City, ClusterMarker, MapPlace, PlaceCategory, PlaceSummary } from 
 import type { MapCamera, MapViewport } from '@/platform/mapView';
 import { useExploredArea } from '../exploredArea';
 import { useMapViewport } from '../hooks/useMapViewport';
-import { CITY_ZOOM, formatBbox } from '../mapGeometry';
+import { CITY_ZOOM, formatBbox, STREET_ZOOM } from '../mapGeometry';
 import { useMapContent } from '../mapQueries';
-import { buildContentMarkers, buildHighlightedMarker, type MarkerHandlers } from '../markers/markerBuilders';
-import { insertMarker } from '../markers/markerLayout';
-
-/** Close enough for many places to have a marker of their own. */
-const PICKER_ZOOM = 17;
+import { buildMarkers } from '../markers/markerBuilders';
 
 export function usePlacePicker(initialPlace: PlaceSummary | null) {
   const { center } = useExploredArea();
   const { mapRef, viewport, onViewportChange, fitBounds } = useMapViewport();
   const { lat, lng } = initialPlace ?? center;
   // Search results replace the map, which then mounts again at this camera.
-  const [camera, setCamera] = useState<MapCamera>({ center: { lat, lng }, zoom: PICKER_ZOOM });
+  const [camera, setCamera] = useState<MapCamera>({ center: { lat, lng }, zoom: STREET_ZOOM });
   const [text, setText] = useState('');
   const [category, setCategory] = useState<PlaceCategory>();
   const [selection, setSelection] = useState<{ place?: MapPlace; cluster?: ClusterMarker }>(
@@ -25,14 +21,14 @@ export function usePlacePicker(initialPlace: PlaceSummary | null) {
   );
   const contentQuery = useMapContent(viewport && { bbox: formatBbox(viewport.bounds), category });
 
-  const handlers: MarkerHandlers = {
-    onPlacePress: (place) => setSelection({ place }),
+  const selectPlace = (place: MapPlace) => setSelection({ place });
+  const markers = buildMarkers({
+    content: contentQuery.data,
+    zoom: camera.zoom,
+    highlight: selection.place && { place: selection.place, label: selection.place.name },
+    onPlacePress: selectPlace,
     onClusterPress: (cluster) => (cluster.zoomTarget ? fitBounds(cluster.zoomTarget) : setSelection({ cluster })),
-  };
-  const contentMarkers = buildContentMarkers(contentQuery.data, handlers);
-  const markers = selection.place
-    ? insertMarker(contentMarkers, buildHighlightedMarker(selection.place, selection.place.name, handlers), camera.zoom)
-    : contentMarkers;
+  });
 
   function trackViewport(nextViewport: MapViewport) {
     setCamera(nextViewport);
@@ -56,7 +52,7 @@ export function usePlacePicker(initialPlace: PlaceSummary | null) {
     setCategory,
     selectedPlace: selection.place,
     selectedArea: selection.cluster && { bbox: formatBbox(selection.cluster.bounds), category },
-    selectPlace: handlers.onPlacePress,
+    selectPlace,
     showCity,
   };
 }

@@ -3,8 +3,8 @@ import { Input } from '@/components/form/Input';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { sizes, spacing } from '@/design/tokens';
+import { SEARCH_LABEL } from '../mapLabels';
 
-export const SEARCH_LABEL = 'Search places or cities';
 const MAX_SEARCH_LENGTH = 100;
 
 interface SearchInputProps {

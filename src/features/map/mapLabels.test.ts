@@ -1,0 +1,23 @@
+import { buildMapContent, buildPlaceMarker } from '@test/builders/map';
+import { addToNow } from '@test/clock';
+import { formatAreaTitle, formatCompactCount, formatSnapshotAge } from './mapLabels';
+
+it.each([
+  [999, '999'],
+  [65_400, '65k'],
+  [1_200_000, '1M'],
+])('formats a cluster of %d as %s', (count, expected) => {
+  expect(formatCompactCount(count)).toBe(expected);
+});
+
+it.each([
+  [{ goingCount: 0 }, 'No plans here yet'],
+  [{ goingCount: 1 }, '1 person going nearby'],
+  [{ goingCount: 60, isGoingCountPartial: true }, '60+ people going nearby'],
+])('titles an area with %j as "%s"', (overrides, expected) => {
+  expect(formatAreaTitle(buildMapContent({ places: [buildPlaceMarker()], ...overrides }))).toBe(expected);
+});
+
+it('gives the date of a snapshot from an earlier day', () => {
+  expect(formatSnapshotAge(addToNow({ hours: -48 }))).toBe('Showing pins from 11 Jan.');
+});

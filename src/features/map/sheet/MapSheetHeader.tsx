@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { MapContent } from '@/api/generated';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { SCREEN_GUTTER, sizes, spacing } from '@/design/tokens';
+import { useMapFilters } from '../mapFilters';
+import { formatAreaSubtitle, formatAreaTitle } from '../mapLabels';
+
+/** Below this width, at the default text size, the title has no room beside a labelled Offers button. */
+const MIN_WIDTH_FOR_OFFERS_LABEL = 360;
+
+interface MapSheetHeaderProps {
+  content: MapContent | undefined;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+export function MapSheetHeader({ content, isExpanded, onToggle }: MapSheetHeaderProps) {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const { date } = useMapFilters();
+  const openOffers = () => navigation.navigate('Offers');
+
+  return (
+    <Row gap="xs" style={styles.header}>
+      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.toggle}>
+        <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
+          {formatAreaTitle(content)}
+        </Text>
+        <Row gap="xs">
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
+            {formatAreaSubtitle(content, date)}
+          </Text>
+          <Row style={styles.toggleLabel}>
+            <Text variant="smallBold" color="brandText">
+              {isExpanded ? 'Show map' : 'See all'}
+            </Text>
+            <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={14} color="brandText" />
+          </Row>
+        </Row>
+      </Touchable>
+      {width / fontScale >= MIN_WIDTH_FOR_OFFERS_LABEL ? (
+        <Chip label="Offers" icon="pricetag-outline" onPress={openOffers} />
+      ) : (
+        <IconButton label="Offers" icon="pricetag-outline" onPress={openOffers} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 2, paddingBottom: spacing.sm },
+  toggle: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  toggleLabel: { gap: 2 },
+});

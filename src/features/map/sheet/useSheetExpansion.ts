@@ -1,0 +1,40 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { BackHandler } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+/** The list replaces the carousel early in a drag, so that the rising sheet is never bare. */
+const EXPANSION_THRESHOLD = 0.1;
+
+/** Whether the map's sheet shows its list. A drag or a button changes that, and Android's back button collapses it. */
+export function useSheetExpansion() {
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(0);
+  const isFocused = useIsFocused();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const snapSheet = useCallback((shouldExpand: boolean) => {
+    setIsExpanded(shouldExpand);
+    sheetRef.current?.snapToIndex(shouldExpand ? 1 : 0);
+  }, []);
+
+  useAnimatedReaction(
+    () => animatedIndex.get() > EXPANSION_THRESHOLD,
+    (isRaised, wasRaised) => {
+      if (isRaised !== wasRaised) scheduleOnRN(setIsExpanded, isRaised);
+    },
+  );
+
+  useEffect(() => {
+    if (!isExpanded || !isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      snapSheet(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isExpanded, isFocused, snapSheet]);
+
+  return { sheetRef, animatedIndex, isExpanded, snapSheet };
+}
