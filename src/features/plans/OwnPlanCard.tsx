@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { OwnPlan } from '@/api/generated';
 import { Card } from '@/components/Card';
-import { confirmAction } from '@/components/ConfirmationHost';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
@@ -24,19 +23,8 @@ interface OwnPlanCardProps {
 /** One of the member's plans, with a menu to edit or delete it. */
 export function OwnPlanCard({ plan, onEdit, ...row }: OwnPlanCardProps) {
   const menu = useDisclosure();
-  const deletePlan = useDeletePlan(plan.id);
+  const deletePlan = useDeletePlan(plan);
   const description = joinDetails(plan.place.name, formatDayPeriod(plan, plan.place.timeZone));
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this plan?',
-      message: `You'll leave that day's Going list at ${plan.place.name}. Your matches and meetups stay.`,
-      confirmLabel: 'Delete',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletePlan.mutate();
-  }
 
   return (
     <Card style={styles.card}>
@@ -60,7 +48,7 @@ export function OwnPlanCard({ plan, onEdit, ...row }: OwnPlanCardProps) {
         subtitle={description}
         items={[
           { icon: 'create-outline', label: 'Edit plan', onPress: () => onEdit(plan) },
-          { icon: 'trash-outline', label: 'Delete plan', isDestructive: true, onPress: () => void confirmDeletion() },
+          { icon: 'trash-outline', label: 'Delete plan', isDestructive: true, onPress: deletePlan.confirmAndMutate },
         ]}
       />
     </Card>

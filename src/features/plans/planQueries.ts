@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { getData } from '@/api/client';
-import { createPlan, deletePlan, listOwnPlans, updatePlan, type PlanUpdate } from '@/api/generated';
+import { createPlan, deletePlan, listOwnPlans, updatePlan, type OwnPlan, type PlanUpdate } from '@/api/generated';
 import type { OperationId } from '@/api/queryClient';
 import { showToast } from '@/components/ToastHost';
+import { useConfirmedMutation } from '@/components/useConfirmedMutation';
 
 /** Everything that shows the member's plans, is ordered by them or rewards them. */
 const PLAN_OPERATIONS: OperationId[] = [
@@ -33,9 +34,16 @@ export function useSavePlan(placeId: string, planId: string | undefined) {
   });
 }
 
-export function useDeletePlan(planId: string) {
-  return useMutation({
-    mutationFn: () => deletePlan({ path: { id: planId } }),
+export function useDeletePlan({ id, place }: OwnPlan) {
+  const confirmation = {
+    title: 'Delete this plan?',
+    message: `You'll leave that day's Going list at ${place.name}. Your matches and meetups stay.`,
+    confirmLabel: 'Delete',
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  };
+  return useConfirmedMutation(confirmation, {
+    mutationFn: () => deletePlan({ path: { id } }),
     onSuccess: () => showToast('Plan deleted'),
     meta: { invalidates: PLAN_OPERATIONS },
   });
