@@ -1,0 +1,127 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { PlaceDetail } from '@/api/generated';
+import { createErrorResponse, mockApi } from '@test/api';
+import { buildGoingDay, buildOwnPlan, buildPlaceDetail, TOMORROW } from '@test/builders/plan';
+import type { DeviceOptions } from '@test/device';
+import { confirmPicker } from '@test/fakes/FakeDateTimePicker';
+import { renderScreen } from '@test/renderScreen';
+import { PlanSheet } from './PlanSheet';
+
+const getButton = (name: string) => screen.getByRole('button', { name });
+const getRadio = (name: string) => screen.getByRole('radio', { name });
+
+/** Opens on tomorrow morning, unless the member has a plan that day. */
+async function renderSheet(overrides: Partial<PlaceDetail> = {}, device: DeviceOptions = {}) {
+  const place = buildPlaceDetail(overrides);
+  const onClose = jest.fn();
+  mockApi('getPlace', place);
+  const view = await renderScreen(
+    () => <PlanSheet isOpen onClose={onClose} target={{ place, preferredDate: TOMORROW }} />,
+    device,
+  );
+  await screen.findByText('Add my plan');
+  return { ...view, onClose };
+}
+
+it('creates a plan for the chosen day, day period and activity', async () => {
+  const requests = mockApi('createPlan', buildOwnPlan());
+  const { user, onClose } = await renderSheet();
+
+  await user.press(getRadio('Friday 15 January'));
+  await user.press(getRadio('Evening'));
+  await user.press(getRadio('Hanging out'));
+  await user.press(getButton('Add my plan'));
+
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(requests.map(({ body }) => body)).toEqual([
+    { placeId: 'place-1', date: '2027-01-15', windowStart: '18:00', windowEnd: '20:00', activityType: 'hangout' },
+  ]);
+});
+
+it("preselects the place's activity type", async () => {
+  await renderSheet({ defaultActivityType: 'running' });
+
+  expect(getRadio('Running')).toBeChecked();
+});
+
+it('keeps the duration when the start moves', async () => {
+  const { user } = await renderSheet();
+
+  await user.press(getButton('From: 10:00'));
+  await confirmPicker('23:30');
+
+  expect(getButton('Until: 01:30')).toBeOnTheScreen();
+  expect(screen.getByText('Next day')).toBeOnTheScreen();
+});
+
+it('shows the day period that others will see', async () => {
+  const { user } = await renderSheet();
+
+  await user.press(getButton('From: 10:00'));
+  await confirmPicker('17:00');
+
+  expect(screen.getByText(/“Tomorrow evening”/)).toBeOnTheScreen();
+});
+
+it('tells a hidden member that nobody sees the plan', async () => {
+  await renderSheet({}, { profile: { visible: false } });
+
+  expect(screen.getByText(/nobody sees this plan/)).toBeOnTheScreen();
+});
+
+it('counts the members going in the same day period', async () => {
+  await renderSheet({ goingDays: [buildGoingDay(TOMORROW, 2)] });
+
+  expect(screen.getByText('2 people are going that morning too')).toBeOnTheScreen();
+});
+
+it('warns that a second plan for the same day replaces the first', async () => {
+  const { user } = await renderSheet({ ownPlans: [buildOwnPlan()] });
+
+  await user.press(getRadio('Thursday 14 January'));
+
+  expect(screen.getByText('This replaces your plan for 10:00–12:00 that day.')).toBeOnTheScreen();
+});
+
+it('sends no request for an invalid window', async () => {
+  const requests = mockApi('createPlan', buildOwnPlan());
+  const { user } = await renderSheet();
+
+  await user.press(getButton('Until: 12:00'));
+  await confirmPicker('23:00');
+  await user.press(getButton('Add my plan'));
+
+  expect(await screen.findByText('A plan can last up to 12 hours.')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+it('clears the window error after a correction', async () => {
+  const { user } = await renderSheet();
+  await user.press(getButton('Until: 12:00'));
+  await confirmPicker('23:00');
+  await screen.findByRole('alert');
+
+  await user.press(getRadio('Evening'));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('keeps the input after a refused save', async () => {
+  mockApi('createPlan', createErrorResponse('plan_limit_reached'));
+  const { user, onClose } = await renderSheet();
+
+  await user.press(getRadio('Evening'));
+  await user.press(getButton('Add my plan'));
+
+  expect(await screen.findByText(/You can't have more plans/)).toBeOnTheScreen();
+  expect(getRadio('Evening')).toBeChecked();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+it('disables saving while offline', async () => {
+  const { setOnline } = await renderSheet();
+
+  await setOnline(false);
+
+  expect(getButton('Add my plan')).toBeDisabled();
+});
