@@ -28,13 +28,15 @@ export const scenes: Scene[] = [
       });
       return { path: `/place/${place.id}` };
     },
-    ready: (page) => page.getByText('Be the first to go'),
+    ready: (page) => page.getByText('Nobody yet'),
   },
   {
     name: 'plan-sheet',
     path,
-    member: 'mateo',
-    steps: (page) => page.getByRole('button', { name: "I'm going" }).click(),
+    async steps(page) {
+      await page.getByRole('button', { name: "I'm going" }).click();
+      await page.getByRole('radio', { name: 'Thursday 14 January' }).click();
+    },
     ready: (page) => page.getByRole('button', { name: 'Add my plan' }),
   },
 ];

@@ -14,7 +14,7 @@ export const scenes: Scene[] = [
     async setUp({ server, demo }) {
       await createTestLike(server, demo.members.sofia, demo.members.emma);
     },
-    ready: (page) => page.getByRole('button', { name: 'Pass instead' }),
+    ready: (page) => page.getByText('You liked'),
   },
   {
     name: 'person-matched',

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import type { DeviceOptions } from '@test/device';
 import { createErrorResponse, mockApi } from '@test/api';
 import { buildMatch, buildReceivedLike } from '@test/builders/like';
 import { buildPage } from '@test/builders/page';
 import { buildOwnAccount } from '@test/builders/profile';
+import type { DeviceOptions } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { emitServerEvent } from '@test/socket';
 import { InterestedScreen } from './InterestedScreen';

@@ -5,7 +5,7 @@ import { LIKE_OPERATIONS } from './likeQueries';
 import { MatchPrompt } from './MatchPrompt';
 import { closeMatchPrompt, usePromptedMatch } from './matchPromptStore';
 
-const MATCH_OPERATIONS: OperationId[] = [...LIKE_OPERATIONS, 'listMatches', 'listInvitableMatches', 'listActivities'];
+const MATCH_OPERATIONS: OperationId[] = [...LIKE_OPERATIONS, 'listInvitableMatches', 'listActivities'];
 
 /** Keeps likes and matches current, and shows the prompt for a match that the member's own like has just made. */
 export function LikeSync() {

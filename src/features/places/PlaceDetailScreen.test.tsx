@@ -134,6 +134,17 @@ describe('Going list', () => {
     expect(requests.at(-1)?.query).toEqual(expectedQuery);
   });
 
+  it.each([
+    ['Nobody yet', []],
+    ['Nobody else yet', [buildOwnPlan()]],
+  ])('shows "%s" for an empty list', async (expectedTitle, ownPlans) => {
+    mockGoingMembers([]);
+
+    await renderPlace({ ownPlans });
+
+    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
   it('clears the filters from the empty state', async () => {
     mockGoingMembers();
     const { user } = await renderPlace({}, { date: '2027-01-15' });

@@ -37,7 +37,7 @@ export function useSavePlan(placeId: string, planId: string | undefined) {
 export function useDeletePlan({ id, place }: OwnPlan) {
   const confirmation = {
     title: 'Delete this plan?',
-    message: `You'll leave that day's Going list at ${place.name}. Your matches and meetups stay.`,
+    message: `You'll leave that day's Going list at ${place.name}. Your matches and meetups aren't affected.`,
     confirmLabel: 'Delete',
     cancelLabel: 'Keep it',
     isDestructive: true,

@@ -63,12 +63,18 @@ export function GoingHeader({ place, filters: { date, intent }, onChange }: Goin
 
 export function GoingEmptyState({ place, filters: { date, intent }, onChange }: GoingSectionProps) {
   const mayHideMembers = intent !== undefined || (date !== undefined && place.goingCount > 0);
+  const hasOwnPlan = place.ownPlans.some((plan) => date === undefined || plan.date === date);
+  const subject = hasOwnPlan ? 'Nobody else' : 'Nobody';
   return (
     <EmptyState
       isCompact
       icon="people"
-      title={date ? `Nobody yet ${formatDayPhrase(date, place.timeZone)}` : 'Be the first to go'}
-      message="Say when you're going, and people looking at this place will find you."
+      title={date ? `${subject} ${formatDayPhrase(date, place.timeZone)} yet` : `${subject} yet`}
+      message={
+        hasOwnPlan
+          ? "You're the first. Share this place to bring others along."
+          : "Be the first: say when you're going, and people looking at this place will find you."
+      }
       action={mayHideMembers ? { label: 'Show everyone', variant: 'soft', onPress: () => onChange({}) } : undefined}
     />
   );

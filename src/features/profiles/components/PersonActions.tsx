@@ -9,17 +9,18 @@ import { useLikeActions } from '@/features/likes/useLikeActions';
 
 export function PersonActions({ card, placeId }: { card: ProfileCard; placeId?: string }) {
   const navigation = useNavigation();
-  const { allowedActions, allowedLikeIntents, receivedLikeIntent, ownLike, match } = card;
+  const { allowedActions, allowedLikeIntents, receivedLikeIntent, match } = card;
+  const leaveScreen = () => navigation.goBack();
   const { likeMember, passMember, pendingKind, sheetProps } = useLikeActions({
     profile: card,
     allowedLikeIntents,
     receivedLikeIntent,
     placeId,
-    onPassed: () => navigation.goBack(),
+    onPassed: leaveScreen,
   });
 
   const passButton: ButtonProps = {
-    label: ownLike?.kind === 'like' ? 'Pass instead' : 'Pass',
+    label: 'Pass',
     icon: 'close',
     isLoading: pendingKind === 'pass',
     onPress: passMember,
@@ -29,6 +30,7 @@ export function PersonActions({ card, placeId }: { card: ProfileCard; placeId?: 
     isLoading: pendingKind === 'like',
     onPress: likeMember,
   };
+  const leaveButton: ButtonProps = { label: 'Keep exploring', variant: 'soft', onPress: leaveScreen };
 
   return (
     <ActionBar note={describeRelation(card)}>
@@ -41,7 +43,7 @@ export function PersonActions({ card, placeId }: { card: ProfileCard; placeId?: 
       ) : (
         <ButtonPair
           secondary={allowedActions.includes('pass') ? passButton : undefined}
-          primary={allowedActions.includes('like') ? likeButton : undefined}
+          primary={allowedActions.includes('like') ? likeButton : leaveButton}
         />
       )}
       <LikeIntentSheet {...sheetProps} />

@@ -25,12 +25,15 @@ function Interests({ card: { interests, commonInterests } }: { card: ProfileCard
     .filter(({ code }) => interests.includes(code))
     .map((entry) => ({ ...entry, isCommon: commonInterests.includes(entry.code) }))
     .sort((first, second) => Number(second.isCommon) - Number(first.isCommon));
+  const commonLabels = entries.filter(({ isCommon }) => isCommon).map(({ label }) => label);
 
   return (
     <Column gap="sm">
       <SectionHeader title="Interests">
-        {commonInterests.length > 0 && (
-          <Text variant="smallBold" color="brandText">{`${commonInterests.length} in common`}</Text>
+        {commonLabels.length > 0 && (
+          <Text aria-label={`In common: ${commonLabels.join(', ')}`} variant="smallBold" color="brandText">
+            {commonLabels.length} in common
+          </Text>
         )}
       </SectionHeader>
       <Row gap="xs" isWrapping>
