@@ -9,7 +9,7 @@ export function buildMeetup(overrides: Partial<MeetupDetail> = {}): MeetupDetail
     id: 'meetup-1',
     threadId: 'thread-1',
     status: 'scheduled',
-    place: buildPlaceSummary(),
+    place: buildPlaceSummary({ name: 'Café Aalto', address: 'Pohjoisesplanadi 39' }),
     startsAt: '2027-01-13T10:12:00.000Z',
     partner,
     event: null,

@@ -9,7 +9,9 @@ import { NotificationsScreen } from './NotificationsScreen';
 function renderNotification(overrides = {}) {
   mockApi(
     'listNotifications',
-    buildPage([buildTestNotification({ id: 'notification-1', place: buildPlaceSummary(), ...overrides })]),
+    buildPage([
+      buildTestNotification({ id: 'notification-1', place: buildPlaceSummary({ name: 'Café Aalto' }), ...overrides }),
+    ]),
   );
   return renderScreen(NotificationsScreen);
 }
