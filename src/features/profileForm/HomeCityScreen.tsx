@@ -1,10 +1,28 @@
+import { useState } from 'react';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Text } from '@/components/Text';
+import { useOwnProfile } from '@/features/account/ownAccountQueries';
+import { buildCityChoice, buildPositionChoice, type HomeChoice } from './home/homeChoice';
+import { HomePicker } from './home/HomePicker';
+import { SaveBar } from './SaveBar';
+import { useSaveProfile } from './useSaveProfile';
 
 export function HomeCityScreen() {
+  const { home, homeCity } = useOwnProfile();
+  const [newChoice, setNewChoice] = useState<HomeChoice>();
+  const { saveProfile, isSaving } = useSaveProfile(newChoice !== undefined, 'Home city saved');
+  const choice = newChoice ?? (homeCity ? buildCityChoice(homeCity) : buildPositionChoice(home));
+
   return (
     <Screen>
-      <ScreenHeader title="HomeCity" />
+      <ScreenHeader title="Home city" />
+      <ScrollBody>
+        <Text color="textSecondary">Your starting point for places, events and offers.</Text>
+        <HomePicker choice={choice} onChange={setNewChoice} />
+      </ScrollBody>
+      {newChoice && <SaveBar isSaving={isSaving} onSave={() => saveProfile({ home: newChoice.coordinates })} />}
     </Screen>
   );
 }
