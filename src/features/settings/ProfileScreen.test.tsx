@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse, mockApi } from '@test/api';
+import { buildOwnAccount, buildOwnProfile } from '@test/builders/profile';
+import { renderScreen } from '@test/renderScreen';
+import { ProfileScreen } from './ProfileScreen';
+
+const getVisibilitySwitch = () => screen.getByRole('switch', { name: 'Show me on Going lists' });
+
+it.each([
+  ['Preview', 'ProfilePreview'],
+  ['Edit profile', 'EditProfile'],
+  ['My plans', 'MyPlans'],
+  ['Who I want to meet', 'Preferences'],
+  ['Home city', 'HomeCity'],
+  ['Coins and invites', 'Wallet'],
+  ['Notifications', 'NotificationSettings'],
+  ['Safety tips', 'SafetyTips'],
+  ['Blocked people', 'BlockedPeople'],
+  ['Ended matches', 'EndedMatches'],
+  ['Account and data', 'Account'],
+  ['About and contact', 'About'],
+])('navigates from "%s" to %s', async (name, expectedRoute) => {
+  const { user, onNavigate } = await renderScreen(ProfileScreen);
+
+  await user.press(screen.getByRole('button', { name }));
+
+  expect(onNavigate).toHaveBeenCalledWith(expectedRoute);
+});
+
+it('shows the count of upcoming plans', async () => {
+  mockApi('listOwnPlans', Response.json({ items: [{ id: 'plan-1' }, { id: 'plan-2' }] }));
+
+  await renderScreen(ProfileScreen);
+
+  expect(await screen.findByText('2 upcoming')).toBeVisible();
+});
+
+it('turns visibility off', async () => {
+  const requests = mockApi('updateProfile', buildOwnAccount({ profile: buildOwnProfile({ visible: false }) }));
+  const { user } = await renderScreen(ProfileScreen);
+
+  await user.press(getVisibilitySwitch());
+
+  await waitFor(() => expect(requests[0]?.body).toEqual({ visible: false }));
+  expect(getVisibilitySwitch()).not.toBeChecked();
+});
+
+it('restores the visibility switch after a failed save', async () => {
+  mockApi('updateProfile', createErrorResponse('network_error'));
+  const { user } = await renderScreen(ProfileScreen);
+
+  await user.press(getVisibilitySwitch());
+
+  await screen.findByText(/can't reach Samespot/);
+  await waitFor(() => expect(getVisibilitySwitch()).toBeChecked());
+});
+
+it('keeps the selected appearance after a restart', async () => {
+  const { user, unmount } = await renderScreen(ProfileScreen);
+  await user.press(screen.getByRole('button', { name: 'Appearance' }));
+  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  await unmount();
+  await renderScreen(ProfileScreen);
+
+  expect(screen.getByRole('button', { name: 'Appearance' })).toHaveTextContent(/Dark/);
+});
