@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment } from 'react';
 import { AccountScreen } from '@/features/account/AccountScreen';
 import { useAccountStatus } from '@/features/account/ownAccountQueries';
 import { SuspendedScreen } from '@/features/account/SuspendedScreen';
@@ -40,9 +41,16 @@ const useIsMember = () => useAccountStatus() === 'member';
 /** Not a native modal presentation, which would cover sheets, toasts and banners. */
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
+/** The values of the params that identify what a screen shows, such as `placeId`. */
+function getEntityKey(params: object = {}): string {
+  return JSON.stringify(Object.entries(params).filter(([name]) => name.endsWith('Id')));
+}
+
 /** Each screen declares its own params with `StaticScreenProps`. */
 export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  // A link to the current screen only changes its params. One entity's state must not carry over to the next.
+  screenLayout: ({ route, children }) => <Fragment key={getEntityKey(route.params)}>{children}</Fragment>,
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: { SignIn: SignInScreen, Code: CodeScreen } },

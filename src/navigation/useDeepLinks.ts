@@ -1,0 +1,52 @@
+import { getStateFromPath, type InitialState } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
+import { create } from 'zustand';
+import { useInviteLinkStore } from '@/features/onboarding/onboardingStores';
+import { createPersistedStore } from '@/platform/persistedStore';
+import { useServices } from '@/platform/services';
+
+const INVITE_PATH_PATTERN = /^\/?invite\/(\w+)/;
+/** Only links that members share wait for a sign-in. Any other link belongs to one member, such as a chat's. */
+const SHARED_PATH_PATTERN = /^\/?(place|event)\/[\w-]+\/?(\?|$)/;
+
+/** Where a link leads that was opened before sign-in or during onboarding. */
+const useDeferredLinkStore = createPersistedStore<{ state?: InitialState }>({
+  storageKey: 'deferredLink',
+  scope: 'device',
+  initialState: {},
+});
+
+const useLaunchUrlStore = create(() => ({ isConsumed: false }));
+
+/** The system reports the launch URL for as long as the app runs, and the navigator asks on each of its mounts. */
+async function consumeLaunchUrl(): Promise<string | null> {
+  const url = await Linking.getInitialURL();
+  if (useLaunchUrlStore.getState().isConsumed) return null;
+  useLaunchUrlStore.setState({ isConsumed: true });
+  return url;
+}
+
+const deferLink: typeof getStateFromPath = (path, config) => {
+  const inviteCode = INVITE_PATH_PATTERN.exec(path)?.[1];
+  if (inviteCode) useInviteLinkStore.setState({ inviteCode });
+  if (SHARED_PATH_PATTERN.test(path)) useDeferredLinkStore.setState({ state: getStateFromPath(path, config) });
+  return undefined;
+};
+
+/** The navigation container's props for links. The container must remount when `isMember` changes. */
+export function useDeepLinks(isMember: boolean) {
+  const { apiUrl } = useServices();
+  const linking = {
+    prefixes: [createURL('/'), `${apiUrl}/link/`],
+    config: { initialRouteName: 'Tabs' },
+    getInitialURL: consumeLaunchUrl,
+  };
+  if (!isMember) return { linking: { ...linking, getStateFromPath: deferLink } };
+
+  return {
+    linking,
+    initialState: useDeferredLinkStore.getState().state,
+    onReady: () => void useDeferredLinkStore.setState({}, true),
+  };
+}
