@@ -1,4 +1,5 @@
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 interface ModalProps {
   ref?: Ref<{ present: () => void; dismiss: () => void }>;
@@ -20,9 +21,11 @@ function BottomSheetModal({ ref, onDismiss, children }: PropsWithChildren<ModalP
 
 const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
 
+const renderScrollView = (props: ScrollViewProps) => <ScrollView {...props} />;
+
 module.exports = {
   ...libraryMock,
   __esModule: true,
   BottomSheetModal,
-  useBottomSheetScrollableCreator: () => libraryMock.BottomSheetScrollView,
+  useBottomSheetScrollableCreator: () => renderScrollView,
 };

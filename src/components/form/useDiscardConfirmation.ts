@@ -2,6 +2,16 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { confirmAction } from '../ConfirmationHost';
 
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard your changes?',
+    message: "What you've entered here won't be saved.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
+
 /**
  * Asks before a screen with unsaved changes is left, by a button, a swipe or Android's back button.
  * Call the returned `allowLeaving` after a successful save, before navigating.
@@ -11,14 +21,7 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean) {
   const isLeavingAllowed = useRef(false);
 
   async function confirmLeaving() {
-    if (isLeavingAllowed.current) return true;
-    return confirmAction({
-      title: 'Discard your changes?',
-      message: "What you've entered here won't be saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+    return isLeavingAllowed.current || confirmDiscard();
   }
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
