@@ -3,6 +3,7 @@ import { createTestMessage, createTestMessageHistory } from '../server/test/fact
 import { createTestMatch, type TestMatch } from '../server/test/factories/matches.ts';
 import { restartApp, setOffline } from './harness/device.ts';
 import { expect, test as base } from './harness/fixtures.ts';
+import { trackRequests, waitUntilStable } from './harness/stability.ts';
 
 const PENDING_STATUS = "Sends when you're back online";
 const CACHE_WRITE_DELAY_MS = 2000;
@@ -60,6 +61,20 @@ test('delivers pending messages in order after a restart while offline', async (
 
   // The list is inverted, so the newest message comes first.
   await expect(getBubbles(recipientPage)).toHaveText(['Three', 'Two', 'One']);
+});
+
+test('opens a listed chat for the first time while offline', async ({ server, match, openApp }) => {
+  const [sender, member] = match.members;
+  await createTestMessage(server, { threadId: match.id, sender, body: 'Merikannontie 8' });
+  const page = await openApp({ member, path: '/chats', beforeLoad: async (newPage) => trackRequests(newPage) });
+  const row = page.getByRole('button', { name: 'Merikannontie 8' });
+  await row.waitFor();
+  await waitUntilStable(page);
+  await setOffline(page, true);
+
+  await row.click();
+
+  await expect(getBubbles(page)).toHaveText(['Merikannontie 8']);
 });
 
 test('shows that the other member is typing', async ({ match, openChat }) => {

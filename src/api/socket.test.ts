@@ -1,8 +1,10 @@
 import { disconnectSockets, emitServerEvent, mockClientEvent } from '@test/socket';
+import { startSession } from './sessionStore';
 import { emitSocketEvent, openSocket, subscribeToSocketEvent } from './socket';
 
 const PAYLOAD = { threadId: 'thread-1' };
 const callbacks = { onConnect: jest.fn(), onRejection: jest.fn() };
+const io = jest.spyOn(jest.requireMock('socket.io-client'), 'io');
 let closeSocket: () => void;
 
 const getEmitError = () => emitSocketEvent('chat:typing', PAYLOAD).catch((error: unknown) => error);
@@ -61,4 +63,12 @@ it('connects again five seconds after a rejection', async () => {
   await disconnectSockets();
   jest.advanceTimersByTime(5001);
   expect(callbacks.onConnect).toHaveBeenCalledTimes(2);
+});
+
+it('sends the current token in the handshake of a reconnect', () => {
+  const { auth } = io.mock.lastCall?.[1] as { auth: (sendCredentials: (credentials: object) => void) => void };
+  const sendCredentials = jest.fn();
+  startSession('token-issued-after-connecting');
+  auth(sendCredentials);
+  expect(sendCredentials).toHaveBeenCalledWith({ token: 'token-issued-after-connecting' });
 });

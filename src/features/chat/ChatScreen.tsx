@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { hasErrorCode } from '@/api/apiError';
 import { Column } from '@/components/layout';
 import { getVisibleData, QueryView } from '@/components/QueryView';
@@ -7,7 +8,7 @@ import { ChatHeader } from './thread/ChatHeader';
 import { Conversation } from './thread/Conversation';
 import { EndedChat } from './thread/EndedChat';
 import { LockedChat } from './thread/LockedChat';
-import { useThread } from './threadQueries';
+import { getThreadQuery } from './threadQueries';
 import { TimelineSkeleton } from './timeline/TimelineSkeleton';
 
 /**
@@ -17,7 +18,7 @@ import { TimelineSkeleton } from './timeline/TimelineSkeleton';
 export function ChatScreen({ route }: StaticScreenProps<{ threadId: string; shouldPropose?: boolean }>) {
   const { threadId, shouldPropose = false } = route.params;
   const { colors } = useTheme();
-  const query = useThread(threadId);
+  const query = useQuery(getThreadQuery(threadId));
 
   return (
     <Column key={threadId} isFlexible style={{ backgroundColor: colors.background }}>

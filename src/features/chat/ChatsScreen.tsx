@@ -13,6 +13,7 @@ import { CoinPill } from '@/features/wallet/CoinPill';
 import { EmptyThreadList, type ThreadFilter } from './list/EmptyThreadList';
 import { NewMatches } from './list/NewMatches';
 import { THREAD_AVATAR_SIZE, ThreadRow } from './list/ThreadRow';
+import { useChatPrefetch } from './list/useChatPrefetch';
 import { useThreads } from './threadQueries';
 
 const FILTER_OPTIONS = [
@@ -26,6 +27,7 @@ export function ChatsScreen() {
   const [filter, setFilter] = useState<ThreadFilter>('all');
   const threads = useThreads({ lockState: 'unlocked', kind: filter === 'all' ? undefined : filter });
   const newMatches = useThreads({ lockState: 'locked' });
+  useChatPrefetch(threads.data);
 
   return (
     <Screen>

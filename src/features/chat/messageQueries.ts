@@ -12,7 +12,7 @@ import { listMessages, type Message, type MessagePage } from '@/api/generated';
 type History = InfiniteData<MessagePage, number | undefined>;
 
 /** Pages run from the newest message backwards, so a refetch closes a gap of any length. */
-function getHistoryQuery(threadId: string) {
+export function getHistoryQuery(threadId: string) {
   return infiniteQueryOptions({
     queryKey: ['listMessages', threadId],
     queryFn: ({ pageParam }) => getData(listMessages({ path: { id: threadId }, query: { beforeSequence: pageParam } })),

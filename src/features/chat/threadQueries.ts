@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation } from '@tanstack/react-query';
 import { hasErrorCode } from '@/api/apiError';
 import { getData } from '@/api/client';
 import { getErrorMessage } from '@/api/errorMessages';
@@ -29,8 +29,8 @@ export function useThreads(filter: Omit<NonNullable<ListThreadsData['query']>, '
   });
 }
 
-export function useThread(threadId: string) {
-  return useQuery({
+export function getThreadQuery(threadId: string) {
+  return queryOptions({
     queryKey: ['getThread', threadId],
     queryFn: () => getData(getThread({ path: { id: threadId } })),
     staleTime: 0,

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
 import { buildEventThread, buildMessage, buildOwnMessage, buildThread, THREAD_ID } from '@test/builders/chat';
 import { addToNow, NOW } from '@test/clock';
 import { advanceTime } from '@test/device';
@@ -56,6 +57,15 @@ it.each([
   await renderChat({ thread, messages: [buildOwnMessage({ sequence: 2 })] });
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('announces an incoming message to screen readers', async () => {
+  await renderChat({ thread: buildEventThread() });
+
+  await emitServerEvent('message:new', buildMessage());
+
+  await screen.findByText('Message 1');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Aino: Message 1');
 });
 
 describe('the typing indicator', () => {

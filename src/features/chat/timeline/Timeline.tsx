@@ -3,30 +3,23 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Message, ThreadDetail } from '@/api/generated';
-import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/layout';
 import { NextPageStatus } from '@/components/PagedList';
-import { QueryView } from '@/components/QueryView';
-import { ScrollBody } from '@/components/ScrollBody';
 import { TextButton } from '@/components/TextButton';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { useOwnProfile } from '@/features/account/ownAccountQueries';
 import { useMessageHistory } from '../messageQueries';
 import { useOutboxMessages } from '../outbox/outboxStore';
 import { RoundButton } from '../thread/RoundButton';
+import { EmptyTimeline } from './EmptyTimeline';
 import { buildTimelineItems } from './timelineItems';
 import { TimelineRow } from './TimelineRow';
-import { TimelineSkeleton } from './TimelineSkeleton';
 import { TypingIndicator } from './TypingIndicator';
+import { useMessageAnnouncements } from './useMessageAnnouncements';
 import { useReadReceipt } from './useReadReceipt';
-import { END_THRESHOLD, useTimelineScroll } from './useTimelineScroll';
+import { useTimelineScroll } from './useTimelineScroll';
 
 const NO_MESSAGES: Message[] = [];
-
-const FIRST_MESSAGE_HINTS = {
-  match: 'Write a message, or suggest a time and a place.',
-  event: 'Everyone who joins the event can read this chat.',
-};
 
 /** A thread's messages, with the newest at the bottom. */
 export function Timeline({ thread }: { thread: ThreadDetail }) {
@@ -42,19 +35,9 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
   );
   const { listRef, isAtEnd, scrollToEnd, trackScroll, trackInsets } = useTimelineScroll(outbox.at(-1)?.clientId);
   useReadReceipt(thread, history, isAtEnd);
+  useMessageAnnouncements(thread, viewerId);
 
-  if (items.length === 0) {
-    return (
-      <QueryView query={query} skeleton={<TimelineSkeleton />} isCompact>
-        {() => (
-          <ScrollBody>
-            <EmptyState isCompact icon="hand-left" title="Say hello" message={FIRST_MESSAGE_HINTS[thread.kind]} />
-            <TypingIndicator threadId={thread.id} />
-          </ScrollBody>
-        )}
-      </QueryView>
-    );
-  }
+  if (items.length === 0) return <EmptyTimeline thread={thread} query={query} />;
 
   return (
     <Column isFlexible>
@@ -80,9 +63,8 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
         onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
         onEndReachedThreshold={0.3}
         onScroll={trackScroll}
-        maintainVisibleContentPosition={
-          isAtEnd ? undefined : { minIndexForVisible: 0, autoscrollToTopThreshold: END_THRESHOLD }
-        }
+        // A new message must not move what the member is reading further up.
+        maintainVisibleContentPosition={isAtEnd ? undefined : { minIndexForVisible: 0 }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

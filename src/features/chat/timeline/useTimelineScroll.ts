@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { TimelineItem } from './timelineItems';
 
 /** Within this distance of the newest message, in points, the timeline follows new ones. */
-export const END_THRESHOLD = 120;
+const END_THRESHOLD = 120;
 
 /** Tracks the inverted list's position, and returns to its end when `lastQueuedId` changes. */
 export function useTimelineScroll(lastQueuedId: string | undefined) {
