@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createTestMessage, createTestMessageHistory } from '../server/test/factories/chat.ts';
 import { createTestMatch, type TestMatch } from '../server/test/factories/matches.ts';
-import { restartApp, setOffline } from './harness/device.ts';
+import { createTestProposal } from '../server/test/factories/meetups.ts';
+import { pickDateTime, restartApp, setOffline } from './harness/device.ts';
 import { expect, test as base } from './harness/fixtures.ts';
 import { trackRequests, waitUntilStable } from './harness/stability.ts';
 
@@ -129,4 +130,18 @@ test('catches up on a gap of more than one page', async ({ server, match, openCh
     await getBubbles(page).last().scrollIntoViewIfNeeded();
     expect(await getBubbles(page).count()).toBe(45);
   }).toPass();
+});
+
+test('counters a proposal that later messages have pushed out of view', async ({ server, match, openChat }) => {
+  const { proposer, recipient } = await createTestProposal(server, { match });
+  await createTestMessageHistory(server, { threadId: match.id, sender: proposer, count: 100 });
+  const page = await openChat(recipient);
+
+  await page.getByRole('button', { name: 'View the open suggestion' }).click();
+  await page.getByRole('button', { name: 'Counter' }).click();
+  await pickDateTime(page.getByRole('button', { name: /^Time:/ }), '19:30');
+  await page.getByRole('button', { name: 'Send suggestion' }).click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByTestId('timeline').getByText('Today, 7:30 PM')).toBeInViewport();
 });

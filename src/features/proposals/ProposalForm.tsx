@@ -1,15 +1,13 @@
 import { useController } from 'react-hook-form';
 import { useIsOnline } from '@/api/useIsOnline';
 import { Button } from '@/components/Button';
-import { DateTimeField } from '@/components/form/DateTimeField';
-import { Field } from '@/components/form/Field';
+import { ControlledDateTimeField } from '@/components/form/ControlledDateTimeField';
 import { FieldError } from '@/components/form/FieldError';
 import { Hint } from '@/components/Hint';
 import { Column, Row } from '@/components/layout';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { PlacePickerField } from '@/features/map/PlacePickerField';
-import { formatBill } from '@/features/meetups/meetupLabels';
 import { formatDay, formatTimeZone, getDeviceTimeZone } from '@/lib/dates';
+import { BillField } from './BillField';
 import { useProposalForm, type ProposalFormOptions } from './useProposalForm';
 
 const INITIAL_PICKER_TIME = '18:00';
@@ -18,14 +16,6 @@ export function ProposalForm({ partnerName, ...options }: ProposalFormOptions & 
   const isOnline = useIsOnline();
   const { control, timeZone, minimumDate, maximumDate, isSending, sendError, submitForm } = useProposalForm(options);
   const place = useController({ control, name: 'place', rules: { deps: ['date', 'time'] } });
-  const date = useController({ control, name: 'date', rules: { deps: 'time' } });
-  const time = useController({ control, name: 'time', rules: { deps: 'date' } });
-  const bill = useController({ control, name: 'bill' });
-  const billOptions = [
-    { value: 'treat', label: formatBill('treat', partnerName) },
-    { value: 'split', label: 'Split' },
-    { value: 'invited', label: formatBill('invited', partnerName) },
-  ] as const;
 
   return (
     <>
@@ -36,12 +26,12 @@ export function ProposalForm({ partnerName, ...options }: ProposalFormOptions & 
       />
       <Row gap="sm" align="flex-start">
         <Column isFlexible>
-          <DateTimeField
+          <ControlledDateTimeField
             mode="date"
             label="Date"
-            value={date.field.value}
-            onChange={date.field.onChange}
-            error={date.fieldState.error?.message}
+            control={control}
+            name="date"
+            dependentNames={['time']}
             formatValue={(value) => formatDay(value, timeZone)}
             initialPickerValue={minimumDate}
             minimumDate={minimumDate}
@@ -49,12 +39,12 @@ export function ProposalForm({ partnerName, ...options }: ProposalFormOptions & 
           />
         </Column>
         <Column isFlexible>
-          <DateTimeField
+          <ControlledDateTimeField
             mode="time"
             label="Time"
-            value={time.field.value}
-            onChange={time.field.onChange}
-            error={time.fieldState.error?.message}
+            control={control}
+            name="time"
+            dependentNames={['date']}
             initialPickerValue={INITIAL_PICKER_TIME}
           />
         </Column>
@@ -62,14 +52,7 @@ export function ProposalForm({ partnerName, ...options }: ProposalFormOptions & 
       {timeZone !== getDeviceTimeZone() && (
         <Hint icon="globe-outline" text={`This is in ${formatTimeZone(timeZone)}.`} />
       )}
-      <Field label="The bill">
-        <SegmentedControl
-          label="The bill"
-          options={billOptions}
-          value={bill.field.value}
-          onChange={bill.field.onChange}
-        />
-      </Field>
+      <BillField control={control} partnerName={partnerName} />
       <FieldError message={sendError} />
       {!isOnline && <Hint icon="cloud-offline-outline" text="You need a connection to send a suggestion." />}
       <Button label="Send suggestion" isDisabled={!isOnline} isLoading={isSending} onPress={submitForm} />

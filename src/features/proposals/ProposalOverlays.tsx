@@ -17,7 +17,7 @@ function PrefilledProposalForm(props: { matchId: string; partnerName: string; on
   );
 }
 
-/** The sheets and the dialog of the enclosing proposal flow. */
+/** The sheets of the enclosing proposal flow. */
 export function ProposalOverlays({ matchId, pendingProposal }: { matchId: string; pendingProposal: Proposal | null }) {
   const flow = useProposalFlowContext();
   const { step, proposal, partnerName, closeStep } = flow;

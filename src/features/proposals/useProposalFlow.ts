@@ -23,7 +23,7 @@ export function useProposalFlow(partnerName: string, startsWithForm: boolean) {
   );
 }
 
-export type ProposalFlow = ReturnType<typeof useProposalFlow>;
+type ProposalFlow = ReturnType<typeof useProposalFlow>;
 
 export const ProposalFlowContext = createContext<ProposalFlow | null>(null);
 

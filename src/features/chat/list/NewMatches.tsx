@@ -6,6 +6,7 @@ import { Column } from '@/components/layout';
 import { NextPageStatus } from '@/components/PagedList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { getThreadTitle } from '../chatLabels';
@@ -38,6 +39,9 @@ function NewMatchTile({ thread }: { thread: ThreadSummary }) {
 
 /** The matches whose chats are still locked. */
 export function NewMatches({ query }: { query: UseInfiniteQueryResult<ThreadSummary[]> }) {
+  if (query.isLoadingError) {
+    return <TextButton label="Couldn't load new matches. Try again" onPress={() => void query.refetch()} />;
+  }
   if (!query.data?.length) return null;
   return (
     <Column gap="sm">

@@ -59,6 +59,13 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+it('shows no receipt on a message that has a reply', async () => {
+  await renderChat({ messages: [buildOwnMessage({ sequence: 1 }), buildMessage({ sequence: 2 })] });
+
+  await screen.findByText('Message 2');
+  expect(screen.queryByText('Sent')).not.toBeOnTheScreen();
+});
+
 it('announces an incoming message to screen readers', async () => {
   await renderChat({ thread: buildEventThread() });
 

@@ -17,7 +17,7 @@ export interface TimelineItem {
   separator: string | undefined;
   /** The first of consecutive messages by one sender. */
   isGroupStart: boolean;
-  /** "Sent" or "Seen 14:02", on the viewer's last delivered message. */
+  /** "Sent" or "Seen 14:02", on the viewer's last delivered message until someone replies. */
   receipt: string | undefined;
 }
 
@@ -63,7 +63,8 @@ export function buildTimelineItems({ history, outbox, viewerId, readReceipt }: T
   const timeZone = getDeviceTimeZone();
   const undelivered = outbox.filter(({ clientId }) => !history.some((message) => message.clientId === clientId));
   const messages = [...undelivered.reverse(), ...history];
-  const lastOwnMessage = history.find((message) => getAuthorId(message, viewerId) === viewerId);
+  const lastMessage = history.find(({ kind }) => kind !== 'system');
+  const unansweredMessage = lastMessage?.sender?.id === viewerId ? lastMessage : undefined;
 
   return messages.map((message, index) => {
     const previous = messages[index + 1];
@@ -74,7 +75,7 @@ export function buildTimelineItems({ history, outbox, viewerId, readReceipt }: T
       message,
       separator,
       isGroupStart: separator !== undefined || !hasSameAuthor,
-      receipt: message === lastOwnMessage ? formatReceipt(message, readReceipt) : undefined,
+      receipt: message === unansweredMessage ? formatReceipt(message, readReceipt) : undefined,
     };
   });
 }
