@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import { createBlock } from '../../server/src/modules/blocks/block.service.ts';
+import { createTestAttendee, createTestEvent } from '../../server/test/factories/events.ts';
+import type { Scene, SceneContext } from '../harness/scene.ts';
+
+const BLOCKED_PATH = '/settings/blocked';
+const ENDED_MATCHES_PATH = '/settings/ended-matches';
+
+const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
+const openReport = (page: Page) => clickButton(page, 'Report Match');
+
+async function blockMembers({ server, demo: { members, matches } }: SceneContext) {
+  await createBlock(server.context, members.sofia.id, { targetType: 'match', targetId: matches.viktor.id });
+  for (const { id } of [members.oskar, members.mateo]) {
+    await createBlock(server.context, members.sofia.id, { targetType: 'profile', targetId: id });
+  }
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'blocked-people',
+    path: BLOCKED_PATH,
+    setUp: blockMembers,
+    ready: (page) => page.getByText('Mateo'),
+    loadsData: true,
+    hasEmptyState: true,
+  },
+  {
+    name: 'unblock',
+    path: BLOCKED_PATH,
+    setUp: blockMembers,
+    steps: (page) => clickButton(page, 'Unblock Mateo'),
+    ready: (page) => page.getByRole('dialog'),
+  },
+  {
+    name: 'ended-matches',
+    path: ENDED_MATCHES_PATH,
+    ready: (page) => page.getByText('Match at'),
+    loadsData: true,
+    hasEmptyState: true,
+  },
+  { name: 'report', path: ENDED_MATCHES_PATH, steps: openReport, ready: (page) => page.getByRole('radiogroup') },
+  {
+    name: 'report-sent',
+    path: ENDED_MATCHES_PATH,
+    async steps(page) {
+      await openReport(page);
+      await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+      await clickButton(page, 'Send report');
+    },
+    ready: (page) => page.getByText('Thanks for telling us'),
+  },
+];

@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+import type { Scene } from '../harness/scene.ts';
+
+const getTitle = (page: Page) => page.getByRole('heading', { level: 1 });
+
+function buildWebScene(name: string, path: Scene['path']): Scene {
+  return { name, path, isWebPage: true, member: null, ready: getTitle };
+}
+
+export const scenes: Scene[] = [
+  buildWebScene('terms', '/terms'),
+  buildWebScene('privacy', '/privacy'),
+  buildWebScene('child-safety', '/child-safety'),
+  buildWebScene('delete-account', '/delete-account'),
+  {
+    ...buildWebScene('delete-account-code', '/delete-account'),
+    async steps(page, { demo }) {
+      await page.getByRole('textbox').fill(demo.members.sofia.email);
+      await page.getByRole('button', { name: 'Email me a code' }).click();
+      await page.getByLabel('Code').fill('1');
+      await page.getByRole('button', { name: 'Delete my account for good' }).click();
+    },
+    ready: (page) => page.getByRole('alert'),
+  },
+  buildWebScene('invite-link', '/link/invite/K7QM4XRD'),
+  buildWebScene('place-link', (demo) => `/link/place/${demo.places.cafeAalto.id}`),
+];

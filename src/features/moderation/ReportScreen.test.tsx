@@ -1,0 +1,111 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
+import { createErrorResponse, mockApi } from '@test/api';
+import { buildPage } from '@test/builders/page';
+import { renderScreen } from '@test/renderScreen';
+import { ReportScreen } from './ReportScreen';
+
+type ReportParams = ComponentProps<typeof ReportScreen>['route']['params'];
+
+const MESSAGE_PARAMS: ReportParams = {
+  targetType: 'message',
+  targetId: 'message-1',
+  person: { id: 'mateo', firstName: 'Mateo' },
+};
+
+async function renderReport(params = MESSAGE_PARAMS) {
+  const requests = mockApi('createReport');
+  const view = await renderScreen(ReportScreen, { params });
+  const pressButton = async (name: string) =>
+    view.user.press(await screen.findByRole('button', { name, disabled: false }));
+  const enterDetails = (text: string) => view.user.paste(screen.getByLabelText('What happened?'), text);
+  async function sendReport(reason = 'Spam or a scam') {
+    await view.user.press(screen.getByRole('radio', { name: reason }));
+    await pressButton('Send report');
+  }
+  return { ...view, requests, pressButton, enterDetails, sendReport };
+}
+
+it('sends the target, reason and details', async () => {
+  const { requests, enterDetails, sendReport } = await renderReport();
+  await enterDetails('Asked for money');
+
+  await sendReport();
+
+  await screen.findByText('Thanks for telling us');
+  const body = { targetType: 'message', targetId: 'message-1', reason: 'spam', details: 'Asked for money' };
+  expect(requests).toMatchObject([{ body }]);
+});
+
+it('requires a reason', async () => {
+  const { pressButton } = await renderReport();
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+});
+
+it('requires details for "Something else"', async () => {
+  const { sendReport } = await renderReport();
+
+  await sendReport('Something else');
+
+  expect(await screen.findByText('Tell us a little about what happened')).toBeOnTheScreen();
+});
+
+it('keeps the details after a failure', async () => {
+  const { enterDetails, sendReport } = await renderReport();
+  mockApi('createReport', createErrorResponse('network_error'));
+  await enterDetails('Asked for money');
+
+  await sendReport();
+
+  await screen.findByText(/can't reach Samespot/);
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Asked for money');
+});
+
+it('asks before discarding typed details', async () => {
+  const { enterDetails, pressButton } = await renderReport();
+  await enterDetails('Asked for money');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('leaves without a question after sending', async () => {
+  const { enterDetails, sendReport, pressButton, hasGoneBack } = await renderReport();
+  await enterDetails('Asked for money');
+  await sendReport();
+
+  await pressButton('Done');
+
+  expect(hasGoneBack()).toBe(true);
+});
+
+it('disables sending while offline', async () => {
+  const { setOnline } = await renderReport();
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+});
+
+it.each<{ params: ReportParams; label: string; body: object }>([
+  { params: MESSAGE_PARAMS, label: 'Block Mateo', body: { targetType: 'profile', targetId: 'mateo' } },
+  {
+    params: { targetType: 'match', targetId: 'match-1' },
+    label: 'Block this person',
+    body: { targetType: 'match', targetId: 'match-1' },
+  },
+])('offers "$label" after sending', async ({ params, label, body }) => {
+  mockApi('listSharedEvents', buildPage([]));
+  const blockRequests = mockApi('createBlock');
+  const { sendReport, pressButton } = await renderReport(params);
+  await sendReport();
+
+  await pressButton(label);
+  await pressButton('Block');
+
+  await waitFor(() => expect(blockRequests).toMatchObject([{ body }]));
+});
