@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createBlock } from '../../server/src/modules/blocks/block.service.ts';
-import { createTestAttendee, createTestEvent } from '../../server/test/factories/events.ts';
+import { joinEvent } from '../../server/src/modules/events/attendance.service.ts';
+import { getProfile } from '../../server/src/modules/profiles/profile.service.ts';
+import { createTestEvent } from '../../server/test/factories/events.ts';
 import type { Scene, SceneContext } from '../harness/scene.ts';
 
 const BLOCKED_PATH = '/settings/blocked';
@@ -9,6 +11,11 @@ const ENDED_MATCHES_PATH = '/settings/ended-matches';
 const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
 const openReport = (page: Page) => clickButton(page, 'Report Match');
 
+async function chooseMenuItem(page: Page, name: RegExp) {
+  await clickButton(page, 'More options');
+  await clickButton(page, name);
+}
+
 async function blockMembers({ server, demo: { members, matches } }: SceneContext) {
   await createBlock(server.context, members.sofia.id, { targetType: 'match', targetId: matches.viktor.id });
   for (const { id } of [members.oskar, members.mateo]) {
@@ -16,7 +23,31 @@ async function blockMembers({ server, demo: { members, matches } }: SceneContext
   }
 }
 
+async function createSharedEvent({ server, demo: { members, places } }: SceneContext) {
+  const event = await createTestEvent(server, { placeId: places.cafeAalto.id });
+  for (const { id } of [members.sofia, members.aino]) await joinEvent(server.context, await getProfile(id), event.id);
+}
+
 export const scenes: Scene[] = [
+  {
+    name: 'safety-menu',
+    path: (demo) => `/chat/${demo.matches.aino.id}`,
+    steps: (page) => clickButton(page, 'More options'),
+    ready: (page) => page.getByText('Unmatch'),
+  },
+  {
+    name: 'unmatch',
+    path: (demo) => `/chat/${demo.matches.aino.id}`,
+    steps: (page) => chooseMenuItem(page, /^Unmatch/),
+    ready: (page) => page.getByRole('dialog', { name: 'Unmatch Aino' }),
+  },
+  {
+    name: 'block',
+    path: (demo) => `/chat/${demo.matches.aino.id}`,
+    setUp: createSharedEvent,
+    steps: (page) => chooseMenuItem(page, /^Block/),
+    ready: (page) => page.getByText('Block and leave'),
+  },
   {
     name: 'blocked-people',
     path: BLOCKED_PATH,

@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { Scene } from '../harness/scene.ts';
 
+/** These pages are mostly opened on a phone. */
+const PHONE_OPTIONS = { viewport: { width: 390, height: 844 } };
+
 const getTitle = (page: Page) => page.getByRole('heading', { level: 1 });
 
 function buildWebScene(name: string, path: Scene['path']): Scene {
-  return { name, path, isWebPage: true, member: null, ready: getTitle };
+  return { name, path, isWebPage: true, member: null, setUp: () => Promise.resolve(PHONE_OPTIONS), ready: getTitle };
 }
 
 export const scenes: Scene[] = [

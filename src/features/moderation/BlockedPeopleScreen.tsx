@@ -57,7 +57,7 @@ export function BlockedPeopleScreen() {
           <EmptyState
             icon="ban"
             title="Nobody is blocked"
-            message="You can block anyone from the menu on their card or in your chat. We never tell them."
+            message="You can block anyone from their card or your chat. We never tell them."
             action={{
               label: 'Read our safety tips',
               variant: 'soft',

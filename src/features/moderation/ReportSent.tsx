@@ -30,7 +30,7 @@ export function ReportSent({ blockTarget }: { blockTarget: BlockTarget | undefin
           message="A moderator will review your report. We never tell anyone who reported them."
         />
       </ScrollBody>
-      <ActionBar note={blockTarget && "Reporting doesn't block them. Want to do that too?"}>
+      <ActionBar note={blockTarget && 'Want to block them too?'}>
         {blockTarget && (
           <Button
             label={`Block ${blockTarget.firstName ?? 'this person'}`}

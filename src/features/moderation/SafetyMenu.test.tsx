@@ -3,14 +3,14 @@ import type { EventSummary } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { useDisclosure } from '@/components/useDisclosure';
 import { createErrorResponse, mockApi } from '@test/api';
-import { buildEventSummary } from '@test/builders/event';
+import { buildEvent } from '@test/builders/event';
 import { buildPage } from '@test/builders/page';
 import { buildProfileSummary } from '@test/builders/profile';
 import { renderScreen } from '@test/renderScreen';
 import { SafetyMenu } from './SafetyMenu';
 
 const person = buildProfileSummary({ id: 'mateo', firstName: 'Mateo' });
-const guestEvent = buildEventSummary({ id: 'event-1', role: 'joined' });
+const guestEvent = buildEvent({ id: 'event-1', role: 'joined' });
 
 function MenuOwner({ matchId }: { matchId?: string }) {
   const menu = useDisclosure();
@@ -97,7 +97,7 @@ it.each([
   { label: 'Block and leave', leaveEventIds: ['event-1'] },
   { label: 'Block and still go', leaveEventIds: [] },
 ])('sends leaveEventIds $leaveEventIds for "$label"', async ({ label, leaveEventIds }) => {
-  const sharedEvents = [guestEvent, buildEventSummary({ id: 'event-2', role: 'host' })];
+  const sharedEvents = [guestEvent, buildEvent({ id: 'event-2', role: 'host' })];
   const { pressButtons, blockRequests } = await openMenu({ sharedEvents });
 
   await pressButtons(/^Block/, label);
@@ -108,8 +108,8 @@ it.each([
 
 it.each([
   { event: guestEvent, outcome: 'They can still come' },
-  { event: buildEventSummary({ role: 'host' }), outcome: "They'll be removed" },
-  { event: buildEventSummary({ role: 'joined', host: person }), outcome: "You'll be removed" },
+  { event: buildEvent({ role: 'host' }), outcome: "They'll be removed" },
+  { event: buildEvent({ role: 'joined', host: person }), outcome: "You'll be removed" },
 ])('names a shared event with the outcome "$outcome"', async ({ event, outcome }) => {
   const { pressButtons } = await openMenu({ sharedEvents: [event] });
 

@@ -1,41 +1,47 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { createReport, type ReportCreation, type ReportReason } from '@/api/generated';
 import { useRules } from '@/api/rulesQuery';
 import { useDiscardConfirmation } from '@/components/form/useDiscardConfirmation';
 import { createTextSchema } from '@/lib/validation';
 
 export type ReportTarget = Pick<ReportCreation, 'targetType' | 'targetId'>;
-export type ReportValues = Pick<ReportCreation, 'reason' | 'details'>;
+export type ReportFormState = ReturnType<typeof useReportForm>;
 
-function createReportSchema(detailsMaxLength: number) {
-  return object({
-    reason: string<ReportReason>().required('Choose a reason'),
-    details: createTextSchema(detailsMaxLength).when('reason', {
-      is: 'other',
-      then: (schema) => schema.required('Tell us a little about what happened'),
-    }),
-  });
+function createDetailsSchema(maxLength: number, isRequired: boolean) {
+  const details = createTextSchema(maxLength);
+  return object({ details: isRequired ? details.required('Tell us a little about what happened') : details });
 }
 
-export function useReportForm(target: ReportTarget) {
+export function useReportForm({ targetType, targetId }: ReportTarget) {
   const detailsMaxLength = useRules().limits.reportDetailsMaxLength;
-  const { control, handleSubmit, formState } = useForm<ReportValues>({
-    resolver: yupResolver(createReportSchema(detailsMaxLength)),
+  const [reason, setReason] = useState<ReportReason>();
+  const areDetailsRequired = reason === 'other';
+  const { control, handleSubmit, clearErrors, formState } = useForm({
+    resolver: yupResolver(createDetailsSchema(detailsMaxLength, areDetailsRequired)),
     defaultValues: { details: '' },
   });
-  const { mutate, isPending, isSuccess } = useMutation({
-    mutationFn: (values: ReportValues) => createReport({ body: { ...target, ...values } }),
+  const { allowLeaving } = useDiscardConfirmation(formState.isDirty);
+  const report = useMutation({ mutationFn: (body: ReportCreation) => createReport({ body }), onSuccess: allowLeaving });
+
+  const submitForm = handleSubmit(({ details }) => {
+    if (reason) report.mutate({ targetType, targetId, reason, details });
   });
-  useDiscardConfirmation(formState.dirtyFields.details === true && !isSuccess);
 
   return {
+    reason,
+    setReason: (newReason: ReportReason | undefined) => {
+      clearErrors();
+      setReason(newReason);
+    },
     control,
     detailsMaxLength,
-    sendReport: () => void handleSubmit((values) => mutate(values))(),
-    isSending: isPending,
-    isSent: isSuccess,
+    areDetailsRequired,
+    sendReport: () => void submitForm(),
+    isSending: report.isPending,
+    isSent: report.isSuccess,
   };
 }

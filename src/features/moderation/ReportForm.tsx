@@ -1,0 +1,70 @@
+import { useIsOnline } from '@/api/useIsOnline';
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { RadioGroup } from '@/components/ChoiceSheet';
+import { TextField } from '@/components/form/TextField';
+import { Hint } from '@/components/Hint';
+import { IconTile } from '@/components/IconTile';
+import { Column } from '@/components/layout';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SectionHeader } from '@/components/SectionHeader';
+import { TextButton } from '@/components/TextButton';
+import { REASON_OPTIONS } from './reportReasons';
+import type { ReportFormState, ReportTarget } from './useReportForm';
+
+const QUESTION = "What's wrong?";
+
+function ReasonStep({ form }: { form: ReportFormState }) {
+  return (
+    <ScrollBody>
+      <Notice
+        icon="call"
+        tone="danger"
+        title="In danger right now?"
+        subtitle="Call your local emergency number first."
+      />
+      <Column gap="xxs">
+        <SectionHeader title={QUESTION} />
+        <RadioGroup label={QUESTION} options={REASON_OPTIONS} value={form.reason} onChange={form.setReason} />
+      </Column>
+    </ScrollBody>
+  );
+}
+
+/** Asks for the reason, then for details. */
+export function ReportForm({ form, targetType }: { form: ReportFormState; targetType: ReportTarget['targetType'] }) {
+  const isOnline = useIsOnline();
+  const reasonOption = REASON_OPTIONS.find(({ value }) => value === form.reason);
+  if (!reasonOption) return <ReasonStep form={form} />;
+
+  const evidence = targetType === 'event' ? 'this event' : 'their profile and your recent messages with them';
+  return (
+    <>
+      <ScrollBody>
+        <Card>
+          <ListRow
+            leading={<IconTile icon={reasonOption.icon} tone="brand" />}
+            title={reasonOption.label}
+            trailing={<TextButton label="Change" onPress={() => form.setReason(undefined)} />}
+          />
+        </Card>
+        <TextField
+          multiline
+          control={form.control}
+          name="details"
+          label="What happened?"
+          note={form.areDetailsRequired ? undefined : 'Optional'}
+          placeholder="Anything that helps us understand"
+          characterLimit={form.detailsMaxLength}
+        />
+        <Hint icon="lock-closed-outline" text={`Only moderators see this, with a copy of ${evidence}.`} />
+      </ScrollBody>
+      <ActionBar note={isOnline ? undefined : "You can send this when you're back online."}>
+        <Button label="Send report" isLoading={form.isSending} isDisabled={!isOnline} onPress={form.sendReport} />
+      </ActionBar>
+    </>
+  );
+}
