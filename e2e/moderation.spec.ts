@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { Report } from '../server/src/modules/reports/report.model.ts';
 import { createTestMessage } from '../server/test/factories/chat.ts';
+import { createTestAttendee, createTestEvent } from '../server/test/factories/events.ts';
 import { createTestMatch } from '../server/test/factories/matches.ts';
 import { createTestPlan } from '../server/test/factories/plans.ts';
 import { createTestProfile } from '../server/test/factories/profiles.ts';
@@ -38,6 +39,23 @@ test("A blocks B; B disappears from A's Going lists and chats, and A from B's", 
   for (const entry of entries) await expect(entry).toBeHidden();
 });
 
+test("a block from the Person card removes the blocker from the other's open group chat", async ({
+  server,
+  openApp,
+}) => {
+  const event = await createTestEvent(server);
+  const blocker = await createTestAttendee(server, event);
+  const blocked = await createTestAttendee(server, event);
+  await createTestMessage(server, { threadId: event.id, sender: blocker, body: 'See you there' });
+  const groupChat = await openApp({ member: blocked, path: `/chat/${event.id}` });
+  const personCard = await openApp({ member: blocker, path: `/person/${blocked.id}` });
+  await expect(groupChat.getByText('See you there')).toBeVisible();
+
+  await clickButtons(personCard, 'Safety options', /^Block/, 'Block and still go');
+
+  await expect(groupChat.getByText('See you there')).toBeHidden();
+});
+
 test('a report reaches the moderators and leads to a block', async ({ server, openApp }) => {
   const { aino, mateo, chatPath } = await createMatchWithPlans(server);
   const page = await openApp({ member: aino, path: chatPath });
@@ -61,7 +79,8 @@ test("deleting an account signs out and erases its messages from a match's open 
 
   await clickButtons(page, /^Delete my account/, 'Delete for good');
 
-  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page.getByText(mateo.email)).toBeHidden();
   await expect(ainoChat.getByText('Coffee tomorrow?')).toBeHidden();
   await expect(ainoChat.getByText(/deleted user/i).first()).toBeVisible();
 });
