@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
 import { createBlock } from '../../server/src/modules/blocks/block.service.ts';
-import { joinEvent } from '../../server/src/modules/events/attendance.service.ts';
-import { getProfile } from '../../server/src/modules/profiles/profile.service.ts';
-import { createTestEvent } from '../../server/test/factories/events.ts';
 import type { Scene, SceneContext } from '../harness/scene.ts';
 
 const BLOCKED_PATH = '/settings/blocked';
@@ -23,9 +20,9 @@ async function blockMembers({ server, demo: { members, matches } }: SceneContext
   }
 }
 
-async function createSharedEvent({ server, demo: { members, places } }: SceneContext) {
-  const event = await createTestEvent(server, { placeId: places.cafeAalto.id });
-  for (const { id } of [members.sofia, members.aino]) await joinEvent(server.context, await getProfile(id), event.id);
+async function chooseReportReason(page: Page) {
+  await openReport(page);
+  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
 }
 
 export const scenes: Scene[] = [
@@ -44,7 +41,6 @@ export const scenes: Scene[] = [
   {
     name: 'block',
     path: (demo) => `/chat/${demo.matches.aino.id}`,
-    setUp: createSharedEvent,
     steps: (page) => chooseMenuItem(page, /^Block/),
     ready: (page) => page.getByText('Block and leave'),
   },
@@ -72,11 +68,16 @@ export const scenes: Scene[] = [
   },
   { name: 'report', path: ENDED_MATCHES_PATH, steps: openReport, ready: (page) => page.getByRole('radiogroup') },
   {
+    name: 'report-details',
+    path: ENDED_MATCHES_PATH,
+    steps: chooseReportReason,
+    ready: (page) => page.getByRole('textbox', { name: 'What happened?' }),
+  },
+  {
     name: 'report-sent',
     path: ENDED_MATCHES_PATH,
     async steps(page) {
-      await openReport(page);
-      await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+      await chooseReportReason(page);
       await clickButton(page, 'Send report');
     },
     ready: (page) => page.getByText('Thanks for telling us'),
