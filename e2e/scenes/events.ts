@@ -3,6 +3,7 @@ import type { DemoData } from '../../server/dev/demo/demoData.ts';
 import { removeAttendee } from '../../server/src/modules/events/attendance.service.ts';
 import { createTestAttendee, createTestEvent } from '../../server/test/factories/events.ts';
 import { createTestProfile } from '../../server/test/factories/profiles.ts';
+import { pickPhotos } from '../harness/device.ts';
 import type { Scene } from '../harness/scene.ts';
 
 function buildEventPath(key: keyof DemoData['events'], suffix = '') {
@@ -29,7 +30,7 @@ export const scenes: Scene[] = [
   {
     name: 'past',
     path: '/events',
-    steps: pressControls('radio', 'Joined', 'Past'),
+    steps: pressControls('radio', 'Joined', 'Past and cancelled'),
     ready: findText(/^(Ended|Cancelled)$/),
   },
   {
@@ -122,6 +123,17 @@ export const scenes: Scene[] = [
     path: '/new-event',
     steps: pressControls('button', 'Increase group size', 'Close'),
     ready: findText('Save your draft?'),
+  },
+  {
+    name: 'published',
+    path: (demo) => `/new-event?placeId=${demo.places.cafeAalto.id}`,
+    async steps(page) {
+      await page.getByLabel('Title').fill('Portrait sketching');
+      await pickPhotos(page.getByRole('button', { name: 'Add a cover' }));
+      await page.getByRole('button', { name: 'Publish for 15 coins' }).click();
+    },
+    ready: findText('Your event is live'),
+    hasEmptyState: true,
   },
   { name: 'edit', path: buildEventPath('hosted', '/edit'), loadsData: true, ready: findText('Save changes') },
 ];

@@ -59,6 +59,21 @@ describe('publishing', () => {
     expect(getEventDraft(NEW_EVENT_DRAFT_KEY)).toBeUndefined();
   });
 
+  it('sends a pasted title as one line', async () => {
+    const requests = mockApi('createEvent', event);
+    const { pressButton } = await renderDraft({ title: 'Board\n\tgames' });
+
+    await pressButton(PUBLISH_LABEL);
+
+    await waitFor(() => expect(requests[0]?.body.title).toBe('Board games'));
+  });
+
+  it('is disabled offline', async () => {
+    await renderForm({ isOffline: true });
+
+    expect(screen.getByRole('button', { name: PUBLISH_LABEL })).toBeDisabled();
+  });
+
   it('keeps the input after insufficient_coins', async () => {
     mockApi('createEvent', createErrorResponse('insufficient_coins', { balance: 5, cost: 15 }));
     const { pressButton } = await renderDraft();
@@ -143,6 +158,17 @@ describe('draft', () => {
     const { pressButton } = await renderForm();
 
     await pressButton('Close');
+
+    expect(getEventDraft(NEW_EVENT_DRAFT_KEY)).toBeUndefined();
+  });
+
+  it('is not restored by an edit after the event was published', async () => {
+    mockApi('createEvent', event);
+    const { pressButton } = await renderDraft();
+    await pressButton(PUBLISH_LABEL);
+    await waitFor(() => expect(getEventDraft(NEW_EVENT_DRAFT_KEY)).toBeUndefined());
+
+    await pressButton('Increase group size');
 
     expect(getEventDraft(NEW_EVENT_DRAFT_KEY)).toBeUndefined();
   });

@@ -4,7 +4,8 @@ import { getVisibleData, QueryPlaceholder } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { FloatingHeader } from '@/components/ScreenHeader';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
-import { EventDetailView, HERO_HEIGHT } from './detail/EventDetailView';
+import { EventDetailView } from './detail/EventDetailView';
+import { HERO_HEIGHT } from './detail/EventHero';
 import { useEvent } from './eventQueries';
 
 function EventDetailSkeleton() {

@@ -80,7 +80,7 @@ it('lists past hosted events with their status', async () => {
   const { user } = await renderScreen(EventsScreen);
 
   await user.press(screen.getByRole('radio', { name: 'Hosting' }));
-  await user.press(screen.getByRole('radio', { name: 'Past' }));
+  await user.press(screen.getByRole('radio', { name: 'Past and cancelled' }));
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { useExploredArea } from '@/features/map/exploredArea';
 import { EventList } from './components/EventList';
-import { useNearbyEvents, useOwnEvents, type OwnEventFilter } from './eventQueries';
+import { useNearbyEvents, useOwnEvents, useRefetchEventListsOnFocus, type OwnEventFilter } from './eventQueries';
 
 type OwnRole = 'joined' | 'host';
 type Period = OwnEventFilter['period'];
@@ -23,7 +23,7 @@ const SEGMENTS = [
 
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
+  { value: 'past', label: 'Past and cancelled' },
 ] as const;
 
 const EMPTY_TEXTS = {
@@ -68,6 +68,8 @@ export function EventsScreen() {
   const { cityName } = useExploredArea();
   const [segment, setSegment] = useState<'nearby' | OwnRole>('nearby');
   const [period, setPeriod] = useState<Period>('upcoming');
+  useRefetchEventListsOnFocus();
+
   const openCreateEvent = () => navigation.navigate('CreateEvent');
   const hostAction: ButtonProps = { label: 'Host an event', icon: 'add', onPress: openCreateEvent };
   const browseAction: ButtonProps = { label: 'See events nearby', onPress: () => setSegment('nearby') };

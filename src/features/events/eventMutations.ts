@@ -11,12 +11,16 @@ import {
   leaveEvent,
   leaveEventWaitlist,
   removeEventAttendee,
+  type EventDetail,
   type ProfileSummary,
 } from '@/api/generated';
 import type { OperationId } from '@/api/queryClient';
+import { useRules } from '@/api/rulesQuery';
 import { showErrorToast, showToast } from '@/components/ToastHost';
+import { useConfirmedMutation } from '@/components/useConfirmedMutation';
 import { WALLET_OPERATIONS } from '@/features/wallet/walletQueries';
 import { EVENT_ERROR_MESSAGES } from './eventErrorMessages';
+import { hasEventEnded } from './eventLabels';
 import { EVENT_OPERATIONS } from './eventQueries';
 
 /** Hosting or attending also changes the member's coins, meetups and chats. */
@@ -43,12 +47,18 @@ export function useJoinEvent(id: string) {
   });
 }
 
-export function useLeaveEvent(id: string) {
-  return useMutation({
-    mutationFn: () => getData(leaveEvent({ path: { id } })),
-    onSuccess: () => showToast('You left the event'),
-    meta: PARTICIPATION_META,
-  });
+export function useLeaveEvent(event: EventDetail) {
+  const message = hasEventEnded(event)
+    ? "You'll leave its group chat too."
+    : `You'll lose your spot and the group chat. Your ${event.joinCost} coins aren't refunded.`;
+  return useConfirmedMutation(
+    { title: 'Leave this event?', message, confirmLabel: 'Leave', cancelLabel: 'Stay', isDestructive: true },
+    {
+      mutationFn: () => getData(leaveEvent({ path: { id: event.id } })),
+      onSuccess: () => showToast('You left the event'),
+      meta: PARTICIPATION_META,
+    },
+  );
 }
 
 export function useJoinWaitlist(id: string) {
@@ -74,18 +84,32 @@ export function useInviteMatch(id: string, profileId: string) {
   });
 }
 
-export function useCancelEvent(id: string) {
-  return useMutation({
-    mutationFn: () => getData(cancelEvent({ path: { id } })),
-    onSuccess: () => showToast('Event cancelled and coins refunded'),
-    meta: PARTICIPATION_META,
-  });
+export function useCancelEvent({ id, joinCost }: EventDetail) {
+  const { costs } = useRules();
+  return useConfirmedMutation(
+    {
+      title: 'Cancel this event?',
+      message: `Everyone who joined is told and gets ${joinCost} coins back. You get your ${costs.create_event} back too.`,
+      confirmLabel: 'Cancel and refund',
+      cancelLabel: 'Keep the event',
+      isDestructive: true,
+    },
+    {
+      mutationFn: () => getData(cancelEvent({ path: { id } })),
+      onSuccess: () => showToast('Event cancelled and coins refunded'),
+      meta: PARTICIPATION_META,
+    },
+  );
 }
 
-export function useRemoveAttendee(id: string, attendee: ProfileSummary) {
-  return useMutation({
-    mutationFn: () => getData(removeEventAttendee({ path: { id, profileId: attendee.id } })),
-    onSuccess: () => showToast(`${attendee.firstName} was removed and refunded`),
-    meta: PARTICIPATION_META,
-  });
+export function useRemoveAttendee({ id, joinCost }: EventDetail, { id: profileId, firstName }: ProfileSummary) {
+  const message = `They get their ${joinCost} coins back, leave the group chat and can't join again.`;
+  return useConfirmedMutation(
+    { title: `Remove ${firstName}?`, message, confirmLabel: 'Remove and refund', isDestructive: true },
+    {
+      mutationFn: () => getData(removeEventAttendee({ path: { id, profileId } })),
+      onSuccess: () => showToast(`${firstName} was removed and refunded`),
+      meta: PARTICIPATION_META,
+    },
+  );
 }

@@ -1,4 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { getData } from '@/api/client';
 import {
   getEvent,
@@ -37,9 +39,9 @@ export function useEvent(eventId: string) {
 }
 
 export function useNearbyEvents() {
-  const origin = useNearbyOrigin();
+  const { origin, areaKey } = useNearbyOrigin();
   return usePagedQuery({
-    queryKey: ['listNearbyEvents', origin],
+    queryKey: ['listNearbyEvents', areaKey],
     fetchPage: (cursor) => listNearbyEvents({ query: { ...origin, cursor } }),
     meta: { isPersisted: true },
   });
@@ -52,6 +54,21 @@ export function useOwnEvents(filter: OwnEventFilter) {
     fetchPage: (cursor) => listOwnEvents({ query: { ...filter, ...origin, cursor } }),
     meta: { isPersisted: true },
   });
+}
+
+/** A tab stays mounted, and no socket event announces another member's new event or the start of one. */
+export function useRefetchEventListsOnFocus(): void {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      for (const operationId of ['listNearbyEvents', 'listOwnEvents'] as const) {
+        void queryClient.refetchQueries(
+          { queryKey: [operationId], type: 'active', stale: true },
+          { cancelRefetch: false },
+        );
+      }
+    }, [queryClient]),
+  );
 }
 
 export function usePlaceEvents(placeId: string) {

@@ -10,7 +10,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SkeletonCards } from '@/components/Skeleton';
 import { CATEGORY_STYLES } from '@/design/categories';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
-import { useNearbyOrigin } from '@/features/events/hooks/useNearbyOrigin';
 import { PLACE_CATEGORIES } from '@/features/map/components/CategoryChips';
 import { useExploredArea } from '@/features/map/exploredArea';
 import { OfferCard } from './OfferCard';
@@ -67,7 +66,7 @@ function OffersEmptyState({ category, onChange }: CategoryFilterProps) {
 export function OffersScreen() {
   const { cityName } = useExploredArea();
   const [category, setCategory] = useState<PlaceCategory>();
-  const offers = useNearbyOffers(useNearbyOrigin(), category);
+  const offers = useNearbyOffers(category);
   return (
     <Screen>
       <ScreenHeader title={cityName ? `Offers in ${cityName}` : 'Offers near you'} />

@@ -1,9 +1,11 @@
-import { listNearbyOffers, listPlaceOffers, type Coordinates, type PlaceCategory } from '@/api/generated';
+import { listNearbyOffers, listPlaceOffers, type PlaceCategory } from '@/api/generated';
 import { usePagedQuery } from '@/api/pagination';
+import { useNearbyOrigin } from '@/features/events/hooks/useNearbyOrigin';
 
-export function useNearbyOffers(origin: Coordinates, category: PlaceCategory | undefined) {
+export function useNearbyOffers(category: PlaceCategory | undefined) {
+  const { origin, areaKey } = useNearbyOrigin();
   return usePagedQuery({
-    queryKey: ['listNearbyOffers', { ...origin, category }],
+    queryKey: ['listNearbyOffers', areaKey, category],
     fetchPage: (cursor) => listNearbyOffers({ query: { ...origin, category, cursor } }),
     meta: { isPersisted: category === undefined },
   });

@@ -1,7 +1,6 @@
 import type { EventDetail, ProfileSummary } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { confirmAction } from '@/components/ConfirmationHost';
 import { Column, Row } from '@/components/layout';
 import { Chevron, ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
@@ -17,33 +16,9 @@ interface AttendeeRowProps {
   attendee: ProfileSummary;
 }
 
-function RemoveButton({ event, attendee }: AttendeeRowProps) {
-  const removal = useRemoveAttendee(event.id, attendee);
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirmAction({
-      title: `Remove ${attendee.firstName}?`,
-      message: `They get their ${event.joinCost} coins back, leave the group chat and can't join again.`,
-      confirmLabel: 'Remove and refund',
-      isDestructive: true,
-    });
-    if (isConfirmed) removal.mutate();
-  }
-
-  return (
-    <Button
-      label="Remove"
-      accessibilityLabel={`Remove ${attendee.firstName}`}
-      variant="secondary"
-      isCompact
-      isLoading={removal.isPending}
-      onPress={() => void confirmRemoval()}
-    />
-  );
-}
-
 export function AttendeeRow({ event, attendee }: AttendeeRowProps) {
   const openAttendee = useOpenAttendee();
+  const removal = useRemoveAttendee(event, attendee);
   const isHost = attendee.id === event.host.id;
   const canRemove = event.actions.canRemoveAttendees && !isHost;
   return (
@@ -61,7 +36,16 @@ export function AttendeeRow({ event, attendee }: AttendeeRowProps) {
           </Row>
         </ListRow>
       </Column>
-      {canRemove && <RemoveButton event={event} attendee={attendee} />}
+      {canRemove && (
+        <Button
+          label="Remove"
+          accessibilityLabel={`Remove ${attendee.firstName}`}
+          variant="secondary"
+          isCompact
+          isLoading={removal.isPending}
+          onPress={removal.confirmAndMutate}
+        />
+      )}
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { EventDetail } from '@/api/generated';
 import { Celebration } from '@/components/Celebration';
+import { useHeroScroll } from '@/components/HeroHeader';
 import { HeroPanel } from '@/components/HeroPanel';
 import { Column, Row } from '@/components/layout';
 import { Tag } from '@/components/Tag';
@@ -10,19 +11,17 @@ import { useRefreshControl } from '@/components/useRefreshControl';
 import { spacing } from '@/design/tokens';
 import { IntentTag } from '@/features/profiles/ProfileTags';
 import { InsufficientCoinsSheet } from '@/features/wallet/InsufficientCoinsSheet';
-import { EventCover } from '../components/EventCover';
 import { formatEventBill } from '../eventLabels';
 import { useJoinEvent } from '../eventMutations';
 import { AttendeePreview } from './AttendeePreview';
 import { EventFacts } from './EventFacts';
 import { EventHeader } from './EventHeader';
+import { EventHero, HERO_HEIGHT } from './EventHero';
 import { EventStatusNotice } from './EventStatusNotice';
 import { InviteSheet } from './InviteSheet';
 import { JoinBar } from './JoinBar';
 import { ParticipantActions } from './ParticipantActions';
 import { ParticipantBar } from './ParticipantBar';
-
-export const HERO_HEIGHT = 176;
 
 interface EventDetailViewProps {
   event: EventDetail;
@@ -33,12 +32,18 @@ interface EventDetailViewProps {
 export function EventDetailView({ event, isJustPublished, onRefresh }: EventDetailViewProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(isJustPublished);
+  const { isHeroHidden, onScroll } = useHeroScroll(HERO_HEIGHT);
   const join = useJoinEvent(event.id);
   const notice = <EventStatusNotice event={event} />;
   return (
     <>
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        <HeroPanel hero={<EventCover cover={event.cover} category={event.place.category} />} heroHeight={HERO_HEIGHT}>
+      <ScrollView
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
+        <HeroPanel hero={<EventHero event={event} />} heroHeight={HERO_HEIGHT}>
           <Column gap="xs">
             <Row gap="xxs" isWrapping>
               <IntentTag intent={event.intent} />
@@ -55,7 +60,7 @@ export function EventDetailView({ event, isJustPublished, onRefresh }: EventDeta
           <AttendeePreview event={event} />
         </HeroPanel>
       </ScrollView>
-      <EventHeader event={event} />
+      <EventHeader event={event} isHeroHidden={isHeroHidden} />
       {event.threadId ? (
         <ParticipantBar event={event} threadId={event.threadId} onInvite={() => setIsInviteSheetOpen(true)} />
       ) : (

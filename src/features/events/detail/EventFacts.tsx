@@ -24,7 +24,7 @@ export function EventFacts({ event }: { event: EventDetail }) {
       <ListRow
         leading={<CategoryTile category={place.category} />}
         title={place.name}
-        subtitle={joinDetails(CATEGORY_STYLES[place.category].label, place.address, formatDistance(event.distanceKm))}
+        subtitle={joinDetails(place.address || CATEGORY_STYLES[place.category].label, formatDistance(event.distanceKm))}
         onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
       />
       <ListRow

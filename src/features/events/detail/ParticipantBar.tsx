@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import type { EventDetail } from '@/api/generated';
 import { ActionBar } from '@/components/ActionBar';
 import { Button, type ButtonProps } from '@/components/Button';
-import { Row } from '@/components/layout';
+import { ButtonPair } from '@/components/ButtonPair';
 
 interface ParticipantBarProps {
   event: EventDetail;
@@ -15,27 +14,21 @@ interface ParticipantBarProps {
 export function ParticipantBar({ event, threadId, onInvite }: ParticipantBarProps) {
   const navigation = useNavigation();
 
-  function getHostAction(): ButtonProps | undefined {
+  function getHostButton(): ButtonProps | undefined {
     if (event.actions.canInvite) return { label: 'Invite', icon: 'person-add', onPress: onInvite };
     if (!event.actions.canHostAgain) return undefined;
     return { label: 'Host again', onPress: () => navigation.navigate('CreateEvent', { sourceEventId: event.id }) };
   }
 
-  const hostAction = getHostAction();
+  const hostButton = getHostButton();
+  const chatButton: ButtonProps = {
+    label: 'Group chat',
+    icon: 'chatbubbles',
+    onPress: () => navigation.navigate('Chat', { threadId }),
+  };
   return (
     <ActionBar>
-      <Row gap="xs" isWrapping>
-        <Button
-          label="Group chat"
-          icon="chatbubbles"
-          variant={hostAction ? 'secondary' : 'primary'}
-          onPress={() => navigation.navigate('Chat', { threadId })}
-          style={styles.button}
-        />
-        {hostAction && <Button {...hostAction} style={styles.button} />}
-      </Row>
+      {hostButton ? <ButtonPair secondary={chatButton} primary={hostButton} /> : <Button {...chatButton} />}
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -15,11 +15,14 @@ export function createEventFormSchema(limits: Rules['limits'], event?: EventDeta
 
   return object({
     cover: mixed<Photo>().nullable().defined(),
-    title: createTextSchema(limits.eventTitleMaxLength).test(
-      'minLength',
-      `Give it a title of at least ${eventTitleMinLength} characters`,
-      (title) => countCharacters(title) >= eventTitleMinLength,
-    ),
+    title: createTextSchema(limits.eventTitleMaxLength)
+      // Pasted text can hold line breaks and tabs, and a title is one line.
+      .transform((title: string) => title.replace(/\s+/g, ' '))
+      .test(
+        'minLength',
+        `Give it a title of at least ${eventTitleMinLength} characters`,
+        (title) => countCharacters(title) >= eventTitleMinLength,
+      ),
     description: createTextSchema(limits.eventDescriptionMaxLength),
     place: mixed<PlaceSummary>()
       .nullable()

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { getData } from '@/api/client';
 import { createEvent, type EventDetail, type OwnProfile, type PlaceSummary } from '@/api/generated';
 import { useOwnProfile } from '@/features/account/ownAccountQueries';
@@ -30,12 +30,14 @@ export function useEventCreation(template: EventTemplate) {
   const profile = useOwnProfile();
   const draftKey = template.sourceEvent?.id ?? NEW_EVENT_DRAFT_KEY;
   const [{ id, defaultValues, isRestored }] = useState(() => buildInitialState(draftKey, template, profile));
+  const isPublished = useRef(false);
 
   async function publishEvent(values: EventFormValues) {
     saveEventDraft(draftKey, { id, values });
     const createdEvent = await getData(createEvent({ body: { ...convertValuesToFields(values), id } }));
     // After a lost response, the server answers with the first attempt's event, which lacks the edits made since.
     const event = await saveEventChanges(createdEvent, values);
+    isPublished.current = true;
     deleteEventDraft(draftKey);
     return event;
   }
@@ -43,11 +45,18 @@ export function useEventCreation(template: EventTemplate) {
   const eventForm = useEventForm({ defaultValues, saveEvent: publishEvent });
 
   const { subscribe } = eventForm.form;
-  useEffect(
-    () =>
-      subscribe({ formState: { values: true }, callback: ({ values }) => saveEventDraft(draftKey, { id, values }) }),
-    [subscribe, draftKey, id],
-  );
+  useEffect(() => {
+    let previousJson = JSON.stringify(defaultValues);
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        // The form also notifies without a change, which must not create a draft or restore a deleted one.
+        const json = JSON.stringify(values);
+        if (json !== previousJson && !isPublished.current) saveEventDraft(draftKey, { id, values });
+        previousJson = json;
+      },
+    });
+  }, [subscribe, draftKey, id, defaultValues]);
 
   return { ...eventForm, draftKey, isRestored };
 }

@@ -1,57 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { EventDetail } from '@/api/generated';
-import { useRules } from '@/api/rulesQuery';
-import { confirmAction } from '@/components/ConfirmationHost';
 import type { MenuItem } from '@/components/MenuSheet';
-import { hasEventEnded } from '../eventLabels';
 import { useCancelEvent, useLeaveEvent } from '../eventMutations';
-
-function useCancelItem({ id, joinCost }: EventDetail): MenuItem {
-  const { costs } = useRules();
-  const cancellation = useCancelEvent(id);
-
-  async function confirmCancellation() {
-    const isConfirmed = await confirmAction({
-      title: 'Cancel this event?',
-      message: `Everyone who joined is told and gets ${joinCost} coins back. You get your ${costs.create_event} back too.`,
-      confirmLabel: 'Cancel and refund',
-      cancelLabel: 'Keep the event',
-      isDestructive: true,
-    });
-    if (isConfirmed) cancellation.mutate();
-  }
-
-  return {
-    icon: 'close-circle-outline',
-    label: 'Cancel event',
-    isDestructive: true,
-    onPress: () => void confirmCancellation(),
-  };
-}
-
-function useLeaveItem(event: EventDetail): MenuItem {
-  const leave = useLeaveEvent(event.id);
-
-  async function confirmLeaving() {
-    const isConfirmed = await confirmAction({
-      title: 'Leave this event?',
-      message: hasEventEnded(event)
-        ? "You'll leave its group chat too."
-        : `You'll lose your spot and the group chat. Your ${event.joinCost} coins aren't refunded.`,
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-      isDestructive: true,
-    });
-    if (isConfirmed) leave.mutate();
-  }
-
-  return { icon: 'exit-outline', label: 'Leave event', isDestructive: true, onPress: () => void confirmLeaving() };
-}
 
 export function useEventMenuItems(event: EventDetail): MenuItem[] {
   const navigation = useNavigation();
-  const cancelItem = useCancelItem(event);
-  const leaveItem = useLeaveItem(event);
+  const cancellation = useCancelEvent(event);
+  const leave = useLeaveEvent(event);
   const { id: eventId, actions, host } = event;
   const person = { id: host.id, firstName: host.firstName };
 
@@ -71,8 +26,18 @@ export function useEventMenuItems(event: EventDetail): MenuItem[] {
       label: 'Report event',
       onPress: () => navigation.navigate('Report', { targetType: 'event', targetId: eventId, person }),
     },
-    actions.canLeave && leaveItem,
-    actions.canCancel && cancelItem,
+    actions.canLeave && {
+      icon: 'exit-outline',
+      label: 'Leave event',
+      isDestructive: true,
+      onPress: leave.confirmAndMutate,
+    },
+    actions.canCancel && {
+      icon: 'close-circle-outline',
+      label: 'Cancel event',
+      isDestructive: true,
+      onPress: cancellation.confirmAndMutate,
+    },
   ];
   return items.filter((item) => item !== false);
 }
