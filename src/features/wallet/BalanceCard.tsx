@@ -27,7 +27,7 @@ export function BalanceCard({ balance, isCelebrating }: { balance: number; isCel
         {joinDetails(
           `Unlock a chat ${costs.unlock_chat}`,
           `Join an event ${costs.join_event}`,
-          `Host ${costs.create_event}`,
+          `Host\u00A0${costs.create_event}`,
         )}
       </Text>
     </Column>

@@ -9,7 +9,8 @@ function InvitationNotice({ event }: { event: EventDetail }) {
     <Notice
       icon="mail"
       tone="brand"
-      title={`${event.host.firstName} invited you`}
+      title="You're invited"
+      subtitle={`By ${event.host.firstName}`}
       trailing={
         <Button label="Decline" variant="soft" isCompact isLoading={decline.isPending} onPress={decline.mutate} />
       }
