@@ -40,6 +40,16 @@ describe('steps', () => {
     expect(await screen.findByRole('alert', { name: 'Add at least one photo' })).toBeVisible();
   });
 
+  it('clears the note beside Continue once the step is valid', async () => {
+    const { user } = await renderStep('intent', { intent: undefined });
+    await user.press(getButton('Continue'));
+    await screen.findByText(/marked in red/);
+
+    await user.press(screen.getByRole('radio', { name: 'Friends' }));
+
+    await waitFor(() => expect(screen.queryByText(/marked in red/)).toBeNull());
+  });
+
   it('requires a home', async () => {
     const { user } = await renderStep('location', { home: undefined });
 

@@ -38,7 +38,8 @@ function StepHeader({ stepIndex, onBack }: { stepIndex: number; onBack: () => vo
 }
 
 export function OnboardingScreen() {
-  const { form, step, stepIndex, isSubmitting, showPreviousStep, showNextStep, submitProfile } = useOnboarding();
+  const { form, step, stepIndex, isStepInvalid, isSubmitting, showPreviousStep, showNextStep, submitProfile } =
+    useOnboarding();
   useAnnouncement(step.title);
 
   return (
@@ -53,7 +54,7 @@ export function OnboardingScreen() {
       {stepIndex === STEP_COUNT - 1 ? (
         <SaveBar label="Start exploring" isSaving={isSubmitting} onSave={submitProfile} />
       ) : (
-        <ActionBar>
+        <ActionBar note={isStepInvalid ? "Check what's marked in red to continue." : undefined}>
           <Button label="Continue" onPress={showNextStep} />
         </ActionBar>
       )}

@@ -27,6 +27,7 @@ export function useOnboarding() {
     const message = getErrorMessage(error, ONBOARDING_ERROR_MESSAGES);
     if (hasErrorCode(error, 'invalid_invite_code')) {
       form.setError('inviteCode', { message }, { shouldFocus: true });
+      showFirstStepWith(['inviteCode']);
     } else if (hasErrorCode(error, 'underage')) {
       form.setError('birthDate', { message });
       showFirstStepWith(['birthDate']);
@@ -56,6 +57,7 @@ export function useOnboarding() {
     form,
     step,
     stepIndex,
+    isStepInvalid: step.fields.some((name) => name in form.formState.errors),
     isSubmitting: profileCreation.isPending,
     showPreviousStep: () => setStepIndex(stepIndex - 1),
     showNextStep: () => void showNextStep(),

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, mockApi } from '@test/api';
+import { buildOwnPlan } from '@test/builders/plan';
 import { buildOwnAccount, buildOwnProfile } from '@test/builders/profile';
 import { renderScreen } from '@test/renderScreen';
 import { ProfileScreen } from './ProfileScreen';
@@ -28,7 +29,7 @@ it.each([
 });
 
 it('shows the count of upcoming plans', async () => {
-  mockApi('listOwnPlans', Response.json({ items: [{ id: 'plan-1' }, { id: 'plan-2' }] }));
+  mockApi('listOwnPlans', { items: [buildOwnPlan({ id: 'plan-1' }), buildOwnPlan({ id: 'plan-2' })] });
 
   await renderScreen(ProfileScreen);
 
