@@ -4,6 +4,8 @@ import { signIn } from './flows/onboarding.ts';
 import { pickPhotos } from './harness/device.ts';
 import { expect, test } from './harness/fixtures.ts';
 
+const MAIN_PHOTO_CENTER = { x: 135, y: 290 };
+
 test('shows an edited name on the Profile tab', async ({ server, openApp }) => {
   const page = await openApp({ member: await createTestProfile(server), path: '/profile' });
   await page.getByRole('button', { name: 'Edit profile' }).click();
@@ -23,7 +25,7 @@ test('makes a dragged photo the main photo', async ({ server, openApp }) => {
   await newPhoto.hover();
   await page.mouse.down();
   await expect(newPhoto.locator('../..'), 'the long press starts the drag').not.toHaveCSS('opacity', '1');
-  await page.getByRole('button', { name: 'Edit photo 1' }).hover({ force: true });
+  await page.mouse.move(MAIN_PHOTO_CENTER.x, MAIN_PHOTO_CENTER.y, { steps: 10 });
   await page.mouse.up();
   await page.getByRole('button', { name: 'Save' }).click();
 
