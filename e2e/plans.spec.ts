@@ -51,3 +51,16 @@ test('a member deletes a plan in My plans', async ({ server, openApp }) => {
 
   await expect(page.getByRole('heading', { name: 'No plans yet' })).toBeVisible();
 });
+
+test('closing the edited sheet by mistake loses nothing', async ({ server, openApp }) => {
+  const place = await createTestPlace(server);
+  const page = await openApp({ member: await createTestProfile(server), path: `/place/${place.id}` });
+  await page.getByRole('button', { name: "I'm going" }).click();
+  await page.getByRole('radio', { name: 'Saturday 16 January' }).click();
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.getByRole('button', { name: 'Add my plan' }).click();
+
+  await expect(page.getByText("You're going on Saturday")).toBeVisible();
+});

@@ -29,9 +29,7 @@ export function ReceivedLikeCard({ like: { profile, intent, place, allowedLikeIn
           <IntentTag intent={intent} />
         </Row>
         <Column style={styles.caption}>
-          <Text variant="bodyBold" numberOfLines={3}>
-            {formatNameAndAge(profile)}
-          </Text>
+          <Text variant="bodyBold">{formatNameAndAge(profile)}</Text>
           {place && (
             <Row gap="xxs">
               <Icon name="location" size={13} color="textSecondary" />

@@ -44,11 +44,11 @@ export function GoingMemberCard({ member, place, detail }: GoingMemberCardProps)
       <Avatar photo={profile.photo} size={AVATAR_SIZE} />
       <Column isFlexible gap="xxs">
         <Column>
-          <Row gap="xs">
-            <Text variant="bodyBold" numberOfLines={2}>
+          <Row isWrapping style={styles.nameRow}>
+            <Text variant="bodyBold" style={styles.name}>
               {formatNameAndAge(profile)}
             </Text>
-            <Column>{relationTag && <Tag {...relationTag} />}</Column>
+            {relationTag && <Tag {...relationTag} />}
           </Row>
           <Text variant={isSamePeriod ? 'smallBold' : 'small'} color={isSamePeriod ? 'brandText' : 'textSecondary'}>
             {isSamePeriod ? `${timeText}, like you` : timeText}
@@ -68,4 +68,6 @@ export function GoingMemberCard({ member, place, detail }: GoingMemberCardProps)
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  nameRow: { columnGap: spacing.xs },
+  name: { maxWidth: '100%' },
 });

@@ -1,23 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import type { MeetupSummary } from '@/api/generated';
 import { createErrorResponse, mockApi } from '@test/api';
+import { buildMeetup } from '@test/builders/meetup';
 import { buildPage } from '@test/builders/page';
 import { buildPlaceSummary } from '@test/builders/place';
 import { buildOwnPlan, buildPlaceDetail, TOMORROW } from '@test/builders/plan';
-import { buildProfileSummary } from '@test/builders/profile';
 import { renderScreen } from '@test/renderScreen';
 import { MyPlansScreen } from './MyPlansScreen';
 
 const PLAN = buildOwnPlan();
-const MEETUP: MeetupSummary = {
-  id: 'meetup-1',
-  threadId: 'match-1',
-  status: 'scheduled',
-  place: buildPlaceSummary({ name: 'Kappeli' }),
-  startsAt: `${TOMORROW}T16:00:00.000Z`,
-  partner: buildProfileSummary(),
-  event: null,
-};
+const MEETUP = buildMeetup({ place: buildPlaceSummary({ name: 'Kappeli' }), startsAt: `${TOMORROW}T16:00:00.000Z` });
 
 function renderPlans(plans = [PLAN], meetups: MeetupSummary[] = []) {
   mockApi('listOwnPlans', { items: plans });

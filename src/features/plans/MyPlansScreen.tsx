@@ -10,8 +10,9 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { ShowMoreButton } from '@/components/ShowMoreButton';
 import { SkeletonCards } from '@/components/Skeleton';
 import { AgendaCard } from './components/AgendaCard';
-import { PlanSheet, usePlanSheet } from './PlanSheet';
+import { PlanSheet } from './PlanSheet';
 import { useAgenda, type AgendaDay } from './useAgenda';
+import { usePlanSheet } from './usePlanSheet';
 
 function Agenda({ days, onEditPlan }: { days: AgendaDay[]; onEditPlan: (plan: OwnPlan) => void }) {
   const navigation = useNavigation();

@@ -1,38 +1,47 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { PlaceDetail } from '@/api/generated';
+import { Button } from '@/components/Button';
 import { createErrorResponse, mockApi } from '@test/api';
 import { buildGoingDay, buildOwnPlan, buildPlaceDetail, TOMORROW } from '@test/builders/plan';
 import type { DeviceOptions } from '@test/device';
 import { confirmPicker } from '@test/fakes/FakeDateTimePicker';
 import { renderScreen } from '@test/renderScreen';
 import { PlanSheet } from './PlanSheet';
+import { usePlanSheet } from './usePlanSheet';
 
 const getButton = (name: string) => screen.getByRole('button', { name });
 const getRadio = (name: string) => screen.getByRole('radio', { name });
+const queryTitle = () => screen.queryByRole('heading', { name: 'When are you going?' });
+
+function PlanSheetWithTrigger() {
+  const { sheetProps, addPlan } = usePlanSheet();
+  return (
+    <>
+      <Button label="Open" onPress={() => addPlan(buildPlaceDetail(), TOMORROW)} />
+      <PlanSheet {...sheetProps} />
+    </>
+  );
+}
 
 /** Opens on tomorrow morning, unless the member has a plan that day. */
-async function renderSheet(overrides: Partial<PlaceDetail> = {}, device: DeviceOptions = {}) {
-  const place = buildPlaceDetail(overrides);
-  const onClose = jest.fn();
-  mockApi('getPlace', place);
-  const view = await renderScreen(
-    () => <PlanSheet isOpen onClose={onClose} target={{ place, preferredDate: TOMORROW }} />,
-    device,
-  );
+async function renderSheet(place: Partial<PlaceDetail> = {}, device: DeviceOptions = {}) {
+  mockApi('getPlace', buildPlaceDetail(place));
+  const view = await renderScreen(PlanSheetWithTrigger, device);
+  await view.user.press(getButton('Open'));
   await screen.findByText('Add my plan');
-  return { ...view, onClose };
+  return view;
 }
 
 it('creates a plan for the chosen day, day period and activity', async () => {
   const requests = mockApi('createPlan', buildOwnPlan());
-  const { user, onClose } = await renderSheet();
+  const { user } = await renderSheet();
 
   await user.press(getRadio('Friday 15 January'));
   await user.press(getRadio('Evening'));
   await user.press(getRadio('Hanging out'));
   await user.press(getButton('Add my plan'));
 
-  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  await waitFor(() => expect(queryTitle()).toBeNull());
   expect(requests.map(({ body }) => body)).toEqual([
     { placeId: 'place-1', date: '2027-01-15', windowStart: '18:00', windowEnd: '20:00', activityType: 'hangout' },
   ]);
@@ -108,14 +117,13 @@ it('clears the window error after a correction', async () => {
 
 it('keeps the input after a refused save', async () => {
   mockApi('createPlan', createErrorResponse('plan_limit_reached'));
-  const { user, onClose } = await renderSheet();
+  const { user } = await renderSheet();
 
   await user.press(getRadio('Evening'));
   await user.press(getButton('Add my plan'));
 
   expect(await screen.findByText(/You can't have more plans/)).toBeOnTheScreen();
   expect(getRadio('Evening')).toBeChecked();
-  expect(onClose).not.toHaveBeenCalled();
 });
 
 it('disables saving while offline', async () => {
@@ -124,4 +132,33 @@ it('disables saving while offline', async () => {
   await setOnline(false);
 
   expect(getButton('Add my plan')).toBeDisabled();
+});
+
+it('closes an unchanged form without a confirmation', async () => {
+  const { user } = await renderSheet();
+
+  await user.press(getButton('Close'));
+
+  expect(screen.queryByRole('heading')).toBeNull();
+});
+
+it('restores the changes on "Keep editing"', async () => {
+  const { user } = await renderSheet();
+  await user.press(getRadio('Evening'));
+
+  await user.press(getButton('Close'));
+  await user.press(getButton('Keep editing'));
+
+  expect(await screen.findByRole('radio', { name: 'Evening' })).toBeChecked();
+});
+
+it('reopens with the defaults after "Discard"', async () => {
+  const { user } = await renderSheet();
+  await user.press(getRadio('Evening'));
+
+  await user.press(getButton('Close'));
+  await user.press(getButton('Discard'));
+  await user.press(getButton('Open'));
+
+  expect(getRadio('Morning')).toBeChecked();
 });

@@ -8,12 +8,11 @@ import { PLAN_ERROR_MESSAGES } from './planErrorMessages';
 import { buildDefaultValues, createPlanSchema, type PlanValues } from './planForm';
 import { useSavePlan } from './planQueries';
 import { getDayPeriod } from './planWindow';
+import type { PlanTarget } from './usePlanSheet';
 
-export interface PlanFormOptions {
+export interface PlanFormOptions extends PlanTarget {
   place: PlaceDetail;
-  /** The plan to edit. Without it, the form creates one. */
-  plan?: OwnPlan;
-  preferredDate?: string;
+  onChange: (draft: PlanValues) => void;
   onSaved: () => void;
 }
 
@@ -21,10 +20,12 @@ function pickPlanValues({ date, windowStart, windowEnd, activityType }: OwnPlan)
   return { date, windowStart, windowEnd, activityType };
 }
 
-export function usePlanForm({ place, plan, preferredDate, onSaved }: PlanFormOptions) {
+export function usePlanForm({ place, plan, preferredDate, draft, onChange, onSaved }: PlanFormOptions) {
   const { limits } = useRules();
   const savePlan = useSavePlan(place.id, plan?.id);
-  const [defaultValues] = useState(() => (plan ? pickPlanValues(plan) : buildDefaultValues(place, preferredDate)));
+  const [defaultValues] = useState(
+    () => draft ?? (plan ? pickPlanValues(plan) : buildDefaultValues(place, preferredDate)),
+  );
   const form = useForm<PlanValues>({ defaultValues, resolver: yupResolver(createPlanSchema(place.timeZone, limits)) });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
   // Read once, since the plan that is being saved joins `place.ownPlans` before the sheet closes.
@@ -33,8 +34,10 @@ export function usePlanForm({ place, plan, preferredDate, onSaved }: PlanFormOpt
   function changeValues(changes: Partial<PlanValues>) {
     if (savePlan.isPending) return;
     savePlan.reset();
-    form.reset({ ...values, ...changes }, { keepErrors: true });
+    const newValues = { ...values, ...changes };
+    form.reset(newValues, { keepErrors: true });
     void form.trigger();
+    onChange(newValues);
   }
 
   const submitForm = form.handleSubmit((validValues) => savePlan.mutate(validValues, { onSuccess: onSaved }));

@@ -10,6 +10,8 @@ import { formatDayPhrase } from '@/features/plans/planLabels';
 import { formatDistance, joinDetails } from '@/lib/text';
 import { DirectionsButton } from '../DirectionsButton';
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 /** Everything above the Going list: the name, offers, the member's own plans and events. */
 export function PlaceOverview({ place, onEditPlan }: { place: PlaceDetail; onEditPlan: (plan: OwnPlan) => void }) {
   const { id, name, category, address, cityName, distanceKm, ownPlans, timeZone } = place;
@@ -17,7 +19,7 @@ export function PlaceOverview({ place, onEditPlan }: { place: PlaceDetail; onEdi
     <>
       <Row gap="sm">
         <Column isFlexible>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
             {name}
           </Text>
           <Text variant="small" color="textSecondary">
