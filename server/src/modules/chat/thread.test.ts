@@ -176,3 +176,25 @@ describe('a block between two attendees', () => {
     expect(await getThread(group.blocker, group.threadId)).toEqual({ ...threadBefore, memberCount: 3 });
   });
 });
+
+describe('a chat with a deleted member', () => {
+  async function createMatchWithDeletedPartner() {
+    const { id, members } = await createTestMatch(server, { isUnlocked: true });
+    await server.request(members[1]).delete('/me');
+    return { id, member: members[0] };
+  }
+
+  it('allows only unmatch', async () => {
+    const { id, member } = await createMatchWithDeletedPartner();
+
+    expect(await getThread(member, id)).toMatchObject({ partner: null, allowedActions: ['unmatch'] });
+  });
+
+  it('leaves the list after an unmatch', async () => {
+    const { id, member } = await createMatchWithDeletedPartner();
+
+    await server.request(member).post(`/matches/${id}/unmatch`);
+
+    expect((await listThreads(member)).items).toEqual([]);
+  });
+});
