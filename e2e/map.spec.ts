@@ -78,7 +78,7 @@ test('the People view finds partners by activity', async ({ server, openApp }) =
   const page = await openApp({ member: await createTestProfile(server) });
   const partnerNames = page.getByText(/^(Aino|Mateo), /);
 
-  await getButton(page, 'See all').click();
+  await getButton(page, '2 people going nearby').click();
   await page.getByRole('radio', { name: 'People' }).click();
   await expect(partnerNames).toHaveCount(2);
   await page.getByRole('radio', { name: 'Running' }).click();

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { createTestPlaces } from '../../server/test/factories/places.ts';
 import type { Scene } from '../harness/scene.ts';
 
@@ -8,8 +8,14 @@ const REMOTE_POSITION = { lat: 60.1, lng: 24.94 };
 const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
 const searchFor = (page: Page, text: string) => page.getByRole('textbox', { name: 'Search places' }).fill(text);
 
-async function openPeople(page: Page) {
+async function expandSheet(page: Page) {
+  // Before the sheet is laid out, a click would scroll its clipped container.
+  await expect(page.getByText('See all')).toBeInViewport();
   await pressButton(page, 'See all');
+}
+
+async function openPeople(page: Page) {
+  await expandSheet(page);
   await page.getByRole('radio', { name: 'People' }).click();
 }
 
@@ -32,7 +38,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'places',
-    steps: (page) => pressButton(page, 'See all'),
+    steps: expandSheet,
     ready: (page) => page.getByText('Places in this area'),
     loadsData: true,
     hasEmptyState: true,
@@ -94,6 +100,18 @@ export const scenes: Scene[] = [
     path: '/search',
     steps: (page) => searchFor(page, 'qqqxxzz'),
     ready: (page) => page.getByText('Nothing by that name'),
+  },
+  {
+    name: 'place-picker',
+    path: '/new-event',
+    steps: (page) => pressButton(page, /^Place: /),
+    ready: (page) => page.getByRole('button', { name: 'zoom in' }),
+  },
+  {
+    name: 'place-picker-selection',
+    path: (demo) => `/new-event?placeId=${demo.places.cafeAalto.id}`,
+    steps: (page) => pressButton(page, 'Place: Café Aalto'),
+    ready: (page) => page.getByRole('button', { name: 'Choose this place' }),
   },
   { name: 'suggest-place', path: '/suggest-place', ready: (page) => page.getByText('Kind of place') },
   {

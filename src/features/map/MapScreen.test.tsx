@@ -154,6 +154,21 @@ describe('markers', () => {
   });
 });
 
+describe('the first visit', () => {
+  const NEARBY_POSITION = { lat: 60.173, lng: 24.944 };
+
+  it.each([
+    ["the phone's position near home", NEARBY_POSITION, NEARBY_POSITION],
+    ['home when the phone is in another city', TAMPERE_CAMERA.center, HELSINKI_CENTER],
+  ])('centres on %s', async (_description, position, expectedCenter) => {
+    const requestPosition = async () => ({ position: { ...position, accuracyMeters: 10 } });
+
+    await renderMap({}, { services: { location: { requestPosition } } });
+
+    expect(getMapState().camera.center).toEqual(expectedCenter);
+  });
+});
+
 describe('Show my location', () => {
   const LOCATE_BUTTON = { name: 'Show my location' };
 

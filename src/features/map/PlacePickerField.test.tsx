@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { PlaceSummary } from '@/api/generated';
-import { createErrorResponse, mockApi } from '@test/api';
+import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
 import { buildMapContent, buildPlaceMarker, buildPlaceSearchResult } from '@test/builders/map';
 import { buildCity, buildPlaceSummary } from '@test/builders/place';
 import { getMapState } from '@test/fakes/FakeMapView';
@@ -42,6 +42,18 @@ it("offers a retry when a marker's place fails to load", async () => {
   await user.press(await screen.findByRole('button', { name: 'Café Regatta, Café' }));
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('cannot choose the previous place while the next one loads', async () => {
+  const previousPlace = buildPlaceSummary({ id: 'previous', name: 'Ekberg', lng: 24.945 });
+  mockApi('getPlace', Response.json(previousPlace));
+  const { user } = await openPicker(previousPlace);
+  await screen.findByRole('button', { name: 'Choose this place', disabled: false });
+  mockApi('getPlace', createPendingResponse);
+
+  await user.press(await screen.findByRole('button', { name: 'Café Regatta, Café' }));
+
+  expect(screen.getByRole('button', { name: 'Choose this place' })).toBeDisabled();
 });
 
 it('opens at the current value', async () => {

@@ -28,6 +28,17 @@ it('searches for the trimmed text near the explored area', async () => {
   expect(requests).toMatchObject([{ query: { q: 'regatta', lat: '60.17', lng: '24.94' } }]);
 });
 
+it.each([
+  ['lis', 'Places'],
+  ['lisbon', 'Cities'],
+])('starts the results for "%s" with %s', async (text, expectedHeading) => {
+  await renderSearch(text, { places: [buildPlaceSearchResult()], cities: [LISBON] });
+
+  const [firstHeading] = await screen.findAllByRole('heading');
+
+  expect(firstHeading).toHaveTextContent(expectedHeading);
+});
+
 it('opens a place', async () => {
   const { user, onNavigate } = await renderSearch('regatta', { places: [buildPlaceSearchResult()] });
 

@@ -2,7 +2,6 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { getData } from '@/api/client';
 import {
   getMapContent,
-  getPlace,
   listAreaPlaces,
   listPartners,
   searchLocations,
@@ -55,13 +54,4 @@ export function useLocationSearch(text: string, origin: Coordinates) {
 
 export function pickPlaceSummary({ id, name, category, address, lat, lng, timeZone }: PlaceSummary): PlaceSummary {
   return { id, name, category, address, lat, lng, timeZone };
-}
-
-/** Loads what a marker lacks: the address and the time zone. */
-export function usePlaceSummary(placeId: string) {
-  return useQuery({
-    queryKey: ['getPlace', placeId],
-    queryFn: () => getData(getPlace({ path: { id: placeId } })),
-    select: pickPlaceSummary,
-  });
 }

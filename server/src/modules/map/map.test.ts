@@ -46,6 +46,14 @@ describe('GET /places', () => {
     expect((await getMap({ category: 'gym' })).places).toMatchObject([{ id: gym.id }]);
   });
 
+  it('gives no label to a place whose label the edge of the screen would cut', async () => {
+    await createTestPlan(server, { place: await createTestPlace(server, { lng: 24.949 }) });
+
+    const { places } = await getMap({ bbox: '24.93,60.16,24.95,60.18' });
+
+    expect(places).toMatchObject([{ goingCount: 1, hasLabel: false }]);
+  });
+
   it("names the viewport's city and its time zone", async () => {
     await createTestCity(server);
 

@@ -1,7 +1,7 @@
 import { containsPosition, mergeBoundingBoxes, type BoundingBox } from './boundingBox.ts';
 import type { Cell } from './cell.queries.ts';
 import type { MapPlace } from './map.schemas.ts';
-import type { ScreenPoint, Viewport } from './viewport.ts';
+import { SCREEN_WIDTH, type ScreenPoint, type Viewport } from './viewport.ts';
 
 const MAX_MARKER_COUNT = 80;
 const MAX_LABEL_COUNT = 10;
@@ -47,7 +47,8 @@ function layOutPlaces(viewport: Viewport, places: MapPlace[]): PlaceFrame[] {
   const frames: PlaceFrame[] = [];
   for (const place of places) {
     const { x, y } = viewport.projectPosition(place);
-    const hasLabel = frames.length < MAX_LABEL_COUNT && !findOverlap({ x, y, width: LABEL_WIDTH }, frames);
+    const isLabelOnScreen = Math.abs(x) <= (SCREEN_WIDTH - LABEL_WIDTH) / 2;
+    const hasLabel = isLabelOnScreen && frames.length < MAX_LABEL_COUNT && !findOverlap({ x, y, width: LABEL_WIDTH }, frames);
     const frame = { x, y, width: hasLabel ? LABEL_WIDTH : MARKER_SIZE, place, hasLabel };
     if (!findOverlap(frame, frames)) frames.push(frame);
   }

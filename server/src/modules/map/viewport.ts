@@ -2,7 +2,7 @@ import type { Coordinates } from '../../lib/geo.ts';
 import { getBoundingBoxCenter, getLngSpan, wrapLng, type BoundingBox } from './boundingBox.ts';
 
 /* Lengths are in screen points, on a small phone. A scale is the width of the whole Web Mercator world. */
-const SCREEN_WIDTH = 360;
+export const SCREEN_WIDTH = 360;
 const SCREEN_HEIGHT = 780;
 const MIN_CELL_SIZE = 72;
 const MAX_ZOOM = 22;

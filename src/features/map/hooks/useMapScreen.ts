@@ -7,6 +7,7 @@ import { formatBbox } from '../mapGeometry';
 import { formatGoingCount } from '../mapLabels';
 import { useLastMapCamera } from '../mapSnapshot';
 import { buildMarkers } from '../markers/markerBuilders';
+import { useFirstVisitCentering } from './useFirstVisitCentering';
 import { useMapArea } from './useMapArea';
 import { useMapViewport } from './useMapViewport';
 import { useOpenPlace } from './useOpenPlace';
@@ -22,6 +23,7 @@ export function useMapScreen() {
   const [clusterBounds, setClusterBounds] = useState<BoundingBox>();
   const [highlightedId, setHighlightedId] = useState<string>();
   useCameraRequests(moveCamera);
+  useFirstVisitCentering(moveCamera);
 
   const content = contentQuery.data;
   const eventMarkers = useEventMarkers(content?.isBeyondCity ? undefined : area);
@@ -29,7 +31,7 @@ export function useMapScreen() {
 
   const markers = buildMarkers({
     content,
-    zoom: (viewport ?? initialCamera).zoom,
+    camera: viewport ?? initialCamera,
     highlight: highlightedPlace && { place: highlightedPlace, label: formatGoingCount(highlightedPlace.goingCount) },
     eventMarkers: content?.isBeyondCity ? [] : eventMarkers,
     ownPosition,

@@ -88,7 +88,13 @@ const useStyles = createThemedStyles((colors) => ({
   label: { maxWidth: 200, gap: 5, padding: 3, paddingRight: 12 },
   highlighted: { backgroundColor: colors.text },
   badge: { position: 'absolute', top: 0, right: 0 },
-  count: { minWidth: CLUSTER_SIZE, height: CLUSTER_SIZE, paddingHorizontal: 6 },
+  count: {
+    minWidth: CLUSTER_SIZE,
+    height: CLUSTER_SIZE,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
+  },
   positionHalo: { padding: 5, borderRadius: radii.pill, backgroundColor: applyOpacity(colors.position, 0.2) },
   position: {
     width: 18,

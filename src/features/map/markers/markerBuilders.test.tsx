@@ -15,7 +15,8 @@ const EVENT: MapMarker = {
 
 function buildTestMarkers(sources: Partial<Parameters<typeof buildMarkers>[0]>) {
   const handlers = { onPlacePress: jest.fn(), onClusterPress: jest.fn() };
-  return buildMarkers({ content: undefined, zoom: 15, highlight: undefined, ...handlers, ...sources });
+  const camera = { center: HELSINKI_CENTER, zoom: 15 };
+  return buildMarkers({ content: undefined, camera, highlight: undefined, ...handlers, ...sources });
 }
 
 const getIds = (markers: MapMarker[]) => markers.map(({ id }) => id);
@@ -47,6 +48,15 @@ it("moves an event above its place's marker", () => {
   ]);
 });
 
+it("moves an event in the upper half of the map below its place's marker", () => {
+  const content = buildMapContent({ places: [buildPlaceMarker()] });
+  const camera = { center: { ...HELSINKI_CENTER, lat: 60.167 }, zoom: 15 };
+
+  const [event] = buildTestMarkers({ content, camera, eventMarkers: [EVENT] });
+
+  expect(event?.position.lat).toBeCloseTo(HELSINKI_CENTER.lat - ROW_HEIGHT_DEGREES, 5);
+});
+
 it('replaces a cluster with an event that has no free position', () => {
   const content = buildMapContent({ clusters: surroundingPositions.map(buildClusterMarker) });
 
@@ -71,5 +81,5 @@ it('shows a highlighted place instead of the marker that covered it', () => {
 it('thins out markers that were loaded for a closer zoom', () => {
   const content = buildMapContent({ places: surroundingPositions.map(buildPlaceMarker) });
 
-  expect(getIds(buildTestMarkers({ content, zoom: 12 }))).toEqual(['row0']);
+  expect(getIds(buildTestMarkers({ content, camera: { center: HELSINKI_CENTER, zoom: 12 } }))).toEqual(['row0']);
 });

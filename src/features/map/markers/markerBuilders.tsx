@@ -1,6 +1,6 @@
 import type { ClusterMarker, Coordinates, MapContent, MapPlace, PlaceMarker } from '@/api/generated';
 import { formatCount } from '@/lib/text';
-import type { MapMarker } from '@/platform/mapView';
+import type { MapCamera, MapMarker } from '@/platform/mapView';
 import { describePlace, formatGoingCount } from '../mapLabels';
 import { insertEventMarkers, removeOverlaps, type SizedMarker } from './markerLayout';
 import { CLUSTER_SIZE, CountMarker, LabelMarker, PIN_SIZE, PinMarker, PositionMarker } from './MarkerViews';
@@ -81,7 +81,7 @@ function buildPositionMarker(position: Coordinates): MapMarker {
 
 interface MarkerSources extends MarkerHandlers {
   content: MapContent | undefined;
-  zoom: number;
+  camera: MapCamera;
   highlight: Highlight | undefined;
   eventMarkers?: MapMarker[];
   ownPosition?: Coordinates;
@@ -89,7 +89,7 @@ interface MarkerSources extends MarkerHandlers {
 
 /** Everything that a map mounts, most important first. */
 export function buildMarkers(sources: MarkerSources): MapMarker[] {
-  const { content, zoom, highlight, eventMarkers = [], ownPosition, ...handlers } = sources;
+  const { content, camera, highlight, eventMarkers = [], ownPosition, ...handlers } = sources;
   const { places = [], clusters = [] } = content ?? {};
   const contentMarkers = [
     ...(highlight ? [buildHighlightedMarker(highlight, handlers)] : []),
@@ -98,6 +98,6 @@ export function buildMarkers(sources: MarkerSources): MapMarker[] {
   ];
   return [
     ...(ownPosition ? [buildPositionMarker(ownPosition)] : []),
-    ...insertEventMarkers(removeOverlaps(contentMarkers, zoom), eventMarkers, zoom),
+    ...insertEventMarkers(removeOverlaps(contentMarkers, camera.zoom), eventMarkers, camera),
   ].slice(0, MAX_MARKER_COUNT);
 }

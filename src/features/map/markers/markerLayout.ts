@@ -1,4 +1,4 @@
-import type { MapMarker } from '@/platform/mapView';
+import type { MapCamera, MapMarker } from '@/platform/mapView';
 import { projectPosition, unprojectPoint } from '../mapGeometry';
 
 /*
@@ -10,8 +10,7 @@ const MARKER_HEIGHT = 36;
 const EVENT_WIDTH = 112;
 const EVENT_Z_INDEX = 4;
 const MAX_EVENT_COUNT = 6;
-/** In points: at the event's place, above it, below it. */
-const EVENT_OFFSETS = [0, 41, -41];
+const EVENT_OFFSET = 41;
 
 export interface SizedMarker extends MapMarker {
   /** Of the visible shape, in points. */
@@ -37,9 +36,11 @@ export function removeOverlaps(markers: SizedMarker[], zoom: number): SizedMarke
   return keptMarkers;
 }
 
-function positionEvent(event: MapMarker, markers: SizedMarker[], zoom: number): SizedMarker | undefined {
+function positionEvent(event: MapMarker, markers: SizedMarker[], { center, zoom }: MapCamera): SizedMarker | undefined {
   const { x, y } = projectPosition(event.position, zoom);
-  const candidates = EVENT_OFFSETS.map((offset) => ({
+  // Towards the middle of the map, where neither the filters nor the sheet cover it.
+  const inwardOffset = event.position.lat > center.lat ? -EVENT_OFFSET : EVENT_OFFSET;
+  const candidates = [0, inwardOffset].map((offset) => ({
     ...event,
     position: unprojectPoint({ x, y: y + offset }, zoom),
     zIndex: EVENT_Z_INDEX,
@@ -53,12 +54,12 @@ function positionEvent(event: MapMarker, markers: SizedMarker[], zoom: number): 
 }
 
 /** Adds the events that there is room for. The others appear on zooming in. */
-export function insertEventMarkers(markers: SizedMarker[], events: MapMarker[], zoom: number): SizedMarker[] {
+export function insertEventMarkers(markers: SizedMarker[], events: MapMarker[], camera: MapCamera): SizedMarker[] {
   const eventMarkers: SizedMarker[] = [];
   for (const event of events) {
-    const marker = positionEvent(event, [...eventMarkers, ...markers], zoom);
+    const marker = positionEvent(event, [...eventMarkers, ...markers], camera);
     if (marker) eventMarkers.push(marker);
     if (eventMarkers.length === MAX_EVENT_COUNT) break;
   }
-  return removeOverlaps([...eventMarkers, ...markers], zoom);
+  return removeOverlaps([...eventMarkers, ...markers], camera.zoom);
 }

@@ -55,7 +55,7 @@ export function PlacePicker({ initialPlace, onChoose }: PlacePickerProps) {
             </Column>
           </Column>
           {selectedPlace ? (
-            <SelectedPlaceBar place={selectedPlace} onChoose={onChoose} />
+            <SelectedPlaceBar key={selectedPlace.id} place={selectedPlace} onChoose={onChoose} />
           ) : (
             <ActionBar note={selectedArea ? undefined : 'Tap a pin on the map, or search by name.'}>
               {selectedArea && (

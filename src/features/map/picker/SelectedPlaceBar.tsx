@@ -6,18 +6,20 @@ import { FieldError } from '@/components/form/FieldError';
 import { CategoryTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { CATEGORY_STYLES } from '@/design/categories';
+import { usePlace } from '@/features/places/placeQueries';
 import { joinDetails } from '@/lib/text';
-import { usePlaceSummary } from '../mapQueries';
+import { pickPlaceSummary } from '../mapQueries';
 
 export function SelectedPlaceBar({ place, onChoose }: { place: MapPlace; onChoose: (place: PlaceSummary) => void }) {
-  const { data: summary, error, isLoading, isPaused, refetch } = usePlaceSummary(place.id);
-  const isWaitingForNetwork = !summary && isPaused;
+  // A marker lacks the address and the time zone.
+  const { data: detail, error, isLoading, isPaused, refetch } = usePlace(place.id);
+  const isWaitingForNetwork = !detail && isPaused;
   return (
     <ActionBar note={isWaitingForNetwork ? "You can choose it when you're back online." : undefined}>
       <ListRow
         leading={<CategoryTile category={place.category} />}
         title={place.name}
-        subtitle={joinDetails(CATEGORY_STYLES[place.category].label, summary?.address)}
+        subtitle={joinDetails(CATEGORY_STYLES[place.category].label, detail?.address)}
       />
       {error ? (
         <>
@@ -29,7 +31,7 @@ export function SelectedPlaceBar({ place, onChoose }: { place: MapPlace; onChoos
           label="Choose this place"
           isLoading={isLoading}
           isDisabled={isWaitingForNetwork}
-          onPress={() => summary && onChoose(summary)}
+          onPress={() => detail && onChoose(pickPlaceSummary(detail))}
         />
       )}
     </ActionBar>

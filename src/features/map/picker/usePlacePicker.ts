@@ -24,7 +24,7 @@ export function usePlacePicker(initialPlace: PlaceSummary | null) {
   const selectPlace = (place: MapPlace) => setSelection({ place });
   const markers = buildMarkers({
     content: contentQuery.data,
-    zoom: camera.zoom,
+    camera,
     highlight: selection.place && { place: selection.place, label: selection.place.name },
     onPlacePress: selectPlace,
     onClusterPress: (cluster) => (cluster.zoomTarget ? fitBounds(cluster.zoomTarget) : setSelection({ cluster })),

@@ -11,33 +11,39 @@ import { useLocationSearch } from '../mapQueries';
 import { CityResultRow, PlaceResultRow, type SearchHandlers } from './SearchRows';
 
 const SEARCH_DEBOUNCE_MS = 250;
-/** Keeps the first places above the keyboard. */
-const MAX_CITY_COUNT_BEFORE_PLACES = 2;
+const NEARBY_DISTANCE_KM = 50;
 
-function ResultSections({ result, onPlacePress, onCityPress }: SearchHandlers & { result: GeocodeResult }) {
-  const { places } = result;
-  const cities = places.length > 0 ? result.cities.slice(0, MAX_CITY_COUNT_BEFORE_PLACES) : result.cities;
-  return (
-    <>
-      {cities.length > 0 && (
-        <Column gap="md">
-          <SectionHeader title="Cities" />
-          {cities.map((city) => (
-            <CityResultRow key={city.id} city={city} onPress={onCityPress} />
-          ))}
-        </Column>
-      )}
-      {places.length > 0 && (
-        <Column gap="md">
-          <SectionHeader title="Places" />
-          {places.map((place) => (
-            <PlaceResultRow key={place.id} place={place} onPress={onPlacePress} />
-          ))}
-          <PlaceAttribution />
-        </Column>
-      )}
-    </>
+/** Nearby places come first, unless `text` is the whole name of a city. */
+function isCitySearch({ places, cities }: GeocodeResult, text: string): boolean {
+  const hasNearbyPlace = places.some(({ distanceKm }) => distanceKm !== null && distanceKm <= NEARBY_DISTANCE_KM);
+  return !hasNearbyPlace || cities.some(({ name }) => name.toLowerCase() === text.toLowerCase());
+}
+
+function ResultSections({
+  result,
+  text,
+  onPlacePress,
+  onCityPress,
+}: SearchHandlers & { result: GeocodeResult; text: string }) {
+  const { places, cities } = result;
+  const citySection = cities.length > 0 && (
+    <Column key="cities" gap="md">
+      <SectionHeader title="Cities" />
+      {cities.map((city) => (
+        <CityResultRow key={city.id} city={city} onPress={onCityPress} />
+      ))}
+    </Column>
   );
+  const placeSection = places.length > 0 && (
+    <Column key="places" gap="md">
+      <SectionHeader title="Places" />
+      {places.map((place) => (
+        <PlaceResultRow key={place.id} place={place} onPress={onPlacePress} />
+      ))}
+      <PlaceAttribution />
+    </Column>
+  );
+  return isCitySearch(result, text) ? [citySection, placeSection] : [placeSection, citySection];
 }
 
 interface SearchResultsProps extends SearchHandlers {
@@ -58,7 +64,7 @@ export function SearchResults({ text, origin, emptyAction, ...handlers }: Search
     <QueryView query={query} skeleton={<SkeletonRows />} isCompact>
       {(result) =>
         result.places.length + result.cities.length > 0 ? (
-          <ResultSections result={result} {...handlers} />
+          <ResultSections result={result} text={debouncedText} {...handlers} />
         ) : (
           <EmptyState
             isCompact
