@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createErrorResponse, mockApi } from '@test/api';
 import { addToNow } from '@test/clock';
 import { moveMap } from '@test/fakes/FakeMapView';
@@ -37,7 +37,7 @@ it('leaves without a question once the suggestion is sent', async () => {
   const { user, hasGoneBack } = await renderFilledForm();
 
   await user.press(getSendButton());
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Done' }));
+  await user.press(await screen.findByRole('button', { name: 'Done' }));
 
   expect(hasGoneBack()).toBe(true);
 });

@@ -35,14 +35,15 @@ export function useSuggestionForm(initialName = '') {
     resolver: yupResolver(createSuggestionSchema(placeNameMaxLength)),
     defaultValues: { name: initialName, camera: { center, zoom: STREET_ZOOM } },
   });
+  // The map reports its camera without being moved, so that field does not count as an edit.
+  const { name: isNameEdited = false, category: isCategoryEdited = false } = formState.dirtyFields;
+  const { allowLeaving } = useDiscardConfirmation(isNameEdited || isCategoryEdited);
   const mutation = useMutation({
     mutationFn: ({ name, category, camera }: SuggestionValues) =>
       getData(createPlaceSuggestion({ body: { name, category, ...camera.center } })),
+    onSuccess: allowLeaving,
     meta: { errorMessages: { rate_limited: "That's plenty of suggestions for one day. Send this one tomorrow." } },
   });
-  // The map reports its camera without being moved, so that field does not count as an edit.
-  const { name: isNameEdited = false, category: isCategoryEdited = false } = formState.dirtyFields;
-  useDiscardConfirmation((isNameEdited || isCategoryEdited) && !mutation.isSuccess);
 
   return {
     control,
