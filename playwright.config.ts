@@ -12,7 +12,7 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/harness/previewExport.ts',
+  globalSetup: ['./e2e/harness/previewExport.ts', './e2e/harness/consoleBuild.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -7,7 +7,7 @@ import typescript from 'typescript-eslint';
 const INFRASTRUCTURE_DIRECTORIES = ['db', 'http', 'jobs', 'lib', 'mail', 'realtime', 'storage'];
 
 export default defineConfig(
-  globalIgnores(['dist', 'media', 'admin/src/api/generated']),
+  globalIgnores(['dist', 'media', 'admin/dist', 'admin/src/api/generated']),
   javascript.configs.recommended,
   typescript.configs.strictTypeChecked,
   {
@@ -28,7 +28,9 @@ export default defineConfig(
         {
           basePath: import.meta.dirname,
           zones: [
-            { target: './src', from: ['./dev', './test', './bench'] },
+            { target: ['./src', './admin'], from: ['./dev', './test', './bench'] },
+            { target: './admin', from: './src' },
+            { target: './admin/src/{api,components,design,lib}/**', from: './admin/src/{features,navigation}/**' },
             { target: INFRASTRUCTURE_DIRECTORIES.map((name) => `./src/${name}`), from: './src/modules' },
             { target: './src/modules/**/*.{service,queries,serializer}.ts', from: './src/modules/**/*.routes.ts' },
             { target: './src/modules/**/*.model.ts', from: './src/modules/**/*.{routes,service,serializer}.ts' },

@@ -5,10 +5,11 @@ import { createChats } from './chats.ts';
 import { createEvents } from './events.ts';
 import { createLikesAndMatches } from './matches.ts';
 import { createMembers } from './members.ts';
-import { createModerationHistory } from './moderation.ts';
+import { createReports, createSuggestions } from './moderation.ts';
 import { createOffers } from './offers.ts';
 import { findOrCreatePlaces } from './places.ts';
 import { createPlans } from './plans.ts';
+import { findOrCreateStaff } from './staff.ts';
 import { getPastContext } from './timeline.ts';
 
 const MEMBERSHIP_DURATION = { days: 21 };
@@ -32,9 +33,11 @@ export async function createDemoData(context: Context) {
   const matches = await createLikesAndMatches(demo);
   const meetups = await createChats(demo, matches);
   const events = await createEvents(demo);
-  await createModerationHistory(demo);
+  const staff = await findOrCreateStaff(getPastContext(context, MEMBERSHIP_DURATION), places);
+  const reports = await createReports(demo, staff.moderator.id, events.full.id);
+  await createSuggestions(demo, staff.moderator.id);
   await markOlderNotificationsRead(context, members.sofia.id);
   // Last, because the offers mark the data as complete.
   await createOffers(demo);
-  return { members, places, matches, meetups, events };
+  return { members, places, matches, meetups, events, staff, reports };
 }

@@ -61,14 +61,18 @@ function sendLike(demo: DemoContext, from: MemberKey, to: MemberKey, like: LikeD
   });
 }
 
+export async function createMatch(demo: DemoContext, member: MemberKey, partner: MemberKey, like: LikeDefinition) {
+  await sendLike(demo, member, partner, like);
+  const { match } = await sendLike(demo, partner, member, like);
+  if (!match) throw new Error(`mutual likes with partner (${partner}) created no match`);
+  return { id: match.id };
+}
+
 export async function createLikesAndMatches(demo: DemoContext): Promise<DemoMatches> {
   const { context, members } = demo;
-  const matches = await mapRecordSequentially(MATCHES, async (partner) => {
-    await sendLike(demo, 'sofia', partner, MATCHES[partner]);
-    const { match } = await sendLike(demo, partner, 'sofia', MATCHES[partner]);
-    if (!match) throw new Error(`mutual likes with partner (${partner}) created no match`);
-    return { id: match.id };
-  });
+  const matches = await mapRecordSequentially(MATCHES, (partner) =>
+    createMatch(demo, 'sofia', partner, MATCHES[partner]),
+  );
   for (const [partner, payer] of UNLOCKS) {
     await unlockMatch(getLikeContext(demo, MATCHES[partner]), members[payer].id, matches[partner].id);
   }
