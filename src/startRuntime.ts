@@ -25,9 +25,13 @@ function persistQueries({ keyValueStorage }: PlatformServices, queryClient: Quer
   });
 }
 
-async function clearMemberData({ reminders }: PlatformServices, queryClient: QueryClient): Promise<void> {
+async function clearMemberData(
+  { reminders, deleteLocalFiles }: PlatformServices,
+  queryClient: QueryClient,
+): Promise<void> {
   queryClient.clear();
   resetMemberStores();
+  deleteLocalFiles();
   await Promise.all([reminders.replaceReminders([]), Image.clearDiskCache()]);
 }
 

@@ -109,6 +109,8 @@ export interface PlatformServices {
   /** Opens the calendar's own editor with `entry` filled in. */
   addCalendarEntry: (entry: CalendarEntry) => Promise<'opened' | 'permission_denied'>;
   openDirections: (destination: Coordinates & { name: string }) => Promise<void>;
+  /** Deletes picked photos and downloads. */
+  deleteLocalFiles: () => void;
   openSettings: () => Promise<void>;
 }
 

@@ -48,6 +48,7 @@ export function createFakeServices(overrides: ServiceOverrides = {}): PlatformSe
     pushGateway: new FakePushGateway(),
     addCalendarEntry: jest.fn(async () => 'opened'),
     openDirections: jest.fn(async () => {}),
+    deleteLocalFiles: jest.fn(),
     openSettings: jest.fn(async () => {}),
     ...overrides,
     location: {

@@ -28,5 +28,7 @@ export const browserServices: PlatformServices = {
     return 'opened';
   },
   openDirections: async ({ name, lat, lng }) => appendDeviceLog('directions', `${name} (${lat}, ${lng})`),
+  // The preview writes no files.
+  deleteLocalFiles: () => undefined,
   openSettings: async () => appendDeviceLog('settings', 'Opened the system settings'),
 };

@@ -6,6 +6,7 @@ import { socketPushGateway } from '../socketPushGateway';
 import { resolveApiUrl } from './apiUrl';
 import { addCalendarEntry } from './calendar';
 import { openDirections } from './directions';
+import { deleteLocalFiles } from './localFiles';
 import { location } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
@@ -29,5 +30,6 @@ export const nativeServices: PlatformServices = {
   pushGateway: socketPushGateway,
   addCalendarEntry,
   openDirections,
+  deleteLocalFiles,
   openSettings: () => Linking.openSettings(),
 };

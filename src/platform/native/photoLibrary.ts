@@ -1,16 +1,12 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths, type Directory } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import type { PhotoLibrary } from '../services';
+import { getPhotoDirectory } from './localFiles';
 
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.85;
 const PHOTO_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
-
-/** Drafts refer to these files across restarts, and the system can empty the cache directory at any time. */
-function getPhotoDirectory(): Directory {
-  return new Directory(Paths.document, 'pickedPhotos');
-}
 
 function deleteExpiredPhotos(directory: Directory): void {
   const oldestRetainedTime = Date.now() - PHOTO_RETENTION_MS;

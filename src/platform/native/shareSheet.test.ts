@@ -19,7 +19,7 @@ it('shares text as a message', async () => {
 
 it('shares a download under its file name', async () => {
   await shareSheet.shareDownload(DOWNLOAD);
-  expect(shareAsync).toHaveBeenCalledWith(`${Paths.cache.uri}data.json`);
+  expect(shareAsync).toHaveBeenCalledWith(`${Paths.cache.uri}downloads/data.json`);
 });
 
 it('downloads with the given headers, over an earlier file', async () => {
