@@ -143,5 +143,5 @@ test('counters a proposal that later messages have pushed out of view', async ({
   await page.getByRole('button', { name: 'Send suggestion' }).click();
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByTestId('timeline').getByText('Today, 7:30 PM')).toBeInViewport();
+  await expect(page.getByTestId('timeline').getByText('Today, 19:30')).toBeInViewport();
 });

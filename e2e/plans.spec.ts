@@ -19,7 +19,7 @@ test.describe('a phone in New York', () => {
     await page.getByRole('button', { name: 'Add my plan' }).click();
 
     await expect(page.getByRole('button', { name: "You're going tomorrow" })).toContainText(
-      '7:00 PM–9:00 PM (Helsinki time)',
+      '19:00–21:00 (Helsinki time)',
     );
     expect(await listOwnPlans(server.context, member.id)).toMatchObject([{ startsAt: '2027-01-14T17:00:00.000Z' }]);
   });
@@ -37,7 +37,7 @@ test('a member edits a plan in My plans', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Save changes' }).click();
 
   await expect(page.getByRole('heading', { name: 'Saturday' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Café Aalto/ })).toContainText('6:00 PM–8:00 PM');
+  await expect(page.getByRole('button', { name: /^Café Aalto/ })).toContainText('18:00–20:00');
 });
 
 test('a member deletes a plan in My plans', async ({ server, openApp }) => {

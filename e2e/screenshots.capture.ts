@@ -3,6 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import { buildHomeFields } from '../server/src/modules/ownProfile/home.ts';
 import { createTestProfile } from '../server/test/factories/profiles.ts';
 import { setOffline } from './harness/device.ts';
+import { applyLargeText } from './harness/largeText.ts';
 import { applyLongestTexts } from './harness/longestTexts.ts';
 import { ROOT_DIRECTORY } from './harness/previewExport.ts';
 import { loadScenes, type Scene } from './harness/scene.ts';
@@ -15,9 +16,14 @@ const TAMPERE = { lat: 61.5, lng: 23.79 };
 const SCREEN_DATA_PATTERN = /^(?!\/(me|rules)$)/;
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error', message: 'simulated failure' } };
 
-async function captureState(page: Page, scene: Scene, state: string): Promise<void> {
+async function captureState(
+  page: Page,
+  scene: Scene,
+  state: string,
+  colorSchemes: ('light' | 'dark')[] = ['light', 'dark'],
+): Promise<void> {
   await page.mouse.move(0, 0);
-  for (const colorScheme of ['light', 'dark'] as const) {
+  for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await waitUntilStable(page);
     const filePath = path.join(ROOT_DIRECTORY, 'screenshots', `${scene.name}.${state}.${colorScheme}.png`);
@@ -53,9 +59,15 @@ for (const scene of await loadScenes()) {
     const page = await openScene(scene);
     await waitUntilReady(page, scene);
     await captureState(page, scene, 'loaded');
-    if (!scene.loadsData || scene.isWebPage) return;
-    await setOffline(page, true);
-    await captureState(page, scene, 'offline');
+    if (scene.isWebPage) return;
+    if (scene.loadsData) {
+      await setOffline(page, true);
+      await captureState(page, scene, 'offline');
+      await setOffline(page, false);
+      await waitUntilStable(page);
+    }
+    await applyLargeText(page);
+    await captureState(page, scene, 'large-text', ['light']);
   });
 
   if (scene.loadsData) defineDataStateTests(scene);

@@ -5,11 +5,16 @@ import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement, type ComponentType } from 'react';
 import { Appearance } from 'react-native';
+import { mockApi } from '@test/api';
 import { advanceTime, setUpDevice } from '@test/device';
 import '../index';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+}));
 jest.mock('expo-notifications', () => jest.requireActual('@test/fakes/notifications'));
 jest.mock('expo-secure-store');
 jest.mock('expo-splash-screen');
@@ -21,6 +26,7 @@ const wasSplashScreenHeld = jest.mocked(SplashScreen.preventAutoHideAsync).mock.
 
 async function launchApp(storedToken: Promise<string | null>) {
   await setUpDevice({});
+  mockApi('registerPushToken', undefined);
   jest.mocked(SecureStore.getItemAsync).mockReturnValue(storedToken);
   await renderAsync(createElement(RootComponent));
   await advanceTime(0);

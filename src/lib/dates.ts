@@ -38,7 +38,7 @@ export function formatDay(date: string, timeZone?: string): string {
 
 /** "19:00" or "7:00 PM", following the phone's setting. */
 export function formatLocalTime(time: string): string {
-  return formatDate(`2000-01-01T${time}`, getCalendars()[0].uses24hourClock ? 'HH:mm' : 'h:mm a');
+  return formatDate(`2000-01-01T${time}`, getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm');
 }
 
 export function formatTime(instant: Instant, timeZone = getDeviceTimeZone()): string {
