@@ -11,7 +11,8 @@ export const blockCreationSchema = z
   })
   .meta({
     id: 'BlockCreation',
-    description: "A `match` target blocks the match's other member. The caller also leaves `leaveEventIds`.",
+    description:
+      "A `match` target blocks the match's other member. The caller also leaves those of `leaveEventIds` that they have joined.",
   });
 export type BlockCreation = z.output<typeof blockCreationSchema>;
 

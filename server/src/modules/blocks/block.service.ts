@@ -2,7 +2,6 @@ import { v7 as generateUuidV7 } from 'uuid';
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { buildPage, type Page, type TimeCursor } from '../../http/pagination.ts';
-import { leaveEvent } from '../events/attendance.service.ts';
 import { applyBlockToEvents } from '../events/eventSafety.service.ts';
 import { getMatchPartnerId } from '../matches/match.service.ts';
 import { endMatch } from '../matches/matchEnding.service.ts';
@@ -56,11 +55,8 @@ export async function createBlock(
     await lockProfiles([blockerId, ...blockedIds]);
     await copyBlocks([await findOrInsertBlock(context, blockerId, member, matchId)], blockedIds);
 
-    for (const blockedId of blockedIds) {
-      await endMatch(context, { actorId: blockerId, otherId: blockedId, status: 'blocked' });
-      await applyBlockToEvents(context, blockerId, blockedId);
-    }
-    for (const eventId of leaveEventIds.toSorted()) await leaveEvent(context, blockerId, eventId);
+    for (const otherId of blockedIds) await endMatch(context, { actorId: blockerId, otherId, status: 'blocked' });
+    await applyBlockToEvents(context, { blockerId, blockedIds, leaveEventIds });
     context.realtime.emit(visibilityUpdateEvent, [blockerId, ...blockedIds], {});
   });
 }

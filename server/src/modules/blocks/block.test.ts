@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
 import { createTestMatch } from '../../../test/factories/matches.ts';
 import { createTestMeetup } from '../../../test/factories/meetups.ts';
@@ -11,7 +11,10 @@ import {
   type TestMember,
 } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { recordSocketEvents } from '../../../test/socketRecorder.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
+import { suspendProfile } from '../account/suspension.service.ts';
+import { lockEvents } from '../events/event.service.ts';
 
 const server = setUpTestServer();
 
@@ -39,6 +42,12 @@ async function registerAgain(member: TestMember, email = member.email) {
   const creation = await buildProfileCreation(server, account);
   await server.request(account).post('/me').send(creation).expect(201);
   return account;
+}
+
+/** Another connection waits for a lock that the open transaction holds. */
+async function isLockAwaited() {
+  const sql = 'SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
+  return (await server.context.database.selectRows(sql, {})).length > 0;
 }
 
 describe('POST /blocks', () => {
@@ -99,6 +108,35 @@ describe('POST /blocks', () => {
     },
   );
 
+  it('blocks although an event in leaveEventIds has become hidden', async () => {
+    const event = await createTestEvent(server);
+    const blocker = await createTestAttendee(server, event);
+    const blocked = await createTestAttendee(server, event);
+    await suspendProfile(server.context, event.host.id, 'Spam');
+
+    await blockProfile(blocker, blocked, [event.id]);
+
+    expect(await listItems(blocker, '/blocks')).toHaveLength(1);
+  });
+
+  it('does not deadlock with a transaction that locks the same events in id order', async () => {
+    const [firstId, secondId] = [randomUUID(), randomUUID()].sort();
+    const sharedEvent = await createTestEvent(server, { id: firstId });
+    const blocker = await createTestAttendee(server, sharedEvent);
+    const hostedEvent = await createTestEvent(server, { id: secondId, host: blocker });
+    const blocked = await createTestAttendee(server, hostedEvent);
+
+    const { pendingResponse } = await server.context.database.runInTransaction(async () => {
+      await lockEvents([sharedEvent.id]);
+      const pendingResponse = Promise.resolve(blockProfile(blocker, blocked, [sharedEvent.id]));
+      await vi.waitUntil(isLockAwaited, 30_000);
+      await lockEvents([hostedEvent.id]);
+      return { pendingResponse };
+    });
+
+    expect((await pendingResponse).status).toBe(204);
+  });
+
   it('stores one block when the request is repeated', async () => {
     const { blocker, blocked } = await createMatchWithPlans();
 
@@ -158,6 +196,16 @@ describe('a blocked member who registers again', () => {
     await registerAgain(blocked);
 
     expect(await listItems(blocker, '/blocks')).toMatchObject([{ firstName: null, photo: null }]);
+  });
+
+  it("is not revealed by the blocker's socket", async () => {
+    const { matchId, blocker, blocked } = await createMatchWithPlans();
+    await registerAgain(blocked);
+    const listPayloads = await recordSocketEvents(server, blocker);
+
+    await blockMatch(blocker, matchId).expect(204);
+
+    expect(await listPayloads('like:update')).toEqual([]);
   });
 
   it('is unblocked with the original entry', async () => {

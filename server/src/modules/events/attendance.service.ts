@@ -47,31 +47,33 @@ export async function refundJoin(context: Context, { profileId, joinId }: EventA
   if (joinId) await refundCoins(context, { profileId, reason: 'join_event', refId: joinId });
 }
 
-/** Frees a joined member's spot in a locked event, without a refund. */
+/** Frees the member's spot in a locked event, without a refund. Returns false if they had not joined. */
 export async function endAttendance(
   context: Context,
   event: EventFields,
   profileId: string,
   status: 'left' | 'removed',
-): Promise<void> {
+): Promise<boolean> {
   const eventId = event.id;
   const wasFull = (await EventAttendee.count({ where: { eventId, status: 'joined' } })) >= event.capacity;
   const [updatedCount] = await EventAttendee.update({ status }, { where: { eventId, profileId, status: 'joined' } });
-  if (updatedCount === 0) return;
+  if (updatedCount === 0) return false;
 
   await removeThreadMember(context, eventId, profileId);
   if (wasFull) await notifyWaitlist(context, event);
   await emitEventUpdate(context, eventId, [profileId]);
+  return true;
+}
+
+export async function leaveLockedEvent(context: Context, event: EventFields, profileId: string): Promise<void> {
+  assertNotHost(event, profileId);
+  const hasLeft = await endAttendance(context, event, profileId, 'left');
+  if (!hasLeft || getEndedRefusal(event, context.clock.now())) return;
+  await createSystemMessage(context, { threadId: event.id, senderId: profileId, systemCode: 'event_left' });
 }
 
 export function leaveEvent(context: Context, viewerId: string, eventId: string): Promise<void> {
-  return runWithLockedEvent(context, viewerId, eventId, async (event) => {
-    assertNotHost(event, viewerId);
-    if (!isParticipant(event)) return;
-    await endAttendance(context, event, viewerId, 'left');
-    if (getEndedRefusal(event, context.clock.now())) return;
-    await createSystemMessage(context, { threadId: eventId, senderId: viewerId, systemCode: 'event_left' });
-  });
+  return runWithLockedEvent(context, viewerId, eventId, (event) => leaveLockedEvent(context, event, viewerId));
 }
 
 /** Refunds the attendee, who cannot rejoin. */

@@ -1,7 +1,5 @@
 import type { Context } from '../../context.ts';
-import { lockProfiles } from '../profiles/profile.service.ts';
-import { selectEventIdsBetween } from './attendance.queries.ts';
-import { endAttendance, refundJoin } from './attendance.service.ts';
+import { endAttendance, leaveLockedEvent, refundJoin } from './attendance.service.ts';
 import { cancelEvent } from './cancellation.service.ts';
 import type { Event } from './event.model.ts';
 import { lockEvents } from './event.service.ts';
@@ -9,20 +7,30 @@ import { EventAttendee } from './eventAttendee.model.ts';
 import { createEventNotification, emitEventUpdate } from './eventNotification.service.ts';
 import { getEndedRefusal, getStartedRefusal } from './eventPolicy.ts';
 
-/** For suspension and deletion: cancels the member's active events and takes them out of others', without a refund. */
-export function withdrawFromAllEvents(context: Context, profileId: string): Promise<void> {
-  return context.database.runInTransaction(async () => {
-    await lockProfiles([profileId]);
-    const where = { profileId, status: 'joined' };
-    const events = await lockEvents((await EventAttendee.findAll({ where })).map(({ eventId }) => eventId));
-    const activeEvents = events.filter((event) => !getEndedRefusal(event, context.clock.now()));
+/* The caller holds the profile locks, so no attendance of these members can begin meanwhile. */
 
-    for (const event of activeEvents) {
-      if (event.hostId === profileId) await cancelEvent(context, event.id, 'other');
-      else await endAttendance(context, event, profileId, 'left');
-    }
-    await EventAttendee.destroy({ where: { profileId, status: ['invited', 'waitlisted'] } });
-  });
+interface EventBlock {
+  blockerId: string;
+  blockedIds: string[];
+  leaveEventIds: string[];
+}
+
+/** One statement takes every lock: two batches would not be in id order, and could deadlock. */
+async function lockMemberEvents(profileId: string): Promise<Event[]> {
+  const attendances = await EventAttendee.findAll({ where: { profileId } });
+  return lockEvents(attendances.map(({ eventId }) => eventId));
+}
+
+/** For suspension and deletion: cancels the member's active events and takes them out of others', without a refund. */
+export async function withdrawFromAllEvents(context: Context, profileId: string): Promise<void> {
+  const events = await lockMemberEvents(profileId);
+  const activeEvents = events.filter((event) => !getEndedRefusal(event, context.clock.now()));
+
+  for (const event of activeEvents) {
+    if (event.hostId === profileId) await cancelEvent(context, event.id, 'other');
+    else await endAttendance(context, event, profileId, 'left');
+  }
+  await EventAttendee.destroy({ where: { profileId, status: ['invited', 'waitlisted'] } });
 }
 
 async function removeBlockedGuest(context: Context, event: Event, guestId: string, blockerId: string): Promise<void> {
@@ -42,13 +50,18 @@ async function removeBlockedGuest(context: Context, event: Event, guestId: strin
   }
 }
 
-/** Removes each of the two from the events that the other hosts. Events where both are guests do not change. */
-export function applyBlockToEvents(context: Context, blockerId: string, blockedId: string): Promise<void> {
-  return context.database.runInTransaction(async () => {
-    await lockProfiles([blockerId, blockedId]);
-    for (const event of await lockEvents(await selectEventIdsBetween(context, blockerId, blockedId))) {
-      const guestId = event.hostId === blockerId ? blockedId : blockerId;
-      await removeBlockedGuest(context, event, guestId, blockerId);
+/** Separates hosts from guests. An event where both are guests changes only if it is in `leaveEventIds`. */
+export async function applyBlockToEvents(
+  context: Context,
+  { blockerId, blockedIds, leaveEventIds }: EventBlock,
+): Promise<void> {
+  for (const event of await lockMemberEvents(blockerId)) {
+    if (event.hostId === blockerId) {
+      for (const guestId of blockedIds) await removeBlockedGuest(context, event, guestId, blockerId);
+    } else if (blockedIds.includes(event.hostId)) {
+      await removeBlockedGuest(context, event, blockerId, blockerId);
+    } else if (leaveEventIds.includes(event.id)) {
+      await leaveLockedEvent(context, event, blockerId);
     }
-  });
+  }
 }

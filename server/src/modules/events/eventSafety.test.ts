@@ -1,17 +1,23 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
-import { createTestBlock } from '../../../test/factories/blocks.ts';
 import { createTestMessage } from '../../../test/factories/chat.ts';
-import { createTestAttendee, createTestEvent, createTestWaitlistedMember } from '../../../test/factories/events.ts';
+import {
+  createTestAttendee,
+  createTestEvent,
+  createTestWaitlistedMember,
+  type TestEvent,
+} from '../../../test/factories/events.ts';
+import type { TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { suspendProfile } from '../account/suspension.service.ts';
 import { getBalance } from '../coins/coin.service.ts';
-import { Profile } from '../profiles/profile.model.ts';
-import { applyBlockToEvents, withdrawFromAllEvents } from './eventSafety.service.ts';
 
 const server = setUpTestServer();
 const { getEvent, listNotifications, requestEvent } = createEventRequests(server);
 
-let event, attendee, otherAttendee;
+let event: TestEvent;
+let attendee: TestMember;
+let otherAttendee: TestMember;
 
 beforeEach(async () => {
   event = await createTestEvent(server, { capacity: 3 });
@@ -19,15 +25,11 @@ beforeEach(async () => {
   otherAttendee = await createTestAttendee(server, event);
 });
 
-async function blockMember(blocker, blocked) {
-  await createTestBlock(server, blocker, blocked);
-  await applyBlockToEvents(server.context, blocker.id, blocked.id);
+async function blockMember(blocker: TestMember, blocked: TestMember) {
+  await server.request(blocker).post('/blocks').send({ targetType: 'profile', targetId: blocked.id }).expect(204);
 }
 
-async function suspendMember({ id }) {
-  await Profile.update({ suspendedAt: server.clock.now(), suspensionReason: 'Spam' }, { where: { id } });
-  await withdrawFromAllEvents(server.context, id);
-}
+const suspendMember = ({ id }: TestMember) => suspendProfile(server.context, id, 'Spam');
 
 describe.each([
   ['the host', () => blockMember(event.host, attendee)],
@@ -88,7 +90,7 @@ describe('a block between two attendees', () => {
   });
 });
 
-describe('withdrawFromAllEvents', () => {
+describe('a suspension', () => {
   it("refunds a host's attendees, but not the host", async () => {
     await suspendMember(event.host);
 

@@ -1,8 +1,11 @@
+import { Op } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { buildPage, mapPage, type Page, type TimeCursor } from '../../http/pagination.ts';
 import { serializeProfileSummary } from '../profiles/profile.serializer.ts';
-import { getEventRow, runWithLockedEvent } from './event.service.ts';
+import { selectEventIdsBetween } from './attendance.queries.ts';
+import { getEventRow, lockEvents, runWithLockedEvent } from './event.service.ts';
+import { EventAttendee } from './eventAttendee.model.ts';
 import { createEventNotification, emitEventUpdate } from './eventNotification.service.ts';
 import { getStartedRefusal } from './eventPolicy.ts';
 import { assertHost, assertNoRefusal } from './eventValidation.ts';
@@ -34,4 +37,17 @@ export function inviteMatches(context: Context, hostId: string, eventId: string,
     await createEventNotification(context, event, { kind: 'event_invitation', recipientIds, actorId: hostId });
     await emitEventUpdate(context, eventId);
   });
+}
+
+/** Revokes the invitations between two former matches, which would keep overriding the host's preferences. */
+export async function revokeInvitations(context: Context, firstId: string, secondId: string): Promise<void> {
+  const eventIds = await selectEventIdsBetween(context, firstId, secondId);
+  await lockEvents(eventIds);
+  const where = { eventId: eventIds, profileId: [firstId, secondId], invitedAt: { [Op.ne]: null } };
+
+  for (const invitee of await EventAttendee.findAll({ where })) {
+    if (invitee.status === 'invited') await invitee.destroy();
+    else await invitee.update({ invitedAt: null });
+    await emitEventUpdate(context, invitee.eventId, [invitee.profileId]);
+  }
 }

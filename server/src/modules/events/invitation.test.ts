@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
 import { createTestAttendee, createTestEvent, createTestInvitee } from '../../../test/factories/events.ts';
 import { createTestMatch } from '../../../test/factories/matches.ts';
@@ -7,7 +7,8 @@ import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { getBalance } from '../coins/coin.service.ts';
 
 const server = setUpTestServer();
-const { declineInvitation, getEvent, joinEvent, leaveEvent, listNotifications } = createEventRequests(server);
+const { declineInvitation, getEvent, joinEvent, leaveEvent, listNotifications, requestEvent } =
+  createEventRequests(server);
 
 function inviteMember(event, member) {
   return server
@@ -81,4 +82,49 @@ it("overrides the host's preferences, also after joining and leaving", async () 
   await leaveEvent(invitee, event);
 
   expect((await getEvent(invitee, event)).actions.canJoin).toBe(true);
+});
+
+describe('after an unmatch', () => {
+  async function createInvitation() {
+    const host = await createTestProfile(server, { friendGenders: ['woman'] });
+    const invitee = await createTestProfile(server, { gender: 'man' });
+    const match = await createTestMatch(server, { members: [host, invitee] });
+    const event = await createTestEvent(server, { host });
+    await inviteMember(event, invitee).expect(204);
+    return { event, invitee, unmatchInvitee: () => server.request(host).post(`/matches/${match.id}/unmatch`) };
+  }
+
+  it("hides the event from an invitee who does not fit the host's preferences", async () => {
+    const { event, invitee, unmatchInvitee } = await createInvitation();
+
+    await unmatchInvitee();
+
+    await requestEvent(invitee, event).expect(404);
+  });
+
+  it('hides the event from such an invitee who had declined', async () => {
+    const { event, invitee, unmatchInvitee } = await createInvitation();
+    await declineInvitation(invitee, event);
+
+    await unmatchInvitee();
+
+    await requestEvent(invitee, event).expect(404);
+  });
+
+  it("deletes the invitation's notification", async () => {
+    const { invitee, unmatchInvitee } = await createInvitation();
+
+    await unmatchInvitee();
+
+    expect(await listNotifications(invitee, 'event_invitation')).toEqual([]);
+  });
+
+  it('keeps an invitee who has joined', async () => {
+    const { event, invitee, unmatchInvitee } = await createInvitation();
+    await joinEvent(invitee, event);
+
+    await unmatchInvitee();
+
+    expect((await getEvent(invitee, event)).role).toBe('joined');
+  });
 });

@@ -95,10 +95,9 @@ export function createLike(context: Context, viewerId: string, creation: LikeCre
 }
 
 /** Turns the actor's like into a pass and deletes the other member's like, so a new match needs two new likes. */
-export async function retractLikes(context: Context, actorId: string, otherId: string): Promise<void> {
+export async function retractLikes(actorId: string, otherId: string): Promise<void> {
   await Like.update(PASS_FIELDS, { where: { fromId: actorId, toId: otherId } });
   await Like.destroy({ where: { fromId: otherId, toId: actorId, kind: 'like' } });
-  context.realtime.emit(likeUpdateEvent, [actorId], { profileId: otherId });
 }
 
 export async function convertDatingLikesToFriends(fromId: string): Promise<void> {

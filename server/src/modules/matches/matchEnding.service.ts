@@ -1,8 +1,10 @@
 import type { Context } from '../../context.ts';
 import { buildBoundedPage } from '../../http/boundedPage.ts';
 import type { Page, TimeCursor } from '../../http/pagination.ts';
+import { visibilityUpdateEvent } from '../blocks/block.events.ts';
 import { chatLockedEvent } from '../chat/chat.events.ts';
 import { removeThreadMember } from '../chat/thread.service.ts';
+import { revokeInvitations } from '../events/invitation.service.ts';
 import { retractLikes } from '../likes/like.service.ts';
 import { cancelScheduledMeetups } from '../meetups/matchMeetup.service.ts';
 import { deletePairNotifications } from '../notifications/notification.service.ts';
@@ -30,42 +32,46 @@ export async function listEndedMatches(
 }
 
 /**
- * Ends whatever links two members: likes, notifications, and their match with its chat, proposal and meetups.
- * The two need not have a match, and one that has already ended keeps its status.
+ * Ends whatever links two members: likes, notifications, and their match with its chat, proposal and meetups. The two
+ * need not have a match, and one that has already ended keeps its status. The caller holds both profile locks.
+ * No socket event may carry `otherId`: after a block it can be a profile of the same mailbox that the actor never met.
  */
-export function endMatch(context: Context, { actorId, otherId, status }: MatchEnding): Promise<void> {
-  return context.database.runInTransaction(async () => {
-    await lockProfiles([actorId, otherId]);
-    const [match] = await lockMatches({ ...sortMatchMembers(actorId, otherId), status: 'active' });
-    if (match) {
-      await match.update({ status, endedAt: context.clock.now() });
-      await withdrawPendingProposals([match.id]);
-      await cancelScheduledMeetups(context, [match.id], actorId);
-      for (const profileId of [actorId, otherId]) await removeThreadMember(context, match.id, profileId);
-    }
-    await retractLikes(context, actorId, otherId);
-    await deletePairNotifications(context, [actorId, otherId]);
-  });
+export async function endMatch(context: Context, { actorId, otherId, status }: MatchEnding): Promise<void> {
+  const [match] = await lockMatches({ ...sortMatchMembers(actorId, otherId), status: 'active' });
+  if (match) {
+    await match.update({ status, endedAt: context.clock.now() });
+    await withdrawPendingProposals([match.id]);
+    await cancelScheduledMeetups(context, [match.id], actorId);
+    for (const profileId of [actorId, otherId]) await removeThreadMember(context, match.id, profileId);
+  }
+  await retractLikes(actorId, otherId);
+  await deletePairNotifications(context, [actorId, otherId]);
 }
 
-/** Idempotent. */
+/** Does nothing once the match has ended. The other member receives the same socket events as after a block. */
 export async function unmatchPartner(context: Context, actorId: string, matchId: string): Promise<void> {
-  await endMatch(context, { actorId, otherId: await getMatchPartnerId(actorId, matchId), status: 'unmatched' });
+  const otherId = await getMatchPartnerId(actorId, matchId);
+  await context.database.runInTransaction(async () => {
+    await lockProfiles([actorId, otherId]);
+    const [match] = await lockMatches({ id: matchId, status: 'active' });
+    if (!match) return;
+
+    await endMatch(context, { actorId, otherId, status: 'unmatched' });
+    await revokeInvitations(context, actorId, otherId);
+    context.realtime.emit(visibilityUpdateEvent, [actorId, otherId], {});
+  });
 }
 
 /**
  * For a suspension or deletion; also tells the other members that the chats have closed. The matches themselves stay,
- * hidden by the visibility predicate, so that a restored account gets them back. Events are not affected.
+ * hidden by the visibility predicate, so that a restored account gets them back. The caller holds the profile's lock.
  */
-export function cancelMemberMeetupsAndProposals(context: Context, profileId: string): Promise<void> {
-  return context.database.runInTransaction(async () => {
-    await lockProfiles([profileId]);
-    const matches = await lockMemberMatches(profileId);
-    const matchIds = matches.map(({ id }) => id);
-    await withdrawPendingProposals(matchIds);
-    await cancelScheduledMeetups(context, matchIds, profileId);
-    for (const match of matches) {
-      context.realtime.emit(chatLockedEvent, [getPartnerId(match, profileId)], { threadId: match.id });
-    }
-  });
+export async function cancelMemberMeetupsAndProposals(context: Context, profileId: string): Promise<void> {
+  const matches = await lockMemberMatches(profileId);
+  const matchIds = matches.map(({ id }) => id);
+  await withdrawPendingProposals(matchIds);
+  await cancelScheduledMeetups(context, matchIds, profileId);
+  for (const match of matches) {
+    context.realtime.emit(chatLockedEvent, [getPartnerId(match, profileId)], { threadId: match.id });
+  }
 }

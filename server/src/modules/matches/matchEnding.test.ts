@@ -1,31 +1,32 @@
 import { describe, expect, it } from 'vitest';
-import { createTestBlock } from '../../../test/factories/blocks.ts';
 import { createTestMessage } from '../../../test/factories/chat.ts';
-import { createTestLike, createTestMatch } from '../../../test/factories/matches.ts';
+import { createTestLike, createTestMatch, type TestMatch } from '../../../test/factories/matches.ts';
 import { createTestMeetup, createTestProposal } from '../../../test/factories/meetups.ts';
 import { createTestPlan } from '../../../test/factories/plans.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
-import { Profile } from '../profiles/profile.model.ts';
+import { suspendProfile } from '../account/suspension.service.ts';
 import { Proposal } from '../proposals/proposal.model.ts';
-import { cancelMemberMeetupsAndProposals, endMatch } from './matchEnding.service.ts';
 
 const server = setUpTestServer();
 
-const getBody = async (member, path) => (await server.request(member).get(path)).body;
-const unmatchPartner = (member, match) => server.request(member).post(`/matches/${match.id}/unmatch`);
-const endAsBlocked = (actor, other) =>
-  endMatch(server.context, { actorId: actor.id, otherId: other.id, status: 'blocked' });
+const getBody = async (member: TestMember, path: string) => (await server.request(member).get(path)).body;
+const suspendMember = ({ id }: TestMember) => suspendProfile(server.context, id, 'Spam');
 
-async function blockPartner(actor, match) {
-  await createTestBlock(server, actor, match.members[1]);
-  await endAsBlocked(actor, match.members[1]);
+function unmatchPartner(member: TestMember, match: TestMatch) {
+  return server.request(member).post(`/matches/${match.id}/unmatch`);
 }
 
-async function suspendMember({ id }) {
-  await Profile.update({ suspendedAt: server.clock.now(), suspensionReason: 'Spam' }, { where: { id } });
-  await cancelMemberMeetupsAndProposals(server.context, id);
+function blockPartner(member: TestMember, match: TestMatch) {
+  return server.request(member).post('/blocks').send({ targetType: 'match', targetId: match.id });
+}
+
+/** Leaves only the lasting effects of a block, which the block itself would hide. */
+async function blockAndUnblock(actor: TestMember, other: TestMember) {
+  await server.request(actor).post('/blocks').send({ targetType: 'profile', targetId: other.id });
+  const [block] = (await getBody(actor, '/blocks')).items;
+  await server.request(actor).delete(`/blocks/${block.id}`).expect(204);
 }
 
 describe.each([
@@ -49,6 +50,25 @@ describe.each([
     await endRelationship(match.members[0], match);
 
     expect(await event).toEqual({ threadId: match.id });
+  });
+
+  it('sends visibility:update to the other member', async () => {
+    const match = await createTestMatch(server);
+    const event = waitForEvent(await server.connectSocket(match.members[1]), 'visibility:update');
+
+    await endRelationship(match.members[0], match);
+
+    expect(await event).toEqual({});
+  });
+
+  it("removes the name from the other member's ledger", async () => {
+    const match = await createTestMatch(server);
+    await server.request(match.members[1]).post(`/matches/${match.id}/unlock`);
+
+    await endRelationship(match.members[0], match);
+
+    const [entry] = (await getBody(match.members[1], '/wallet/ledger')).items;
+    expect(entry).toMatchObject({ reason: 'unlock_chat', memberFirstName: null });
   });
 
   it('withdraws the pending proposal', async () => {
@@ -91,12 +111,12 @@ describe.each([
   });
 });
 
-describe('endMatch', () => {
+describe('a lifted block', () => {
   it("turns the actor's like into a pass and deletes the other like", async () => {
     const [actor, other] = (await createTestMatch(server)).members;
     for (const member of [actor, other]) await createTestPlan(server, { member });
 
-    await endAsBlocked(actor, other);
+    await blockAndUnblock(actor, other);
 
     expect((await getBody(actor, `/profiles/${other.id}`)).ownLike).toEqual({ kind: 'pass', intent: null });
     expect((await getBody(other, `/profiles/${actor.id}`)).ownLike).toBeNull();
@@ -106,7 +126,7 @@ describe('endMatch', () => {
     const [actor, liker] = [await createTestProfile(server), await createTestProfile(server)];
     await createTestLike(server, liker, actor);
 
-    await endAsBlocked(actor, liker);
+    await blockAndUnblock(actor, liker);
 
     expect((await getBody(actor, '/interested')).items).toEqual([]);
   });
@@ -117,7 +137,7 @@ describe('endMatch', () => {
       members: [actor, other],
     } = await createTestMatch(server, { isUnlocked: true });
     await createTestMessage(server, { threadId: id, sender: actor, body: 'Before' });
-    await endAsBlocked(actor, other);
+    await blockAndUnblock(actor, other);
     await createTestLike(server, other, actor);
 
     await server.request(actor).post('/likes').send({ kind: 'like', intent: 'friends', profileId: other.id });
@@ -131,9 +151,23 @@ describe('endMatch', () => {
     await createTestPlan(server, { member: actor });
     await unmatchPartner(actor, match);
 
-    await endAsBlocked(other, actor);
+    await blockAndUnblock(other, actor);
 
     expect((await getBody(other, `/profiles/${actor.id}`)).code).toBe('not_found');
+  });
+});
+
+describe('POST /matches/:id/unmatch', () => {
+  it('keeps a new like when the match has already ended', async () => {
+    const match = await createTestMatch(server);
+    const [actor, other] = match.members;
+    await createTestPlan(server, { member: actor });
+    await blockAndUnblock(actor, other);
+    await createTestLike(server, other, actor);
+
+    await unmatchPartner(actor, match).expect(204);
+
+    expect((await getBody(other, `/profiles/${actor.id}`)).ownLike).toMatchObject({ kind: 'like' });
   });
 
   it('returns 404 when a non-member unmatches', async () => {

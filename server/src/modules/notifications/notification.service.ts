@@ -73,9 +73,13 @@ export async function markNotificationsRead(context: Context, recipientId: strin
   if (updatedCount > 0) context.realtime.emit(notificationUpdateEvent, [recipientId], {});
 }
 
-/** Deletes what two members were told about each other's likes and their match. */
+/** Deletes what two members were told about each other's likes, invitations and match. */
 export async function deletePairNotifications(context: Context, profileIds: [string, string]): Promise<void> {
-  const where = { recipientId: profileIds, actorId: profileIds, eventId: null };
+  const where = {
+    recipientId: profileIds,
+    actorId: profileIds,
+    [Op.or]: [{ eventId: null }, { kind: 'event_invitation' }],
+  };
   const notifications = await Notification.findAll({ where, attributes: ['recipientId'], group: 'recipientId' });
   await Notification.destroy({ where });
   const recipientIds = notifications.map(({ recipientId }) => recipientId);

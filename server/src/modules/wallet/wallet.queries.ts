@@ -18,7 +18,8 @@ export function selectLedgerEntries({ database }: Context, viewerId: string, cur
         WHERE ${buildVisibilityCondition('viewer', 'member')} AND member.id = CASE entry.reason
           WHEN 'referral' THEN entry.ref_id
           WHEN 'unlock_chat' THEN
-            (SELECT ${buildPartnerIdExpression('matches', 'viewer')} FROM matches WHERE id = entry.ref_id)
+            (SELECT ${buildPartnerIdExpression('matches', 'viewer')} FROM matches
+             WHERE id = entry.ref_id AND status = 'active')
         END) AS "memberFirstName",
        (SELECT title FROM activities WHERE entry.reason = 'activity' AND id = entry.ref_id) AS "activityTitle"
      FROM coin_ledger_entries entry JOIN profiles viewer ON viewer.id = entry.profile_id

@@ -22,7 +22,7 @@ const ledgerEntrySchema = z
     placeName: z.string().nullable().meta({ description: 'The place of a check-in.' }),
     eventTitle: z.string().nullable().meta({ description: "Null while the event's host is hidden from the caller." }),
     memberFirstName: z.string().nullable().meta({
-      description: 'The other member of an unlocked chat, or the invitee. Null while hidden from the caller.',
+      description: 'The other member of an active match, or the invitee. Null while hidden from the caller.',
     }),
     activityTitle: z.string().nullable(),
   })
