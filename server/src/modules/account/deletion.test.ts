@@ -5,11 +5,14 @@ import { createTestAttendee, createTestEvent } from '../../../test/factories/eve
 import { createTestMatch } from '../../../test/factories/matches.ts';
 import { createTestPhoto } from '../../../test/factories/media.ts';
 import { createTestMeetup } from '../../../test/factories/meetups.ts';
+import { createTestPlace } from '../../../test/factories/places.ts';
 import { createTestPlan } from '../../../test/factories/plans.ts';
 import { createTestAccount, createTestProfile, type TestAccount } from '../../../test/factories/profiles.ts';
 import { createTestReport } from '../../../test/factories/reports.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { createBlock } from '../blocks/block.service.ts';
+import { updateProfile } from '../ownProfile/ownProfile.service.ts';
+import { createPlan } from '../plans/plan.service.ts';
 
 const server = setUpTestServer();
 
@@ -190,5 +193,37 @@ describe('a former match after the purge', () => {
     const { getBody } = await createFormerMatch();
 
     expect((await getBody(path)).items).toEqual([]);
+  });
+});
+
+describe('a write that was authenticated before the deletion', () => {
+  const expectedError = { code: 'profile_required' };
+
+  async function createDeletedMember() {
+    const member = await createTestProfile(server);
+    await server.request(member).delete('/me').expect(204);
+    return member;
+  }
+
+  it('changes no profile field', async () => {
+    const viewer = await createDeletedMember();
+
+    const update = updateProfile(server.context, { accountId: viewer.accountId, viewer }, { firstName: 'Aino' });
+
+    await expect(update).rejects.toMatchObject(expectedError);
+  });
+
+  it('creates no plan', async () => {
+    const member = await createDeletedMember();
+    const place = await createTestPlace(server);
+    const creation = { placeId: place.id, date: '2027-01-14', windowStart: '10:00', windowEnd: '12:00' };
+
+    await expect(createPlan(server.context, member.id, creation)).rejects.toMatchObject(expectedError);
+  });
+
+  it('publishes no event', async () => {
+    const host = await createDeletedMember();
+
+    await expect(createTestEvent(server, { host })).rejects.toMatchObject(expectedError);
   });
 });

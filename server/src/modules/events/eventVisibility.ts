@@ -1,3 +1,4 @@
+import { buildPublishedPlaceCondition } from '../places/placeConditions.ts';
 import { singleIntentSchema } from '../profiles/profile.schemas.ts';
 import { buildAgeGroupCondition, buildPreferenceCondition, buildVisibilityCondition } from '../profiles/visibility.ts';
 
@@ -17,7 +18,8 @@ export function buildParticipantCondition(member: string): string {
 
 /**
  * The host is visible to `member`, who takes part already or finds the event: they are in the host's age group, their
- * intent fits the event's, and they fit the host's preferences or `isInvited`, an SQL condition, holds.
+ * intent fits the event's, they fit the host's preferences or `isInvited`, an SQL condition, holds, and the event's
+ * place is published.
  */
 export function buildEventAccessCondition(
   member: string,
@@ -29,6 +31,7 @@ export function buildEventAccessCondition(
       AND (${buildPreferenceCondition('host', member, `'${intent}'`)} OR ${isInvited})
     )`,
   );
-  const findsEvent = `${buildAgeGroupCondition(member, 'host')} AND (${intentConditions.join(' OR ')})`;
+  const findsEvent = `${buildAgeGroupCondition(member, 'host')} AND (${intentConditions.join(' OR ')})
+    AND ${buildPublishedPlaceCondition('event.place_id')}`;
   return `(${buildVisibilityCondition(member, 'host')} AND ((${findsEvent}) OR ${buildParticipantCondition(member)}))`;
 }

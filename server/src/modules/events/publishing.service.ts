@@ -1,11 +1,10 @@
 import type { Context } from '../../context.ts';
-import { authErrors } from '../auth/auth.errors.ts';
 import { createThread } from '../chat/thread.service.ts';
 import { debitCoins } from '../coins/coin.service.ts';
 import { createEventMeetup } from '../meetups/eventMeetup.service.ts';
 import { getPublishedPlace } from '../places/place.service.ts';
 import { assertIntentAllowed, getAge } from '../profiles/age.ts';
-import { lockProfiles } from '../profiles/profile.service.ts';
+import { lockActiveProfile } from '../profiles/profile.service.ts';
 import { replaceCover, type HostCaller } from './cover.service.ts';
 import { eventErrors } from './event.errors.ts';
 import { Event } from './event.model.ts';
@@ -14,13 +13,6 @@ import type { EventCreation } from './event.schemas.ts';
 import { EventAttendee } from './eventAttendee.model.ts';
 import { emitEventUpdate } from './eventNotification.service.ts';
 import { assertAgeGroupsUnchanged, assertDurationInRange, assertStartInRange } from './eventValidation.ts';
-
-/** A suspension or deletion that committed after authentication would not have cancelled this event. */
-async function lockActiveHost(hostId: string): Promise<void> {
-  const [host] = await lockProfiles([hostId]);
-  if (!host || host.deletedAt) throw authErrors.create('profile_required', 'profile is deleted');
-  if (host.suspendedAt) throw authErrors.create('account_suspended', 'profile is suspended');
-}
 
 async function insertEvent(context: Context, caller: HostCaller, creation: EventCreation): Promise<Event> {
   const { viewer } = caller;
@@ -45,7 +37,7 @@ export function publishEvent(context: Context, caller: HostCaller, creation: Eve
   const hostId = caller.viewer.id;
   const eventId = creation.id;
   return context.database.runInTransaction(async () => {
-    await lockActiveHost(hostId);
+    await lockActiveProfile(hostId);
     await context.database.acquireAdvisoryLock(`event:${eventId}`);
     if (await Event.count({ where: { id: eventId, hostId } })) return;
 

@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { buildTimeKeysetClauses, getTimeKeysetBindings } from '../../db/timeKeyset.ts';
 import type { TimeCursor } from '../../http/pagination.ts';
+import { buildPublishedPlaceCondition } from '../places/placeConditions.ts';
 import { buildPlaceSummarySubquery } from '../places/placeSummarySubquery.ts';
 import { buildSharedPlansJson, type SharedPlan } from '../profileCards/sharedPlans.ts';
 import { buildProfileSummaryJson, type ProfileSummaryRow } from '../profiles/profile.serializer.ts';
@@ -30,7 +31,7 @@ const FROM_VIEWER_MATCHES = `
 const SELECT_ACTIVE_MATCHES = `
   SELECT ${COMMON_COLUMNS}, match.intent, NOT match.chat_unlocked AS "isLocked",
     ${buildProfileSummaryJson('partner')} AS partner, ${buildSharedPlansJson('viewer', 'partner')} AS "sharedPlans",
-    EXISTS (SELECT FROM places WHERE id = match.place_id AND status = 'published') AS "isPlacePublished"
+    ${buildPublishedPlaceCondition('match.place_id')} AS "isPlacePublished"
   ${FROM_VIEWER_MATCHES} AND match.status = 'active' AND ${buildVisibilityCondition('viewer', 'partner')}`;
 
 export function selectMatches({ database, clock }: Context, viewerId: string, cursor: TimeCursor) {

@@ -8,7 +8,7 @@ import { assertIntentAllowed, getAge } from '../profiles/age.ts';
 import { profileErrors } from '../profiles/profile.errors.ts';
 import type { OwnAccount, ProfileUpdate } from '../profiles/profile.schemas.ts';
 import { serializeOwnProfile } from '../profiles/profile.serializer.ts';
-import { findAccountProfile, findSuspensionReason, getProfile, lockProfiles } from '../profiles/profile.service.ts';
+import { findAccountProfile, findSuspensionReason, lockActiveProfile } from '../profiles/profile.service.ts';
 import { LIMITS } from '../rules/rules.constants.ts';
 import { buildHomeFields } from './home.ts';
 
@@ -36,8 +36,7 @@ export async function updateProfile(
   const homeFields = home && (await buildHomeFields(context, home));
 
   await context.database.runInTransaction(async () => {
-    await lockProfiles([viewer.id]);
-    const profile = await getProfile(viewer.id);
+    const profile = await lockActiveProfile(viewer.id);
     if (fields.photos) await replaceAttachments(accountId, profile.photos, fields.photos);
     await profile.update({ ...fields, ...preferences, ...homeFields });
     if (fields.intent === 'friends') {

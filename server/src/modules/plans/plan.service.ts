@@ -3,13 +3,13 @@ import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import type { PlaceSummary } from '../places/place.schemas.ts';
 import { getPublishedPlace } from '../places/place.service.ts';
-import { lockProfiles } from '../profiles/profile.service.ts';
+import { lockActiveProfile } from '../profiles/profile.service.ts';
 import { LIMITS } from '../rules/rules.constants.ts';
 import { PlacePlan } from './placePlan.model.ts';
 import { planErrors } from './plan.errors.ts';
 import type { OwnPlan, PlanCreation, PlanUpdate } from './plan.schemas.ts';
 import { serializeOwnPlan } from './plan.serializer.ts';
-import { buildPlanFields } from './planFields.ts';
+import { buildPlanFields, getWindowEnd } from './planFields.ts';
 import { assertWindowAllowed } from './planWindow.ts';
 
 /** The member's unexpired plans at published places, soonest first. */
@@ -40,7 +40,7 @@ async function assertBelowPlanLimit(context: Context, profileId: string, replace
 /** A plan for the same place and date replaces the earlier one and keeps its id, so a retry is harmless. */
 export function createPlan(context: Context, profileId: string, creation: PlanCreation): Promise<OwnPlan> {
   return context.database.runInTransaction(async () => {
-    await lockProfiles([profileId]);
+    await lockActiveProfile(profileId);
     const place = await getPublishedPlace(creation.placeId);
     const fields = { ...buildValidatedFields(context, place, creation), profileId, createdAt: context.clock.now() };
     const replacedPlan = await PlacePlan.findOne({ where: { profileId, placeId: place.id, date: fields.date } });
@@ -53,7 +53,7 @@ export function createPlan(context: Context, profileId: string, creation: PlanCr
 /** Moving a plan to a date on which the member has another at the same place replaces that one. */
 export function updatePlan(context: Context, profileId: string, planId: string, update: PlanUpdate): Promise<OwnPlan> {
   return context.database.runInTransaction(async () => {
-    await lockProfiles([profileId]);
+    await lockActiveProfile(profileId);
     const plan = await PlacePlan.findOne({ where: { id: planId, profileId } });
     if (!plan || plan.expiresAt <= context.clock.now()) throw createNotFoundError('plan');
     const place = await getPublishedPlace(plan.placeId);
@@ -66,6 +66,16 @@ export function updatePlan(context: Context, profileId: string, planId: string, 
 export async function deletePlan(profileId: string, planId: string): Promise<void> {
   const deletedCount = await PlacePlan.destroy({ where: { id: planId, profileId } });
   if (deletedCount === 0) throw createNotFoundError('plan');
+}
+
+/** A window is a local time, so its end is another instant once the place lies in another time zone. */
+export async function recomputePlanExpiries(
+  { clock }: Context,
+  { id: placeId, timeZone }: PlaceSummary,
+): Promise<void> {
+  for (const plan of await PlacePlan.findAll({ where: { placeId, expiresAt: { [Op.gt]: clock.now() } } })) {
+    await plan.update({ expiresAt: getWindowEnd(plan, timeZone) });
+  }
 }
 
 export async function archiveExpiredPlans({ clock }: Context): Promise<void> {

@@ -27,10 +27,14 @@ function getDayPeriod(windowStart: string): DayPeriod {
   return hour < LIMITS.eveningStartHour ? 'afternoon' : 'evening';
 }
 
+export function getWindowEnd({ date, windowStart, windowEnd }: PlanUpdate, timeZone: string): Date {
+  const endDate = windowEnd < windowStart ? addCalendarDays(date, 1) : date;
+  return parseLocalDateTime(endDate, windowEnd, timeZone);
+}
+
 /** The columns of a plan that follow from the member's input and the place. */
 export function buildPlanFields(place: Pick<PlaceSummary, 'id' | 'category' | 'timeZone'>, input: PlanUpdate) {
   const { date, windowStart, windowEnd } = input;
-  const endDate = windowEnd < windowStart ? addCalendarDays(date, 1) : date;
   return {
     placeId: place.id,
     date,
@@ -38,6 +42,6 @@ export function buildPlanFields(place: Pick<PlaceSummary, 'id' | 'category' | 't
     windowEnd,
     dayPeriod: getDayPeriod(windowStart),
     activityType: input.activityType ?? DEFAULT_ACTIVITY_TYPES[place.category],
-    expiresAt: parseLocalDateTime(endDate, windowEnd, place.timeZone),
+    expiresAt: getWindowEnd(input, place.timeZone),
   };
 }

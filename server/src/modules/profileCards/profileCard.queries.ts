@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { buildEventAccessCondition, buildParticipantCondition } from '../events/eventVisibility.ts';
 import { buildReceivedLikeCondition } from '../likes/likeConditions.ts';
+import { buildPublishedPlaceCondition } from '../places/placeConditions.ts';
 import type { Profile } from '../profiles/profile.model.ts';
 import type { Intent } from '../profiles/profile.schemas.ts';
 import { buildProfileSummaryJson, type ProfileSummaryRow } from '../profiles/profile.serializer.ts';
@@ -18,7 +19,10 @@ export interface ProfileCardRow
   viewerInterests: string[];
 }
 
-const ACTIVE_PLAN_CONDITION = 'EXISTS (SELECT FROM place_plans WHERE profile_id = member.id AND expires_at > $now)';
+const ACTIVE_PLAN_CONDITION = `EXISTS (
+  SELECT FROM place_plans plan
+  WHERE plan.profile_id = member.id AND plan.expires_at > $now AND ${buildPublishedPlaceCondition('plan.place_id')}
+)`;
 
 /** Both take part in an event, or the viewer can open an upcoming one that shows the member to visitors. */
 const SHARED_EVENT_CONDITION = `EXISTS (

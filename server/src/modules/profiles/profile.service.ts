@@ -1,6 +1,7 @@
 import { Op, Transaction, type CreationAttributes } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
+import { authErrors } from '../auth/auth.errors.ts';
 import { generateInviteCode, normalizeInviteCode } from './inviteCode.ts';
 import { Profile } from './profile.model.ts';
 
@@ -46,4 +47,12 @@ export async function findSuspensionReason(emailHash: string): Promise<string | 
  */
 export function lockProfiles(profileIds: string[]): Promise<Profile[]> {
   return Profile.findAll({ where: { id: profileIds }, order: ['id'], lock: Transaction.LOCK.NO_KEY_UPDATE });
+}
+
+/** For a write that a suspension or deletion must undo, which it cannot if it committed after authentication. */
+export async function lockActiveProfile(profileId: string): Promise<Profile> {
+  const [profile] = await lockProfiles([profileId]);
+  if (!profile || profile.deletedAt) throw authErrors.create('profile_required', 'profile is deleted');
+  if (profile.suspendedAt) throw authErrors.create('account_suspended', 'profile is suspended');
+  return profile;
 }

@@ -109,6 +109,7 @@ export function acceptProposal(context: Context, actorId: string, proposalId: st
   return context.database.runInTransaction(async () => {
     const change = await applyAction(context, actorId, proposalId, 'accept');
     const { matchId, placeId, proposerId, startsAt, bill } = change.proposal;
+    await getPublishedPlace(placeId);
     await createMeetup(context, { matchId, proposalId, placeId, organizerId: proposerId, startsAt, bill });
     return announceChange(context, change, 'proposal_accepted');
   });
