@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { parseDatabaseUrl } from '../src/config.ts';
-import { connectDatabase, type Database } from '../src/db/database.ts';
+import { runWithDatabase, type Database } from '../src/db/database.ts';
 import { loadDevEnvironment } from './environment.ts';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
@@ -16,12 +16,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 async function runOnCluster(databaseUrl: string, callback: (database: Database) => Promise<unknown>): Promise<void> {
-  const database = await connectDatabase(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME), []);
-  try {
-    await callback(database);
-  } finally {
-    await database.close();
-  }
+  await runWithDatabase(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME), [], callback);
 }
 
 /** Creates the database at `databaseUrl` unless it exists, optionally as a copy of `templateUrl`. */

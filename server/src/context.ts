@@ -4,6 +4,7 @@ import type { Database } from './db/database.ts';
 import type { RateLimiter } from './http/rateLimiter.ts';
 import type { Clock } from './lib/clock.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { Metrics } from './metrics.ts';
 import type { Realtime } from './realtime/realtime.ts';
 import type { FileStorage } from './storage/fileStorage.ts';
 
@@ -13,6 +14,7 @@ export interface Context {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  metrics: Metrics;
   database: Database;
   storage: FileStorage;
   realtime: Realtime;

@@ -11,7 +11,7 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 export async function runServer(config: Config): Promise<RunningServer> {
   const logger = createLogger(config.LOG_LEVEL);
   const server = await startServer({ config, logger, clock: systemClock, mailer: createSmtpMailer(config) });
-  await server.startJobs();
+  server.startJobs();
   logger.info({ port: server.port }, 'server started');
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err: error }) => {

@@ -1,5 +1,5 @@
 import { parseDatabaseUrl } from '../config.ts';
-import { connectDatabase, type Database } from '../db/database.ts';
+import { runWithDatabase, type Database } from '../db/database.ts';
 import { OperatorError } from '../lib/operatorError.ts';
 import { models } from '../modules/index.ts';
 
@@ -16,12 +16,5 @@ export async function runCommand(command: () => Promise<unknown>): Promise<void>
 
 /** Runs an operator's command, which needs only `DATABASE_URL`. */
 export function runDatabaseCommand(command: (database: Database) => Promise<void>): Promise<void> {
-  return runCommand(async () => {
-    const database = await connectDatabase(parseDatabaseUrl(process.env), models);
-    try {
-      await command(database);
-    } finally {
-      await database.close();
-    }
-  });
+  return runCommand(() => runWithDatabase(parseDatabaseUrl(process.env), models, command));
 }

@@ -1,10 +1,11 @@
 import { QueryTypes, Sequelize } from 'sequelize';
+import { commitCallbacksByTransaction } from './commitCallbacks.ts';
 import { createConnectionError } from './connectionError.ts';
+import { buildPoolConfig, CONNECTION_OPTIONS } from './connectionOptions.ts';
 import type { ModelDefinition } from './model.ts';
 import { PreparedStatementPool } from './preparedStatementPool.ts';
 import { getCurrentTransaction, transactionNamespace } from './transactionNamespace.ts';
 
-const CONNECTION_TIMEOUT_MS = 5000;
 const POOL_ACQUIRE_TIMEOUT_MS = 10_000;
 
 /** Values for the `$name` parameters of a statement. */
@@ -17,8 +18,15 @@ export class Database {
   ) {}
 
   /** Runs `callback` in a READ COMMITTED transaction, or in the caller's if one is open. */
-  runInTransaction<Result>(callback: () => Promise<Result>): Promise<Result> {
-    return getCurrentTransaction() ? callback() : this.sequelize.transaction(callback);
+  async runInTransaction<Result>(callback: () => Promise<Result>): Promise<Result> {
+    if (getCurrentTransaction()) return callback();
+    const commitCallbacks: (() => void)[] = [];
+    const result = await this.sequelize.transaction((transaction) => {
+      commitCallbacksByTransaction.set(transaction, commitCallbacks);
+      return callback();
+    });
+    for (const commitCallback of commitCallbacks) commitCallback();
+    return result;
   }
 
   selectRows<Row extends object>(sql: string, bindings: Bindings): Promise<Row[]> {
@@ -54,7 +62,7 @@ export async function connectDatabase(url: string, models: ModelDefinition[], po
     // Timestamps come from the injected clock.
     define: { underscored: true, timestamps: false },
     pool: { max: poolSize, acquire: POOL_ACQUIRE_TIMEOUT_MS },
-    dialectOptions: { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
+    dialectOptions: { ...CONNECTION_OPTIONS },
   });
   for (const model of models) model.initialize(sequelize);
   for (const model of models) model.associate?.();
@@ -65,6 +73,19 @@ export async function connectDatabase(url: string, models: ModelDefinition[], po
     await sequelize.close();
     throw createConnectionError(url, error);
   }
-  const poolConfig = { connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
-  return new Database(sequelize, new PreparedStatementPool(poolConfig));
+  return new Database(sequelize, new PreparedStatementPool(buildPoolConfig(url, poolSize)));
+}
+
+/** Connects for the duration of `callback`. */
+export async function runWithDatabase<Result>(
+  url: string,
+  models: ModelDefinition[],
+  callback: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await connectDatabase(url, models);
+  try {
+    return await callback(database);
+  } finally {
+    await database.close();
+  }
 }

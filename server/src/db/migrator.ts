@@ -2,7 +2,8 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { Logger, runMigrations } from 'graphile-worker';
 import { SequelizeStorage, Umzug } from 'umzug';
-import { connectDatabase, type Database } from './database.ts';
+import { OperatorError } from '../lib/operatorError.ts';
+import { runWithDatabase, type Database } from './database.ts';
 
 type Direction = 'up' | 'down';
 
@@ -30,14 +31,21 @@ export function createMigrator({ sequelize }: Database) {
   });
 }
 
-/** Applies the job queue's migrations, then all pending ones in one transaction. Returns the applied names. */
-export async function applyMigrations(databaseUrl: string): Promise<string[]> {
-  const database = await connectDatabase(databaseUrl, []);
-  try {
-    await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => undefined) });
-    const migrations = await database.runInTransaction(() => createMigrator(database).up());
-    return migrations.map(({ name }) => name);
-  } finally {
-    await database.close();
-  }
+/**
+ * Applies the job queue's migrations, then all pending ones in one transaction. Returns the applied names.
+ * Concurrent calls run one after another.
+ */
+export function applyMigrations(databaseUrl: string): Promise<string[]> {
+  return runWithDatabase(databaseUrl, [], (database) =>
+    database.runInTransaction(async () => {
+      await database.acquireAdvisoryLock('migrations');
+      await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => undefined) });
+      return (await createMigrator(database).up()).map(({ name }) => name);
+    }),
+  );
+}
+
+export async function assertMigrationsApplied(databaseUrl: string): Promise<void> {
+  const [migration] = await runWithDatabase(databaseUrl, [], (database) => createMigrator(database).pending());
+  if (migration) throw new OperatorError(`Migration ${migration.name} is not applied. Run "npm run db:migrate".`);
 }

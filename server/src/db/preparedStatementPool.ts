@@ -1,5 +1,4 @@
 import pg from 'pg';
-import { ConnectionError } from 'sequelize';
 
 /**
  * By default PostgreSQL replans a prepared statement whenever it estimates a small gain, and that costs more than these
@@ -22,11 +21,6 @@ function createStatement(name: string, sql: string): PreparedStatement {
   return { name, text, parameterNames };
 }
 
-/** A socket error, or an error with which the server ends or refuses the session. */
-function isConnectionFailure(error: unknown): error is Error {
-  return error instanceof pg.DatabaseError ? error.severity === 'FATAL' : error instanceof Error;
-}
-
 /** Runs prepared statements, which Sequelize cannot do. */
 export class PreparedStatementPool {
   private readonly statementsBySql = new Map<string, PreparedStatement>();
@@ -44,11 +38,7 @@ export class PreparedStatementPool {
       if (bindings[parameterName] === undefined) throw new Error(`bindings has no value for $${parameterName}`);
       return bindings[parameterName];
     });
-    try {
-      return (await this.pool.query<Row>({ name, text, values })).rows;
-    } catch (error) {
-      throw isConnectionFailure(error) ? new ConnectionError(error) : error;
-    }
+    return (await this.pool.query<Row>({ name, text, values })).rows;
   }
 
   close(): Promise<void> {

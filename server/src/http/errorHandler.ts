@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ConnectionError } from 'sequelize';
+import { isConnectionFailure } from '../db/connectionError.ts';
+import { StorageError } from '../storage/fileStorage.ts';
 import { ApiError, commonErrors } from './errors.ts';
 
 /** Express and its body parser mark errors that the client caused with a 4xx `status`. */
@@ -16,7 +17,8 @@ export function convertToApiError(error: unknown, logger: Logger): ApiError {
   }
 
   logger.error({ error }, 'request failed');
-  return error instanceof ConnectionError
+  if (error instanceof StorageError) return commonErrors.create('storage_unavailable', 'media storage is unavailable');
+  return isConnectionFailure(error)
     ? commonErrors.create('service_unavailable', 'database is unavailable')
     : commonErrors.create('internal_error', 'unexpected server error');
 }

@@ -34,6 +34,7 @@ export const commonErrors = defineErrors({
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
+  storage_unavailable: 503,
 });
 
 /** The one answer for a resource that is missing, hidden or blocked. */

@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
+import { getClientNetwork } from './clientAddress.ts';
 import type { RateLimit } from './rateLimiter.ts';
 import { parseInput } from './validation.ts';
 
@@ -18,7 +19,7 @@ export interface Guard<AuthenticatedCaller extends Caller> {
 }
 
 export const publicGuard: Guard<Caller> = {
-  authenticate: (_context, request) => Promise.resolve({ callerId: request.ip ?? 'unknown' }),
+  authenticate: (_context, request) => Promise.resolve({ callerId: getClientNetwork(request.ip) }),
 };
 
 interface RouteContract<Params, Query, Body, Result> {

@@ -1,7 +1,10 @@
 import nodemailer from 'nodemailer';
+import pTimeout from 'p-timeout';
 import type { Config } from '../config.ts';
 
 const SMTP_STEP_TIMEOUT_MS = 4000;
+/** Bounds a server that answers each step slowly. The app gives up on a request after 15 seconds. */
+const SMTP_DELIVERY_TIMEOUT_MS = 10_000;
 
 export interface Mail {
   to: string;
@@ -24,7 +27,8 @@ export function createSmtpMailer(config: Config): Mailer {
   });
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from: config.MAIL_FROM });
+      const delivery = transport.sendMail({ ...mail, from: config.MAIL_FROM });
+      await pTimeout(delivery, { milliseconds: SMTP_DELIVERY_TIMEOUT_MS });
     },
   };
 }

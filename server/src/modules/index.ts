@@ -15,6 +15,7 @@ import { mapModule } from './map/index.ts';
 import { matchesModule } from './matches/index.ts';
 import { mediaModule } from './media/index.ts';
 import { meetupsModule } from './meetups/index.ts';
+import { metricsModule } from './metrics/index.ts';
 import { notificationsModule } from './notifications/index.ts';
 import { offersModule } from './offers/index.ts';
 import { ownProfileModule } from './ownProfile/index.ts';
@@ -48,6 +49,7 @@ const modules = [
   matchesModule,
   mediaModule,
   meetupsModule,
+  metricsModule,
   notificationsModule,
   offersModule,
   ownProfileModule,

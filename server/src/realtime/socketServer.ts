@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { Server, type Socket } from 'socket.io';
 import type { Context } from '../context.ts';
 import { convertToApiError } from '../http/errorHandler.ts';
+import type { AdapterPool } from './adapterPool.ts';
 import { getProfileRoom, getSessionRoom } from './realtime.ts';
 import type { SocketHandler } from './socketHandler.ts';
 
@@ -12,14 +13,21 @@ const MAX_PAYLOAD_BYTES = 32 * 1024;
 type Authenticate = (context: Context, token: string) => Promise<{ sessionId: string; viewer: { id: string } }>;
 type Acknowledge = (acknowledgement: { data: unknown } | { error: unknown }) => void;
 
-export function createSocketServer(pool: Pool, logger: Logger): Server {
-  return new Server({
+export function createSocketServer(adapterPool: AdapterPool, logger: Logger): Server {
+  const socketServer = new Server({
     // Without long polling, a load balancer needs no sticky sessions.
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_PAYLOAD_BYTES,
-    adapter: createAdapter(pool, { errorHandler: (error) => logger.warn({ error }, 'socket adapter failed') }),
+    adapter: createAdapter(adapterPool as unknown as Pool, {
+      errorHandler: (error) => logger.warn({ error }, 'socket adapter failed'),
+    }),
   });
+  // These sockets would miss messages and revocations. Reconnecting authenticates them again and makes them catch up.
+  adapterPool.on('unsubscribed', () => {
+    for (const socket of socketServer.sockets.sockets.values()) socket.conn.close();
+  });
+  return socketServer;
 }
 
 function getToken(socket: Socket): string {
@@ -30,10 +38,15 @@ function getToken(socket: Socket): string {
 function registerHandler(context: Context, socket: Socket, handler: SocketHandler): void {
   socket.on(handler.name, (...eventArguments: unknown[]) => {
     const acknowledge = eventArguments.find((argument): argument is Acknowledge => typeof argument === 'function');
+    const stopTimer = context.metrics.socketEventDuration.startTimer({ event: handler.name });
     handler.handleEvent(context, getToken(socket), eventArguments[0]).then(
-      (data) => acknowledge?.({ data }),
+      (data) => {
+        stopTimer({ status: 200 });
+        acknowledge?.({ data });
+      },
       (error: unknown) => {
         const apiError = convertToApiError(error, context.logger);
+        stopTimer({ status: apiError.status });
         acknowledge?.({ error: apiError.toJSON() });
       },
     );
@@ -48,7 +61,10 @@ export function acceptConnections(
 ): void {
   socketServer.use((socket, next) => {
     authenticate(context, getToken(socket))
-      .then(({ sessionId, viewer }) => socket.join([getSessionRoom(sessionId), getProfileRoom(viewer.id)]))
+      .then(({ sessionId, viewer }) => {
+        context.realtime.assertSubscribed();
+        return socket.join([getSessionRoom(sessionId), getProfileRoom(viewer.id)]);
+      })
       .then(
         () => next(),
         (error: unknown) => {
@@ -59,6 +75,8 @@ export function acceptConnections(
   });
 
   socketServer.on('connection', (socket) => {
+    context.metrics.socketCount.inc();
+    socket.once('disconnect', () => context.metrics.socketCount.dec());
     for (const handler of handlers) registerHandler(context, socket, handler);
   });
 }

@@ -1,6 +1,13 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+/** The directory is full, unmounted or otherwise unusable. */
+export class StorageError extends Error {}
+
+function throwStorageError(cause: unknown): never {
+  throw new StorageError(`MEDIA_DIRECTORY is unusable: ${String(cause)}`);
+}
+
 /** Files in a directory that all instances share. File names come from the server, never from a client. */
 export class FileStorage {
   constructor(private readonly rootDirectory: string) {}
@@ -12,21 +19,18 @@ export class FileStorage {
 
   async writeFile(fileName: string, content: Buffer): Promise<void> {
     const filePath = this.getFilePath(fileName);
-    await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(filePath, content);
+    await mkdir(path.dirname(filePath), { recursive: true }).catch(throwStorageError);
+    await writeFile(filePath, content).catch(throwStorageError);
   }
 
   /** Returns undefined if the file does not exist. */
-  async readFile(fileName: string): Promise<Buffer | undefined> {
-    try {
-      return await readFile(this.getFilePath(fileName));
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
-      throw error;
-    }
+  readFile(fileName: string): Promise<Buffer | undefined> {
+    return readFile(this.getFilePath(fileName)).catch((error: unknown) =>
+      (error as NodeJS.ErrnoException).code === 'ENOENT' ? undefined : throwStorageError(error),
+    );
   }
 
   deleteFile(fileName: string): Promise<void> {
-    return rm(this.getFilePath(fileName), { force: true });
+    return rm(this.getFilePath(fileName), { force: true }).catch(throwStorageError);
   }
 }

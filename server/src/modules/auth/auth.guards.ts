@@ -10,7 +10,7 @@ import { renewSession } from './session.service.ts';
 export type AccountCaller = Caller & SessionRow;
 export type MemberCaller = AccountCaller & { viewer: Viewer };
 
-function getBearerToken(request: Request): string {
+export function getBearerToken(request: Request): string {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 

@@ -28,3 +28,12 @@ export async function findSessionByToken({ database, clock }: Context, token: st
   );
   return row;
 }
+
+export async function selectRevokedSessionIds({ database }: Context, sessionIds: string[]): Promise<string[]> {
+  const rows = await database.selectRows<{ id: string }>(
+    `SELECT id FROM unnest($sessionIds::uuid[]) candidate (id)
+     WHERE NOT EXISTS (SELECT FROM sessions WHERE sessions.id = candidate.id)`,
+    { sessionIds },
+  );
+  return rows.map(({ id }) => id);
+}

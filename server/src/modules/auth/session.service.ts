@@ -3,6 +3,7 @@ import { Op, type WhereOptions } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { generateToken, hashToken } from '../../lib/crypto.ts';
 import { Session } from './session.model.ts';
+import { selectRevokedSessionIds } from './session.queries.ts';
 
 const SESSION_LIFETIME_DAYS = 90;
 
@@ -39,4 +40,10 @@ export function revokeAccountSessions(context: Context, accountId: string): Prom
 
 export function revokeExpiredSessions(context: Context): Promise<void> {
   return revokeSessions(context, { expiresAt: { [Op.lte]: context.clock.now() } });
+}
+
+/** Covers a revocation that was committed but never published, because its instance or connection failed in between. */
+export async function disconnectRevokedSessions(context: Context): Promise<void> {
+  const sessionIds = context.realtime.listLocalSessionIds();
+  if (sessionIds.length > 0) context.realtime.disconnectSessions(await selectRevokedSessionIds(context, sessionIds));
 }

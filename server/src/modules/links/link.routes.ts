@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import type { Context } from '../../context.ts';
 import { definePage } from '../pages/pageRenderer.ts';
+import { createAppAssociationRouter } from './appAssociation.routes.ts';
 import { findLandingContent } from './link.service.ts';
 
 const renderLandingPage = definePage('landing', "This link doesn't work");
@@ -12,7 +13,8 @@ const NOT_FOUND_CONTENT = {
 };
 
 export function createLinkRouter(context: Context): Router {
-  return Router().get('/link/:kind/:value', async ({ params }, response) => {
+  const router = Router().use('/.well-known', createAppAssociationRouter(context.config));
+  return router.get('/link/:kind/:value', async ({ params }, response) => {
     const content = await findLandingContent(params.kind, params.value);
     response
       .status(content ? 200 : 404)

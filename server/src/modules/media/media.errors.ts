@@ -4,5 +4,4 @@ export const mediaErrors = defineErrors({
   image_too_large: 413,
   unsupported_image: 415,
   invalid_media_key: 422,
-  storage_unavailable: 503,
 });

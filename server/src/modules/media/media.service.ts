@@ -18,13 +18,8 @@ export async function storeImage(context: Context, accountId: string, upload: Bu
   const images = await encodeImageVariants(upload);
   // The row comes first, so that the clean-up job finds the files of a failed write.
   const { key } = await MediaFile.create({ accountId, isAttached: false, createdAt: context.clock.now() });
-  try {
-    for (const variant of IMAGE_VARIANTS) {
-      await context.storage.writeFile(getImageFileName(key, variant), images[variant]);
-    }
-  } catch (error) {
-    context.logger.error({ error }, 'media write failed');
-    throw mediaErrors.create('storage_unavailable', 'media storage is not writable');
+  for (const variant of IMAGE_VARIANTS) {
+    await context.storage.writeFile(getImageFileName(key, variant), images[variant]);
   }
   return key;
 }

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { CoinLedgerEntry } from '../../src/modules/coins/coinLedgerEntry.model.ts';
+import { EventAttendee } from '../../src/modules/events/eventAttendee.model.ts';
+import { Match } from '../../src/modules/matches/match.model.ts';
+import { createTestEvent } from '../factories/events.ts';
+import { createTestMatch } from '../factories/matches.ts';
+import { repeatConcurrently } from '../requests.ts';
+import { connectTestSocket, waitForEvent } from '../sockets.ts';
+import { setUpCluster } from './setUpCluster.ts';
+import { lockTable } from './tableLock.ts';
+
+const MATCH_COUNT = 6;
+const MESSAGE_COUNT = 20;
+
+const { server, first, second } = setUpCluster();
+
+async function createChat() {
+  const { id: threadId, members } = await createTestMatch(server, { isUnlocked: true });
+  const socket = await connectTestSocket(first.process.url, members[0].token);
+  const outbox = Array.from({ length: MESSAGE_COUNT }, () => ({ threadId, clientId: randomUUID(), body: 'Hello' }));
+  return { threadId, sender: members[0], recipient: members[1], socket, outbox };
+}
+
+/** Each member spends twice: on an unlock and on joining one event. */
+async function createSpends() {
+  const event = await createTestEvent(server, { capacity: MATCH_COUNT + 1 });
+  const matches = await repeatConcurrently(MATCH_COUNT, () => createTestMatch(server, { place: event.place }));
+  return matches.flatMap(({ id, members: [member] }) => [
+    { member, path: `/matches/${id}/unlock` },
+    { member, path: `/events/${event.id}/join` },
+  ]);
+}
+
+const sendMessages = (socket, messages) => messages.map((message) => socket.emitWithAck('message:send', message));
+const sendSpends = ({ process }, spends) => spends.map(async ({ member, path }) => process.request(member).post(path));
+const getSortedValues = (rows, key) => rows.map((row) => row[key]).toSorted();
+
+/** Kills the first instance with two spends committed, others in open transactions, and messages in flight. */
+async function killDuringTraffic() {
+  const [chat, spends] = [await createChat(), await createSpends()];
+  await Promise.all(sendSpends(first, spends.slice(0, 2)));
+  const lock = await lockTable(server, 'event_attendees');
+  const spendResults = Promise.allSettled(sendSpends(first, spends.slice(2, 6)));
+  await lock.waitForBlockedStatement();
+
+  const acknowledgements = sendMessages(chat.socket, chat.outbox);
+  await Promise.any(acknowledgements);
+  await first.process.stop('SIGKILL');
+  await Promise.all([spendResults, lock.release()]);
+
+  const acknowledgedMessages = (await Promise.allSettled(acknowledgements)).flatMap(({ value }) => value?.data ?? []);
+  return { chat, spends, acknowledgedMessages };
+}
+
+async function assertLedgerAgrees() {
+  const getRefIds = async (reason) => getSortedValues(await CoinLedgerEntry.findAll({ where: { reason } }), 'refId');
+  const unlockedMatches = await Match.findAll({ where: { chatUnlocked: true } });
+  const attendees = (await EventAttendee.findAll({ where: { status: 'joined' } })).filter(({ joinId }) => joinId);
+  expect(await getRefIds('unlock_chat')).toEqual(getSortedValues(unlockedMatches, 'id'));
+  expect(await getRefIds('join_event')).toEqual(getSortedValues(attendees, 'joinId'));
+}
+
+describe('an instance that is killed', () => {
+  it('loses no acknowledged message, and a resend to the other instance duplicates none', async () => {
+    const { chat, acknowledgedMessages } = await killDuringTraffic();
+    const listMissedMessages = async () => {
+      const request = second.process.request(chat.recipient).get(`/threads/${chat.threadId}/messages?afterSequence=0`);
+      return (await request.expect(200)).body.items;
+    };
+    expect(acknowledgedMessages).not.toEqual([]);
+    expect(await listMissedMessages()).toEqual(expect.arrayContaining(acknowledgedMessages));
+
+    await Promise.all(sendMessages(await connectTestSocket(second.process.url, chat.sender.token), chat.outbox));
+
+    expect(getSortedValues(await listMissedMessages(), 'clientId')).toEqual(getSortedValues(chat.outbox, 'clientId'));
+  });
+
+  it('leaves a ledger that agrees with unlocks and attendances, also after every spend is retried', async () => {
+    const { spends } = await killDuringTraffic();
+    await assertLedgerAgrees();
+
+    await Promise.all(sendSpends(second, spends));
+
+    await assertLedgerAgrees();
+    expect(await CoinLedgerEntry.count({ where: { reason: ['unlock_chat', 'join_event'] } })).toBe(spends.length);
+  });
+});
+
+describe('an instance that receives SIGTERM', () => {
+  it('lets its sockets reconnect, finishes a running request and publishes its event before it exits', async () => {
+    const { id, members } = await createTestMatch(server);
+    const socket = await connectTestSocket(first.process.url, members[0].token);
+    const unlockEvent = waitForEvent(await connectTestSocket(second.process.url, members[1].token), 'chat:unlocked');
+    const lock = await lockTable(server, CoinLedgerEntry.tableName);
+    const [response] = sendSpends(first, [{ member: members[0], path: `/matches/${id}/unlock` }]);
+    await lock.waitForBlockedStatement();
+
+    const exitCode = first.process.stop('SIGTERM');
+    expect(await waitForEvent(socket, 'disconnect')).toBe('transport close');
+    await lock.release();
+
+    expect((await response).status).toBe(200);
+    expect(await unlockEvent).toEqual({ threadId: id });
+    expect(await exitCode).toBe(0);
+  });
+});
