@@ -27,15 +27,28 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** `YYYY-MM-DD`. */
 export const dateSchema = z.iso.date().refine(hasSupportedYear, SUPPORTED_YEAR_MESSAGE);
 
+/** No time zone has such an offset, and PostgreSQL rejects one beyond 15:59. */
+const EXCESSIVE_OFFSET_PATTERN = /[+-](1[5-9]|2\d):\d\d$/;
+
 /** ISO 8601 with `Z` or an offset. */
-export const timestampSchema = z.iso.datetime({ offset: true }).refine(hasSupportedYear, SUPPORTED_YEAR_MESSAGE);
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine(hasSupportedYear, SUPPORTED_YEAR_MESSAGE)
+  .refine((timestamp) => !EXCESSIVE_OFFSET_PATTERN.test(timestamp), 'offset must be less than 15 hours');
+
+/** A smaller magnitude is read as 0, because PostgreSQL raises an error when arithmetic on it underflows. */
+const MIN_DEGREE_MAGNITUDE = 1e-12;
+const flushToZero = (degrees: number) => (Math.abs(degrees) < MIN_DEGREE_MAGNITUDE ? 0 : degrees);
 
 export const coordinatesSchema = z
-  .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })
+  .object({
+    lat: z.number().min(-90).max(90).overwrite(flushToZero),
+    lng: z.number().min(-180).max(180).overwrite(flushToZero),
+  })
   .meta({ id: 'Coordinates' });
 
 /** Query parameters for the point that distances are measured from. */
 export const originQuerySchema = z.object({
-  lat: z.coerce.number().min(-90).max(90).optional(),
-  lng: z.coerce.number().min(-180).max(180).optional(),
+  lat: z.coerce.number().min(-90).max(90).overwrite(flushToZero).optional(),
+  lng: z.coerce.number().min(-180).max(180).overwrite(flushToZero).optional(),
 });
