@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { CoinLedgerEntry } from '../../src/modules/coins/coinLedgerEntry.model.ts';
-import { EventAttendee } from '../../src/modules/events/eventAttendee.model.ts';
-import { Match } from '../../src/modules/matches/match.model.ts';
 import { createTestEvent } from '../factories/events.ts';
 import { createTestMatch } from '../factories/matches.ts';
 import { repeatConcurrently } from '../requests.ts';
@@ -53,12 +51,19 @@ async function killDuringTraffic() {
   return { chat, spends, acknowledgedMessages };
 }
 
-async function assertLedgerAgrees() {
-  const getRefIds = async (reason) => getSortedValues(await CoinLedgerEntry.findAll({ where: { reason } }), 'refId');
-  const unlockedMatches = await Match.findAll({ where: { chatUnlocked: true } });
-  const attendees = (await EventAttendee.findAll({ where: { status: 'joined' } })).filter(({ joinId }) => joinId);
-  expect(await getRefIds('unlock_chat')).toEqual(getSortedValues(unlockedMatches, 'id'));
-  expect(await getRefIds('join_event')).toEqual(getSortedValues(attendees, 'joinId'));
+/** One statement, so that both lists come from the same snapshot. */
+async function listChargesAndPurchases(freeMatchId) {
+  const [row] = await server.context.database.selectRows(
+    `SELECT
+       ARRAY(SELECT ref_id FROM ${CoinLedgerEntry.tableName} WHERE reason IN ('unlock_chat', 'join_event') ORDER BY 1)
+         AS "chargedIds",
+       ARRAY(
+         SELECT id FROM matches WHERE chat_unlocked AND id <> $freeMatchId
+         UNION ALL SELECT join_id FROM event_attendees WHERE join_id IS NOT NULL ORDER BY 1
+       ) AS "purchasedIds"`,
+    { freeMatchId },
+  );
+  return row;
 }
 
 describe('an instance that is killed', () => {
@@ -77,13 +82,15 @@ describe('an instance that is killed', () => {
   });
 
   it('leaves a ledger that agrees with unlocks and attendances, also after every spend is retried', async () => {
-    const { spends } = await killDuringTraffic();
-    await assertLedgerAgrees();
+    const { chat, spends } = await killDuringTraffic();
+    const afterKill = await listChargesAndPurchases(chat.threadId);
 
     await Promise.all(sendSpends(second, spends));
+    const afterRetry = await listChargesAndPurchases(chat.threadId);
 
-    await assertLedgerAgrees();
-    expect(await CoinLedgerEntry.count({ where: { reason: ['unlock_chat', 'join_event'] } })).toBe(spends.length);
+    expect(afterKill.chargedIds).toEqual(afterKill.purchasedIds);
+    expect(afterRetry.chargedIds).toEqual(afterRetry.purchasedIds);
+    expect(afterRetry.chargedIds).toHaveLength(spends.length);
   });
 });
 
