@@ -21,15 +21,18 @@ export async function listBlocks(context: Context, blockerId: string, cursor: Ti
   return buildPage(blocks, ({ createdAt, id }) => ({ time: createdAt, id }));
 }
 
-/** Stores a name and photo only if the blocker can see them now, so that blocking reveals nothing. */
+/**
+ * Blocking must reveal nothing. So a name and photo are stored only if the blocker can see them now, and an inherited
+ * block becomes an entry of its own, as if the member were a stranger.
+ */
 async function findOrInsertBlock(context: Context, blockerId: string, member: Profile, matchId: string | null) {
   const pair = { blockerId, blockedId: member.id };
-  const existingBlock = await Block.findOne({ where: pair });
+  const existingBlock = await Block.findOne({ where: { ...pair, isInherited: false } });
   if (existingBlock) return existingBlock;
 
   const card = await selectProfileCard(context, blockerId, member.id);
   const isVisible = card !== undefined || (await isVisibleAsAuthor(context, blockerId, member.id));
-  return Block.create({
+  const [block] = await Block.upsert({
     ...pair,
     ...(isVisible && { firstName: member.firstName, photoKey: member.photos[0] }),
     entryId: generateUuidV7(),
@@ -37,6 +40,7 @@ async function findOrInsertBlock(context: Context, blockerId: string, member: Pr
     matchId,
     createdAt: context.clock.now(),
   });
+  return block;
 }
 
 /** Idempotent. Covers every profile of the member's mailbox, and accepts a member who is hidden from the blocker. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
 import { createTestMatch } from '../../../test/factories/matches.ts';
 import { createTestMeetup } from '../../../test/factories/meetups.ts';
@@ -10,6 +10,7 @@ import {
   createTestProfile,
   type TestMember,
 } from '../../../test/factories/profiles.ts';
+import { waitForLockContention } from '../../../test/lockContention.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { recordSocketEvents } from '../../../test/socketRecorder.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
@@ -40,14 +41,8 @@ async function registerAgain(member: TestMember, email = member.email) {
   await server.request(member).delete('/me').expect(204);
   const account = await createTestAccount(server, email);
   const creation = await buildProfileCreation(server, account);
-  await server.request(account).post('/me').send(creation).expect(201);
-  return account;
-}
-
-/** Another connection waits for a lock that the open transaction holds. */
-async function isLockAwaited() {
-  const sql = 'SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
-  return (await server.context.database.selectRows(sql, {})).length > 0;
+  const { body } = await server.request(account).post('/me').send(creation).expect(201);
+  return { ...account, id: body.profile.id };
 }
 
 describe('POST /blocks', () => {
@@ -75,6 +70,14 @@ describe('POST /blocks', () => {
     await blockProfile(pair.blocker, pair.blocked);
 
     expect(await payload).toEqual({});
+  });
+
+  it("marks the blocker's ended match as blocked", async () => {
+    const { matchId, blocker } = await createMatchWithPlans();
+
+    await blockMatch(blocker, matchId);
+
+    expect(await listItems(blocker, '/matches/ended')).toMatchObject([{ id: matchId, isBlocked: true }]);
   });
 
   it('notifies the blocked member of a cancelled meetup without an actor', async () => {
@@ -129,7 +132,7 @@ describe('POST /blocks', () => {
     const { pendingResponse } = await server.context.database.runInTransaction(async () => {
       await lockEvents([sharedEvent.id]);
       const pendingResponse = Promise.resolve(blockProfile(blocker, blocked, [sharedEvent.id]));
-      await vi.waitUntil(isLockAwaited, 30_000);
+      await waitForLockContention(server);
       await lockEvents([hostedEvent.id]);
       return { pendingResponse };
     });
@@ -206,6 +209,23 @@ describe('a blocked member who registers again', () => {
     await blockMatch(blocker, matchId).expect(204);
 
     expect(await listPayloads('like:update')).toEqual([]);
+  });
+
+  it("is not linked to their old profile by the blocker's ended matches", async () => {
+    const { blocker, blocked } = await createMatchWithPlans();
+
+    await blockProfile(blocker, await registerAgain(blocked)).expect(204);
+
+    expect(await listItems(blocker, '/matches/ended')).toMatchObject([{ isBlocked: false }]);
+  });
+
+  it('gets one entry for each profile that the blocker blocks', async () => {
+    const { matchId, blocker, blocked } = await createMatchWithPlans();
+    await blockProfile(blocker, await registerAgain(blocked));
+
+    await blockMatch(blocker, matchId);
+
+    expect(await listItems(blocker, '/blocks')).toHaveLength(2);
   });
 
   it('is unblocked with the original entry', async () => {

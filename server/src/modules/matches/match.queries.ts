@@ -18,6 +18,7 @@ export interface MatchRow extends Pick<MatchSummary, 'id' | 'intent' | 'place' |
 
 export interface EndedMatchRow extends Pick<MatchRow, 'id' | 'place' | 'createdAt'> {
   endedAt: Date;
+  isBlocked: boolean;
 }
 
 const COMMON_COLUMNS = `match.id, ${buildPlaceSummarySubquery('match.place_id')} AS place, match.created_at AS "createdAt"`;
@@ -27,6 +28,10 @@ const FROM_VIEWER_MATCHES = `
   JOIN profiles viewer ON viewer.id = $viewerId
   JOIN profiles partner ON partner.id = ${buildPartnerIdExpression('match', 'viewer')}
   WHERE (match.a_id = $viewerId OR match.b_id = $viewerId)`;
+
+/** An inherited block would tell the viewer that two profiles belong to one person. */
+const OWN_BLOCK_CONDITION =
+  'EXISTS (SELECT FROM blocks WHERE blocker_id = viewer.id AND blocked_id = partner.id AND NOT is_inherited)';
 
 const SELECT_ACTIVE_MATCHES = `
   SELECT ${COMMON_COLUMNS}, match.intent, NOT match.chat_unlocked AS "isLocked",
@@ -51,7 +56,7 @@ export async function selectMatch({ database, clock }: Context, viewerId: string
 export function selectEndedMatches({ database }: Context, viewerId: string, cursor: TimeCursor) {
   const endedAt = 'least(match.ended_at, partner.suspended_at, partner.deleted_at)';
   return database.selectRows<EndedMatchRow>(
-    `SELECT ${COMMON_COLUMNS}, ${endedAt} AS "endedAt" ${FROM_VIEWER_MATCHES}
+    `SELECT ${COMMON_COLUMNS}, ${endedAt} AS "endedAt", ${OWN_BLOCK_CONDITION} AS "isBlocked" ${FROM_VIEWER_MATCHES}
        AND ${endedAt} IS NOT NULL AND ${buildTimeKeysetClauses(endedAt, 'match.id', 'DESC')}`,
     { viewerId, ...getTimeKeysetBindings(cursor) },
   );

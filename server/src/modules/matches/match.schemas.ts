@@ -27,6 +27,7 @@ const endedMatchSchema = z
     place: placeSummarySchema.or(z.null()),
     createdAt: timestampSchema,
     endedAt: timestampSchema,
+    isBlocked: z.boolean().meta({ description: 'The caller has blocked the other member. Never the reverse.' }),
   })
   .meta({ id: 'EndedMatch', description: 'Names neither the other member nor how the match ended.' });
 export type EndedMatch = z.output<typeof endedMatchSchema>;

@@ -17,6 +17,6 @@ export function serializeMatch(context: Context, row: MatchRow): MatchSummary {
   };
 }
 
-export function serializeEndedMatch({ id, place, createdAt, endedAt }: EndedMatchRow): EndedMatch {
-  return { id, place, createdAt: createdAt.toISOString(), endedAt: endedAt.toISOString() };
+export function serializeEndedMatch({ id, place, createdAt, endedAt, isBlocked }: EndedMatchRow): EndedMatch {
+  return { id, place, createdAt: createdAt.toISOString(), endedAt: endedAt.toISOString(), isBlocked };
 }

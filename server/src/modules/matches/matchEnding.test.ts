@@ -106,7 +106,13 @@ describe.each([
     await endRelationship(match.members[0], match);
 
     expect((await getBody(match.members[1], '/matches/ended')).items).toEqual([
-      { id: match.id, place: expect.objectContaining({ id: match.place.id }), createdAt: now, endedAt: now },
+      {
+        id: match.id,
+        place: expect.objectContaining({ id: match.place.id }),
+        createdAt: now,
+        endedAt: now,
+        isBlocked: false,
+      },
     ]);
   });
 });
