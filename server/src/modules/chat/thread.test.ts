@@ -8,6 +8,7 @@ import { repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { recordSocketEvents } from '../../../test/socketRecorder.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
+import { suspendProfile } from '../account/suspension.service.ts';
 
 const server = setUpTestServer();
 
@@ -196,5 +197,30 @@ describe('a chat with a deleted member', () => {
     await server.request(member).post(`/matches/${id}/unmatch`);
 
     expect((await listThreads(member)).items).toEqual([]);
+  });
+});
+
+describe('the group chat of a finished event', () => {
+  async function createFinishedEvent() {
+    const event = await createTestEvent(server);
+    const attendee = await createTestAttendee(server, event);
+    server.clock.setTime(event.endsAt);
+    return { event, attendee };
+  }
+
+  it('is hidden, like the event, while its host is suspended', async () => {
+    const { event, attendee } = await createFinishedEvent();
+
+    await suspendProfile(server.context, event.host.id, 'Spam');
+
+    expect((await listThreads(attendee)).items).toEqual([]);
+  });
+
+  it('becomes read-only when its host is deleted', async () => {
+    const { event, attendee } = await createFinishedEvent();
+
+    await server.request(event.host).delete('/me');
+
+    expect(await getThread(attendee, event.id)).toMatchObject({ sendRefusal: 'member_deleted', allowedActions: [] });
   });
 });

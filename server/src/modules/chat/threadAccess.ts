@@ -8,15 +8,15 @@ export const THREAD_TABLES = `
   JOIN profiles viewer ON viewer.id = membership.profile_id
   LEFT JOIN matches match ON match.id = membership.thread_id
   LEFT JOIN profiles partner ON partner.id = ${buildPartnerIdExpression('match', 'viewer')}
-  LEFT JOIN events event ON event.id = membership.thread_id`;
+  LEFT JOIN events event ON event.id = membership.thread_id
+  LEFT JOIN profiles host ON host.id = event.host_id`;
 
-/** `$viewerId` may read the thread. A chat with a deleted member remains, with markers in place of their messages. */
+/** `$viewerId` may read the thread. A chat whose partner or host is deleted remains, with markers for their messages. */
 export const READABLE_THREAD_CONDITION = `
-  membership.profile_id = $viewerId AND (
-    match.id IS NULL
-    OR ${buildVisibilityCondition('viewer', 'partner')}
-    OR (match.chat_unlocked AND partner.deleted_at IS NOT NULL)
-  )`;
+  membership.profile_id = $viewerId AND CASE
+    WHEN match.id IS NULL THEN host.deleted_at IS NOT NULL OR ${buildVisibilityCondition('viewer', 'host')}
+    ELSE (match.chat_unlocked AND partner.deleted_at IS NOT NULL) OR ${buildVisibilityCondition('viewer', 'partner')}
+  END`;
 
 /** A `SendRefusal`, or NULL when a reader of the thread may also write to it. */
 export const SEND_REFUSAL_EXPRESSION = `
@@ -24,6 +24,7 @@ export const SEND_REFUSAL_EXPRESSION = `
     WHEN partner.deleted_at IS NOT NULL THEN 'member_deleted'
     WHEN NOT match.chat_unlocked THEN 'chat_locked'
     WHEN event.status = 'cancelled' THEN 'event_cancelled'
+    WHEN host.deleted_at IS NOT NULL THEN 'member_deleted'
   END`;
 
 /** The FROM and WHERE clauses for the messages of one thread that the viewer may see. */
