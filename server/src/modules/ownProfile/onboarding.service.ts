@@ -8,7 +8,7 @@ import { replaceAttachments } from '../media/media.service.ts';
 import { assertIntentAllowed, getAge } from '../profiles/age.ts';
 import type { Profile } from '../profiles/profile.model.ts';
 import type { ProfileCreation } from '../profiles/profile.schemas.ts';
-import { findInviter, insertProfile, lockMailbox } from '../profiles/profile.service.ts';
+import { insertProfile, lockInviter, lockMailbox } from '../profiles/profile.service.ts';
 import { COIN_REWARDS } from '../rules/rules.constants.ts';
 import { buildHomeFields } from './home.ts';
 import { ownProfileErrors } from './ownProfile.errors.ts';
@@ -20,8 +20,8 @@ function assertMinimumAge({ config }: Context, age: number): void {
   }
 }
 
-async function getInviterId(inviteCode: string): Promise<string> {
-  const inviter = await findInviter(inviteCode);
+async function resolveInviterId(inviteCode: string): Promise<string> {
+  const inviter = await lockInviter(inviteCode);
   if (!inviter) throw ownProfileErrors.create('invalid_invite_code', `inviteCode (${inviteCode}) matches no member`);
   return inviter.id;
 }
@@ -37,7 +37,6 @@ export async function createProfile(
   assertIntentAllowed(fields.intent, age);
 
   const emailHash = hashEmail(context.config, email);
-  const inviterId = inviteCode ? await getInviterId(inviteCode) : null;
   const homeFields = await buildHomeFields(context, home);
 
   return context.database.runInTransaction(async () => {
@@ -49,6 +48,7 @@ export async function createProfile(
       throw ownProfileErrors.create('profile_exists', 'account already has a profile');
     }
 
+    const inviterId = inviteCode ? await resolveInviterId(inviteCode) : null;
     const profile = await insertProfile({
       ...fields,
       ...homeFields,

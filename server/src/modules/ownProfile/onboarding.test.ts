@@ -6,9 +6,12 @@ import {
   createTestProfile,
   getBirthDate,
 } from '../../../test/factories/profiles.ts';
+import { waitForLockContention } from '../../../test/lockContention.ts';
 import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { deleteAccount } from '../account/deletion.service.ts';
 import { getBalance } from '../coins/coin.service.ts';
+import { lockProfiles } from '../profiles/profile.service.ts';
 
 const server = setUpTestServer();
 
@@ -87,6 +90,22 @@ describe('referrals', () => {
 
   it('returns invalid_invite_code for an unknown code', async () => {
     expect((await submitOnboarding({ inviteCode: 'OOOOOOOO' })).body.code).toBe('invalid_invite_code');
+  });
+
+  it("returns invalid_invite_code, without a deadlock, during the inviter's deletion", async () => {
+    const { id, accountId, email, inviteCode } = await createTestProfile(server);
+    const account = await createTestAccount(server);
+    const creation = { ...(await buildProfileCreation(server, account)), inviteCode };
+
+    const { pendingResponse } = await server.context.database.runInTransaction(async () => {
+      await lockProfiles([id]);
+      const pendingResponse = Promise.resolve(server.request(account).post('/me').send(creation));
+      await waitForLockContention(server);
+      await deleteAccount(server.context, { id: accountId, email });
+      return { pendingResponse };
+    });
+
+    expect((await pendingResponse).body.code).toBe('invalid_invite_code');
   });
 
   it('rewards the aliases of one mailbox once', async () => {

@@ -22,8 +22,10 @@ export function findAccountProfile(accountId: string): Promise<Profile | null> {
   return Profile.findOne({ where: { authId: accountId, deletedAt: null }, include: 'homeCity' });
 }
 
-export function findInviter(typedCode: string): Promise<Profile | null> {
-  return Profile.findOne({ where: { inviteCode: normalizeInviteCode(typedCode), deletedAt: null, suspendedAt: null } });
+/** Call it before inserting a row that references the inviter, or their concurrent deletion would deadlock. */
+export function lockInviter(typedCode: string): Promise<Profile | null> {
+  const where = { inviteCode: normalizeInviteCode(typedCode), deletedAt: null, suspendedAt: null };
+  return Profile.findOne({ where, lock: Transaction.LOCK.NO_KEY_UPDATE });
 }
 
 /**

@@ -1,8 +1,7 @@
 import { timeCursorQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
-import { accountGuard, memberGuard } from '../auth/auth.guards.ts';
-import { findInviter } from '../profiles/profile.service.ts';
-import { inviteCodeCheckSchema, inviteCodeValiditySchema, ledgerPageSchema, walletSchema } from './wallet.schemas.ts';
+import { memberGuard } from '../auth/auth.guards.ts';
+import { ledgerPageSchema, walletSchema } from './wallet.schemas.ts';
 import { getWallet, listLedgerEntries } from './wallet.service.ts';
 
 export const walletRoutes = [
@@ -24,16 +23,5 @@ export const walletRoutes = [
     query: timeCursorQuerySchema,
     response: ledgerPageSchema,
     handler: ({ context, viewer, query }) => listLedgerEntries(context, viewer.id, query.cursor),
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/invite-codes/check',
-    operationId: 'checkInviteCode',
-    summary: 'Check an invite code during onboarding',
-    guard: accountGuard,
-    rateLimit: { name: 'invite-code-check', maxCount: 20, windowSeconds: 3600 },
-    body: inviteCodeCheckSchema,
-    response: inviteCodeValiditySchema,
-    handler: async ({ body }) => ({ isValid: (await findInviter(body.inviteCode)) !== null }),
   }),
 ];

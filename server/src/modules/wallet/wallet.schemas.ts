@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.ts';
 import { idSchema, timestampSchema } from '../../lib/schemas.ts';
 import { ledgerReasonSchema } from '../coins/coin.schemas.ts';
-import { profileCreationSchema } from '../profiles/profile.schemas.ts';
 
 export const walletSchema = z
   .object({
@@ -30,8 +29,3 @@ const ledgerEntrySchema = z
 export type LedgerEntry = z.output<typeof ledgerEntrySchema>;
 
 export const ledgerPageSchema = createPageSchema(ledgerEntrySchema).meta({ id: 'LedgerPage' });
-
-export const inviteCodeCheckSchema = z
-  .object({ inviteCode: profileCreationSchema.shape.inviteCode.unwrap() })
-  .meta({ id: 'InviteCodeCheck' });
-export const inviteCodeValiditySchema = z.object({ isValid: z.boolean() }).meta({ id: 'InviteCodeValidity' });

@@ -4,8 +4,8 @@ import { createEventRequests } from '../../../test/eventRequests.ts';
 import { createTestBlock } from '../../../test/factories/blocks.ts';
 import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
 import { createTestMatch } from '../../../test/factories/matches.ts';
-import { createTestAccount, createTestProfile } from '../../../test/factories/profiles.ts';
-import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
+import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { creditCoins, debitCoins } from '../coins/coin.service.ts';
 import { rewardReferral } from '../coins/referral.service.ts';
@@ -15,8 +15,6 @@ const { cancelEvent, createCheckin } = createEventRequests(server);
 
 const getLedger = async (member, query = {}) => (await server.request(member).get('/wallet/ledger').query(query)).body;
 const getLatestEntry = async (member) => (await getLedger(member)).items[0];
-const checkInviteCode = (account, inviteCode) =>
-  server.request(account).post('/invite-codes/check').send({ inviteCode });
 
 it('returns the balance, the invite code and the remaining referrals', async () => {
   const member = await createTestProfile(server);
@@ -84,26 +82,5 @@ describe('GET /wallet/ledger', () => {
     await createTestBlock(server, invitee, member);
 
     expect(await getLatestEntry(member)).toMatchObject({ reason: 'referral', memberFirstName: null });
-  });
-});
-
-describe('POST /invite-codes/check', () => {
-  it.each([
-    [{}, true],
-    [{ deletedAt: new Date(0) }, false],
-  ])('for an inviter with %j returns only isValid %s', async (inviterFields, isValid) => {
-    const { inviteCode } = await createTestProfile(server, inviterFields);
-
-    const { body } = await checkInviteCode(await createTestAccount(server), ` ${inviteCode.toLowerCase()} `);
-
-    expect(body).toEqual({ isValid });
-  });
-
-  it('returns 429 for the 21st check in an hour', async () => {
-    const account = await createTestAccount(server);
-
-    const responses = await repeatConcurrently(21, () => checkInviteCode(account, 'AAAAAAAA'));
-
-    expect(countStatuses(responses)).toEqual({ 200: 20, 429: 1 });
   });
 });

@@ -11,7 +11,7 @@ const NEWCOMER = {
   blocked: 'profile_exists',
 };
 
-export const buildAccountMatrix = ({ ids, members, memberLogin, photoQuery, profileCreation }: Fixture): Matrix => ({
+export const buildAccountMatrix = ({ ids, memberLogin, photoQuery, profileCreation }: Fixture): Matrix => ({
   getHealth: { access: PUBLIC },
   getReadiness: { access: PUBLIC },
   getRules: { access: PUBLIC },
@@ -46,7 +46,6 @@ export const buildAccountMatrix = ({ ids, members, memberLogin, photoQuery, prof
   listLedgerEntries: { access: MEMBERS },
   listActivities: { access: MEMBERS },
   claimActivity: { access: MEMBERS, params: { code: 'create_first_plan' } },
-  checkInviteCode: { access: ACCOUNTS, body: { inviteCode: members.unrelated.inviteCode } },
 
   listBlocks: { access: MEMBERS },
   createBlock: { access: FORMER_PARTICIPANTS, body: { targetType: 'match', targetId: ids.matchId } },
