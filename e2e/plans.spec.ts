@@ -64,3 +64,13 @@ test('closing the edited sheet by mistake loses nothing', async ({ server, openA
 
   await expect(page.getByText("You're going on Saturday")).toBeVisible();
 });
+
+test("the sheet's button is in view on a small phone", async ({ server, openApp }) => {
+  const place = await createTestPlace(server);
+  const viewport = { width: 320, height: 568 };
+  const page = await openApp({ member: await createTestProfile(server), path: `/place/${place.id}`, viewport });
+
+  await page.getByRole('button', { name: "I'm going" }).click();
+
+  await expect(page.getByRole('button', { name: 'Add my plan' })).toBeInViewport({ ratio: 1 });
+});

@@ -4,8 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type PropsWithChildren } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { createContext, useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { IconButton } from './IconButton';
@@ -25,12 +25,14 @@ export interface SheetProps {
   hasCustomHeader?: boolean;
 }
 
+export type SheetHeaderProps = Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>;
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Dismiss" />;
 }
 
-/** A modal bottom sheet that fits its content. Android's back button closes it. */
-export function Sheet({ isOpen, onClose, title, subtitle, hasCustomHeader, children }: PropsWithChildren<SheetProps>) {
+/** The modal of a `Sheet`, for content that renders its own `SheetBody`. Android's back button closes it. */
+export function SheetModal({ isOpen, onClose, children }: PropsWithChildren<Pick<SheetProps, 'isOpen' | 'onClose'>>) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
@@ -77,33 +79,64 @@ export function Sheet({ isOpen, onClose, title, subtitle, hasCustomHeader, child
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          gap="md"
-          style={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: insets.bottom + spacing.lg }}
-        >
-          {!hasCustomHeader && (
-            <Row gap="sm">
-              <Column isFlexible>
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="small" color="textSecondary">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </Column>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </Row>
-          )}
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </Column>
-      </BottomSheetScrollView>
+      <IsInSheetContext value>{children}</IsInSheetContext>
     </BottomSheetModal>
   );
 }
+
+function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
+  return (
+    <Row gap="sm">
+      <Column isFlexible>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <IconButton icon="close" label="Close" onPress={onClose} />
+    </Row>
+  );
+}
+
+interface SheetBodyProps extends Omit<SheetProps, 'isOpen'> {
+  /** An `ActionBar`, which stays in view while `children` scroll. */
+  footer?: ReactElement;
+}
+
+export function SheetBody({ hasCustomHeader, footer, children, ...header }: PropsWithChildren<SheetBodyProps>) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The sheet takes its height from the scrolling content, which therefore reserves the footer's.
+  const paddingBottom = footer ? footerHeight + spacing.md : insets.bottom + spacing.lg;
+
+  return (
+    <Column role="dialog" aria-modal aria-label={header.title} onAccessibilityEscape={header.onClose} isFlexible>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column gap="md" style={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}>
+          {!hasCustomHeader && <SheetHeader {...header} />}
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+      {footer && (
+        <Column onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)} style={styles.footer}>
+          {footer}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+/** A modal bottom sheet that fits its content. */
+export function Sheet({ isOpen, ...body }: PropsWithChildren<SheetProps>) {
+  return (
+    <SheetModal isOpen={isOpen} onClose={body.onClose}>
+      <SheetBody {...body} />
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { position: 'absolute', left: 0, right: 0, bottom: 0 } });
