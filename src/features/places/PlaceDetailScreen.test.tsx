@@ -4,7 +4,7 @@ import { API_URL, createErrorResponse, mockApi } from '@test/api';
 import { buildPage } from '@test/builders/page';
 import { buildGoingDay, buildGoingMember, buildOwnPlan, buildPlaceDetail, TODAY, TOMORROW } from '@test/builders/plan';
 import { buildProfileSummary } from '@test/builders/profile';
-import type { DeviceOptions } from '@test/device';
+import { advanceTime, type DeviceOptions } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { PlaceDetailScreen } from './PlaceDetailScreen';
 import type { GoingFilters } from './usePlaceDetail';
@@ -36,6 +36,19 @@ describe('place', () => {
     await renderScreen(PlaceDetailScreen, { params: PARAMS });
 
     expect(await screen.findByText('Café · Merikannontie 8 · 1.5 km')).toBeOnTheScreen();
+  });
+
+  it('shows offline after the member has moved since it was cached', async () => {
+    const { unmount } = await renderPlace();
+    await advanceTime(10 * 60_000);
+    await unmount();
+    const requestPosition = async () => ({ position: { lat: 60.18, lng: 24.91, accuracyMeters: 10 } });
+    const options = { params: PARAMS, isOffline: true, services: { location: { requestPosition } } };
+    await (await renderScreen(PlaceDetailScreen, options)).unmount();
+
+    await renderScreen(PlaceDetailScreen, options);
+
+    expect(await screen.findByRole('heading', { name: 'Café Regatta' })).toBeOnTheScreen();
   });
 
   it('opens directions', async () => {
