@@ -27,4 +27,4 @@ export interface DeviceState {
   log: DeviceLogEntry[];
 }
 
-export const CENTRAL_HELSINKI = { lat: 60.1705, lng: 24.9435 };
+export const CENTRAL_HELSINKI = { lat: 60.171, lng: 24.943 };

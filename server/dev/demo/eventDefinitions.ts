@@ -75,7 +75,7 @@ export const EVENT_DEFINITIONS = {
     title: 'Board games for strangers',
     description: 'Short games with simple rules, so that we spend the evening playing and not reading.',
     host: 'elias',
-    place: 'cafeEkberg',
+    place: 'cafeArtisan',
     start: [1, '18:00'],
     capacity: 10,
     attendees: ['robin', 'anton', 'hana', 'sasha'],
