@@ -69,6 +69,38 @@ test('choosing a city shows who is going there', async ({ server, openApp }) => 
   await expect(getButton(page, 'A Brasileira, Café, 1 going')).toBeInViewport();
 });
 
+test('the map follows a change of home city', async ({ server, openApp }) => {
+  await createTestCity(server, { ...LISBON, name: 'Lisbon', countryCode: 'PT' });
+  await createTestPlace(server, { ...LISBON, name: 'A Brasileira' });
+  const page = await openApp({ member: await createTestProfile(server) });
+  await expect(page.getByText('No places here yet')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Home city').click();
+  await getButton(page, 'Choose a city').click();
+  await page.getByRole('textbox').fill('Lisbon');
+  await page.getByText('Portugal').click();
+  await getButton(page, 'Save').click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+
+  await expect(getButton(page, 'A Brasileira, Café')).toBeInViewport();
+});
+
+test("a drag expands the sheet, and Android's back button collapses it", async ({ server, openApp }) => {
+  await createTestPlan(server);
+  const page = await openApp({ member: await createTestProfile(server) });
+  await expect(page.getByText('1 person going nearby')).toBeInViewport();
+
+  await page.getByText('1 person going nearby').hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 200, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText('Places in this area')).toBeInViewport();
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('group', { name: 'Busiest places' })).toBeInViewport();
+});
+
 test('the People view finds partners by activity', async ({ server, openApp }) => {
   const place = await createTestPlace(server, PARK);
   const runner = await createTestProfile(server, { firstName: 'Aino' });

@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
     device: { position: REMOTE_POSITION },
     setUp: async ({ server }) => void (await createTestPlaces(server, [{ ...REMOTE_POSITION, lng: 24.943 }])),
     steps: (page) => pressButton(page, 'Show my location'),
-    ready: (page) => page.getByText('Be the first'),
+    ready: (page) => page.getByText('Get things started'),
   },
   {
     name: 'same-spot',
@@ -72,7 +72,7 @@ export const scenes: Scene[] = [
     },
     async steps(page) {
       await pressButton(page, 'Show my location');
-      await page.getByText('Be the first').waitFor();
+      await page.getByText('Get things started').waitFor();
       await pressButton(page, '2 places, zoom in');
       await pressButton(page, '2 places, show list');
     },
@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
     name: 'place-picker',
     path: '/new-event',
     steps: (page) => pressButton(page, /^Place: /),
-    ready: (page) => page.getByRole('button', { name: 'zoom in' }),
+    ready: (page) => page.getByRole('button', { name: /^\d+ places, / }),
   },
   {
     name: 'place-picker-selection',

@@ -38,5 +38,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surfaceMuted,
   },
-  floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+  floating: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
 }));

@@ -52,3 +52,5 @@ export const CATEGORY_STYLES = {
 } satisfies Record<string, CategoryStyle>;
 
 export type CategoryName = keyof typeof CATEGORY_STYLES;
+
+export const PLACE_CATEGORIES = Object.keys(CATEGORY_STYLES) as CategoryName[];

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { useBadgeCounts } from '@/api/badgeCountsQuery';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SkeletonCards } from '@/components/Skeleton';
 import { useOwnProfile, useUpdateProfile } from '@/features/account/ownAccountQueries';
+import { useExploreMapAction } from '@/features/map/useExploreMapAction';
 import { CoinPill } from '@/features/wallet/CoinPill';
 import { formatCount } from '@/lib/text';
 import { useInterested } from './likeQueries';
@@ -30,7 +30,7 @@ function InterestedSkeleton() {
 }
 
 function InterestedEmptyState() {
-  const navigation = useNavigation();
+  const exploreMapAction = useExploreMapAction();
   const { visible: isVisible } = useOwnProfile();
   const { mutate: updateProfile, isPending } = useUpdateProfile();
 
@@ -53,7 +53,7 @@ function InterestedEmptyState() {
       icon="sparkles"
       title="No likes yet"
       message="People find you through your plans. Pick a place and say when you're going."
-      action={{ label: 'Explore the map', icon: 'map', onPress: () => navigation.navigate('Tabs', { screen: 'Map' }) }}
+      action={exploreMapAction}
     />
   );
 }

@@ -47,8 +47,9 @@ export function SuggestPlaceScreen({ route }: StaticScreenProps<{ name?: string 
               autoCapitalize="words"
               characterLimit={placeNameMaxLength}
             />
-            <CategoryField control={control} />
+            {/* Above a required field, so that a small phone cannot send the default position unseen. */}
             <PositionField control={control} />
+            <CategoryField control={control} />
             <Hint icon="shield-checkmark-outline" text="Public places only. We check each one before it appears." />
           </ScrollBody>
           <ActionBar note={isOnline ? undefined : "You can send it when you're back online."}>

@@ -1,6 +1,6 @@
 import { buildMapContent, buildPlaceMarker } from '@test/builders/map';
 import { addToNow } from '@test/clock';
-import { formatAreaTitle, formatCompactCount, formatSnapshotAge } from './mapLabels';
+import { formatAreaSubtitle, formatAreaTitle, formatCompactCount, formatSnapshotAge } from './mapLabels';
 
 it.each([
   [999, '999'],
@@ -11,11 +11,18 @@ it.each([
 });
 
 it.each([
-  [{ goingCount: 0 }, 'No plans here yet'],
+  [{ goingCount: 0 }, 'No one to meet yet'],
   [{ goingCount: 1 }, '1 person going nearby'],
   [{ goingCount: 60, isGoingCountPartial: true }, '60+ people going nearby'],
 ])('titles an area with %j as "%s"', (overrides, expected) => {
   expect(formatAreaTitle(buildMapContent({ places: [buildPlaceMarker()], ...overrides }))).toBe(expected);
+});
+
+it.each([
+  [{ date: '2027-01-14' }, 'Tomorrow in Helsinki'],
+  [{ category: 'concert' }, 'Concerts in Helsinki'],
+] as const)('describes the filters %j as "%s"', (filters, expected) => {
+  expect(formatAreaSubtitle(buildMapContent(), filters)).toBe(expected);
 });
 
 it('gives the date of a snapshot from an earlier day', () => {

@@ -3,8 +3,10 @@ import { CATEGORY_STYLES } from '@/design/categories';
 import { formatDate, formatDay, formatLocalTime, getDeviceTimeZone, getToday } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { getLocalDateTime, type Instant } from '@/lib/timeZones';
+import type { MapFilters } from './mapFilters';
 
 export const SEARCH_LABEL = 'Search places or cities';
+export const AREA_FAILURE_TITLE = "Couldn't load this area";
 
 export function formatGoingCount(goingCount: number): string {
   return `${goingCount} going`;
@@ -34,14 +36,16 @@ export function formatAreaTitle(content: MapContent | undefined): string {
   if (!content || content.isBeyondCity) return 'Explore the map';
   if (!hasPlaces(content)) return 'No places here yet';
   const { goingCount, isGoingCountPartial } = content;
-  if (goingCount === 0) return 'No plans here yet';
+  if (goingCount === 0) return 'No one to meet yet';
   return `${isGoingCountPartial ? `${goingCount}+ people` : formatCount(goingCount, 'person', 'people')} going nearby`;
 }
 
-/** "Tomorrow in Helsinki". */
-export function formatAreaSubtitle(content: MapContent | undefined, date: string | undefined): string {
-  const day = formatDateFilter(date, content?.timeZone ?? undefined);
-  return content?.cityName ? `${day} in ${content.cityName}` : day;
+/** "Tomorrow in Helsinki". A category replaces the day, because its chip can be scrolled out of view. */
+export function formatAreaSubtitle(content: MapContent | undefined, { date, category }: MapFilters): string {
+  const subject = category
+    ? CATEGORY_STYLES[category].pluralLabel
+    : formatDateFilter(date, content?.timeZone ?? undefined);
+  return content?.cityName ? `${subject} in ${content.cityName}` : subject;
 }
 
 export function formatSnapshotAge(loadedAt: Instant): string {

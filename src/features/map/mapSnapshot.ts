@@ -1,7 +1,7 @@
 import type { MapContent } from '@/api/generated';
 import type { MapCamera } from '@/platform/mapView';
 import { createPersistedStore } from '@/platform/persistedStore';
-import { setExploredArea, useExploredArea } from './exploredArea';
+import { useExploredArea } from './exploredArea';
 import { NEIGHBORHOOD_ZOOM } from './mapGeometry';
 
 interface MapSnapshot {
@@ -19,9 +19,7 @@ const useSnapshotStore = createPersistedStore<{ snapshot?: MapSnapshot }>({
 });
 
 export function saveMapSnapshot(snapshot: MapSnapshot): void {
-  const { content, camera } = snapshot;
   useSnapshotStore.setState({ snapshot });
-  if (!content.isBeyondCity) setExploredArea({ center: camera.center, cityName: content.cityName });
 }
 
 /** What the Map tab last loaded. It shows while loading, after a failure and offline, also after a restart. */

@@ -22,7 +22,7 @@ function DashedDivider() {
   );
 }
 
-export function OfferCard({ offer }: { offer: NearbyOffer }) {
+export function OfferCard({ offer, hasDistance }: { offer: NearbyOffer; hasDistance: boolean }) {
   const navigation = useNavigation();
   const { title, details, place, distanceKm } = offer;
   return (
@@ -34,9 +34,11 @@ export function OfferCard({ offer }: { offer: NearbyOffer }) {
           <Text variant="smallBold" numberOfLines={1}>
             {place.name}
           </Text>
-          <Text variant="small" color="textSecondary" style={styles.distance}>
-            {formatDistance(distanceKm)}
-          </Text>
+          {hasDistance && (
+            <Text variant="small" color="textSecondary" style={styles.distance}>
+              {formatDistance(distanceKm)}
+            </Text>
+          )}
         </Row>
         <Tag label={formatOfferEnd(offer)} tone={isEndingSoon(offer) ? 'accent' : 'muted'} />
       </Row>

@@ -27,6 +27,19 @@ it('requests the offers of another city that the map shows', async () => {
   expect(requests.at(-1)?.query).toEqual({ lat: '61.5', lng: '23.79' });
 });
 
+it.each([
+  ['shows', { lat: 60.19, lng: 24.96 }, 1],
+  ['omits', { lat: 61.5, lng: 23.79 }, 0],
+])('%s the distance for a member in Helsinki whose map is at %j', async (_verb, center, expectedCount) => {
+  mockApi('listNearbyOffers', buildPage([buildOffer()]));
+  setExploredArea({ center, cityName: null });
+  await renderScreen(OffersScreen);
+
+  await findOfferCard();
+
+  expect(screen.queryAllByText(/ km$/)).toHaveLength(expectedCount);
+});
+
 it('measures from the member while the map shows their surroundings', async () => {
   const requests = mockApi('listNearbyOffers', buildPage([buildOffer()]));
   setExploredArea({ center: { lat: 60.19, lng: 24.96 }, cityName: 'Helsinki' });

@@ -1,83 +1,66 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlaceCategory } from '@/api/generated';
-import { Chip, ChipScroller } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SkeletonCards } from '@/components/Skeleton';
-import { CATEGORY_STYLES } from '@/design/categories';
+import { CATEGORY_STYLES, PLACE_CATEGORIES } from '@/design/categories';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
-import { PLACE_CATEGORIES } from '@/features/map/components/CategoryChips';
 import { useExploredArea } from '@/features/map/exploredArea';
+import { useExploreMapAction } from '@/features/map/useExploreMapAction';
+import { useNearbyOrigin } from '@/features/map/useNearbyOrigin';
 import { OfferCard } from './OfferCard';
 import { useNearbyOffers } from './offerQueries';
 
-interface CategoryFilterProps {
-  category: PlaceCategory | undefined;
-  onChange: (category: PlaceCategory | undefined) => void;
-}
+const CATEGORY_OPTIONS = [
+  { value: undefined, label: 'All' },
+  ...PLACE_CATEGORIES.map((value) => ({
+    value,
+    label: CATEGORY_STYLES[value].pluralLabel,
+    icon: CATEGORY_STYLES[value].icon,
+  })),
+];
 
-function CategoryFilter({ category, onChange }: CategoryFilterProps) {
-  return (
-    <View role="radiogroup" aria-label="Category" style={styles.filter}>
-      <ChipScroller>
-        <Chip role="radio" label="All" isSelected={!category} onPress={() => onChange(undefined)} />
-        {PLACE_CATEGORIES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={CATEGORY_STYLES[option].pluralLabel}
-            icon={CATEGORY_STYLES[option].icon}
-            isSelected={option === category}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </ChipScroller>
-    </View>
-  );
-}
-
-function OffersEmptyState({ category, onChange }: CategoryFilterProps) {
-  const navigation = useNavigation();
+function OffersEmptyState({ category, onShowAll }: { category: PlaceCategory | undefined; onShowAll: () => void }) {
+  const exploreMapAction = useExploreMapAction();
   return category ? (
     <EmptyState
       icon={CATEGORY_STYLES[category].icon}
       title="No offers of this kind"
       message="Other places nearby may have something for you."
-      action={{ label: 'Show all offers', onPress: () => onChange(undefined) }}
+      action={{ label: 'Show all offers', onPress: onShowAll }}
     />
   ) : (
     <EmptyState
       icon="pricetag"
       title="No offers here yet"
       message="When a café, restaurant or venue nearby has a deal, you'll find it here."
-      action={{
-        label: 'Explore the map',
-        icon: 'map',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true }),
-      }}
+      action={exploreMapAction}
     />
   );
 }
 
 export function OffersScreen() {
   const { cityName } = useExploredArea();
+  const { isOwnPosition } = useNearbyOrigin();
   const [category, setCategory] = useState<PlaceCategory>();
   const offers = useNearbyOffers(category);
   return (
     <Screen>
       <ScreenHeader title={cityName ? `Offers in ${cityName}` : 'Offers near you'} />
-      <CategoryFilter category={category} onChange={setCategory} />
+      <View style={styles.filter}>
+        <ChipRadioGroup label="Category" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
+      </View>
       <PagedList
         key={category}
         query={offers}
         keyExtractor={({ id }) => id}
-        renderItem={(offer) => <OfferCard offer={offer} />}
+        renderItem={(offer) => <OfferCard offer={offer} hasDistance={isOwnPosition} />}
         skeleton={<SkeletonCards count={4} height={138} />}
-        emptyState={<OffersEmptyState category={category} onChange={setCategory} />}
+        emptyState={<OffersEmptyState category={category} onShowAll={() => setCategory(undefined)} />}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { mockApi } from '@test/api';
+import { createErrorResponse, mockApi } from '@test/api';
 import { buildOffer } from '@test/builders/offer';
 import { buildPage } from '@test/builders/page';
 import { renderScreen } from '@test/renderScreen';
@@ -26,4 +26,15 @@ it('loads the next page on request', async () => {
   await user.press(await screen.findByRole('button', { name: 'More offers' }));
 
   expect(await screen.findByText('Free bun')).toBeOnTheScreen();
+});
+
+it('loads the offers on Retry after a failure', async () => {
+  mockApi('listPlaceOffers', createErrorResponse('internal_error'));
+  const { user } = await renderOffers();
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  mockApi('listPlaceOffers', buildPage([buildOffer()]));
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('2 for 1 filter coffee')).toBeOnTheScreen();
 });

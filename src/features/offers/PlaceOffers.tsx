@@ -1,4 +1,5 @@
 import { Column } from '@/components/layout';
+import { LoadFailureNotice } from '@/components/LoadFailureNotice';
 import { Notice } from '@/components/Notice';
 import { ShowMoreButton } from '@/components/ShowMoreButton';
 import { joinDetails } from '@/lib/text';
@@ -8,7 +9,8 @@ import { usePlaceOffers } from './offerQueries';
 /** Renders nothing for a place without an active offer. */
 export function PlaceOffers({ placeId }: { placeId: string }) {
   const offers = usePlaceOffers(placeId);
-  if (!offers.data?.length) return null;
+  if (!offers.data) return <LoadFailureNotice query={offers} title="Couldn't load offers" />;
+  if (offers.data.length === 0) return null;
   return (
     <Column gap="xs">
       {offers.data.map((offer) => (

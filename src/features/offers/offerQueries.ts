@@ -1,6 +1,6 @@
 import { listNearbyOffers, listPlaceOffers, type PlaceCategory } from '@/api/generated';
 import { usePagedQuery } from '@/api/pagination';
-import { useNearbyOrigin } from '@/features/events/hooks/useNearbyOrigin';
+import { useNearbyOrigin } from '@/features/map/useNearbyOrigin';
 
 export function useNearbyOffers(category: PlaceCategory | undefined) {
   const { origin, areaKey } = useNearbyOrigin();

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { OwnPlan } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/layout';
@@ -9,14 +8,14 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ShowMoreButton } from '@/components/ShowMoreButton';
 import { SkeletonCards } from '@/components/Skeleton';
+import { useExploreMapAction } from '@/features/map/useExploreMapAction';
 import { AgendaCard } from './components/AgendaCard';
 import { PlanSheet } from './PlanSheet';
 import { useAgenda, type AgendaDay } from './useAgenda';
 import { usePlanSheet } from './usePlanSheet';
 
 function Agenda({ days, onEditPlan }: { days: AgendaDay[]; onEditPlan: (plan: OwnPlan) => void }) {
-  const navigation = useNavigation();
-  const openMap = () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
+  const exploreMapAction = useExploreMapAction();
 
   if (days.length === 0) {
     return (
@@ -24,7 +23,7 @@ function Agenda({ days, onEditPlan }: { days: AgendaDay[]; onEditPlan: (plan: Ow
         icon="calendar"
         title="No plans yet"
         message="Pick a place and say when you're going. Your plans and meetups gather here."
-        action={{ label: 'Explore the map', icon: 'map', onPress: openMap }}
+        action={exploreMapAction}
       />
     );
   }

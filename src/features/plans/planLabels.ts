@@ -16,6 +16,7 @@ export const ACTIVITY_STYLES: Record<ActivityType, { label: string; icon: IconNa
 };
 
 export const ACTIVITY_TYPES = Object.keys(ACTIVITY_STYLES) as ActivityType[];
+export const ACTIVITY_OPTIONS = ACTIVITY_TYPES.map((value) => ({ value, ...ACTIVITY_STYLES[value] }));
 
 export const DAY_PERIOD_OPTIONS: { value: DayPeriod; label: string; icon: IconName }[] = [
   { value: 'morning', label: 'Morning', icon: 'partly-sunny-outline' },

@@ -31,6 +31,8 @@ const useStyles = createThemedStyles((colors) => ({
   floating: {
     minHeight: sizes.touchTarget,
     borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },

@@ -1,8 +1,6 @@
 import type { PlaceCategory } from '@/api/generated';
 import { Chip } from '@/components/Chip';
-import { CATEGORY_STYLES } from '@/design/categories';
-
-export const PLACE_CATEGORIES = Object.keys(CATEGORY_STYLES) as PlaceCategory[];
+import { CATEGORY_STYLES, PLACE_CATEGORIES } from '@/design/categories';
 
 interface CategoryChipsProps {
   value: PlaceCategory | undefined;

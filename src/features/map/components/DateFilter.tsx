@@ -1,10 +1,9 @@
 import { useRules } from '@/api/rulesQuery';
 import { Chip } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { DateTimeField } from '@/components/form/DateTimeField';
-import { Row } from '@/components/layout';
 import { Sheet } from '@/components/Sheet';
 import { useDisclosure } from '@/components/useDisclosure';
-import { spacing } from '@/design/tokens';
 import { addDaysToDate, getToday } from '@/lib/dates';
 import { formatDateFilter } from '../mapLabels';
 import { useMapTimeZone } from '../mapSnapshot';
@@ -22,6 +21,7 @@ export function DateFilter({ value, onChange }: DateFilterProps) {
   const { planMaxDaysAhead } = useRules().limits;
   const today = getToday(timeZone);
   const listedDates = Array.from({ length: LISTED_DAY_COUNT }, (_, dayCount) => addDaysToDate(today, dayCount));
+  const options = [undefined, ...listedDates].map((date) => ({ value: date, label: formatDateFilter(date, timeZone) }));
 
   function chooseDate(date: string | undefined) {
     sheet.close();
@@ -38,20 +38,7 @@ export function DateFilter({ value, onChange }: DateFilterProps) {
         onPress={sheet.open}
       />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title="Which day?" subtitle="See who's going and what's on.">
-        <Row role="radiogroup" aria-label="Day" isWrapping style={{ columnGap: spacing.xs }}>
-          {[undefined, ...listedDates].map((date) => {
-            const label = formatDateFilter(date, timeZone);
-            return (
-              <Chip
-                key={label}
-                role="radio"
-                label={label}
-                isSelected={date === value}
-                onPress={() => chooseDate(date)}
-              />
-            );
-          })}
-        </Row>
+        <ChipRadioGroup label="Day" options={options} value={value} onChange={chooseDate} isWrapping />
         <DateTimeField
           mode="date"
           label="Further ahead"

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChipScroller } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
+import { LoadFailureNotice } from '@/components/LoadFailureNotice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import type { QueryState } from '@/components/QueryView';
 import { Text } from '@/components/Text';
@@ -11,13 +12,13 @@ import { createThemedStyles } from '@/design/theme';
 import { FLOATING_SHADOW, radii, SCREEN_GUTTER, sizes, spacing } from '@/design/tokens';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { CoinPill } from '@/features/wallet/CoinPill';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { updateMapFilters, useHasIntentFilter, useMapFilters } from '../mapFilters';
-import { formatSnapshotAge, SEARCH_LABEL } from '../mapLabels';
+import { AREA_FAILURE_TITLE, formatSnapshotAge, SEARCH_LABEL } from '../mapLabels';
 import { useMapSnapshot } from '../mapSnapshot';
 import { CategoryChips } from './CategoryChips';
 import { DateFilter } from './DateFilter';
 import { IntentFilter } from './IntentFilter';
-import { LoadFailureNotice } from './LoadFailureNotice';
 
 /** Below the status bar and without a banner. */
 export const MAP_HEADER_HEIGHT = sizes.input + sizes.touchTarget + 3 * spacing.xs;
@@ -34,6 +35,7 @@ export function MapHeader({ contentQuery, onHeightChange }: MapHeaderProps) {
   const filters = useMapFilters();
   const hasIntentFilter = useHasIntentFilter();
   const snapshot = useMapSnapshot();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <Column
@@ -42,10 +44,10 @@ export function MapHeader({ contentQuery, onHeightChange }: MapHeaderProps) {
       style={[styles.header, { paddingTop: insets.top + spacing.xs }]}
     >
       <Row gap="xs">
-        <Touchable onPress={() => navigation.navigate('Search')} style={styles.searchBar}>
+        <Touchable aria-label={SEARCH_LABEL} onPress={() => navigation.navigate('Search')} style={styles.searchBar}>
           <Icon name="search" size={18} color="textSecondary" />
           <Text color="textSecondary" numberOfLines={1}>
-            {SEARCH_LABEL}
+            {isNarrowLayout ? 'Search' : SEARCH_LABEL}
           </Text>
         </Touchable>
         <CoinPill isFloating />
@@ -59,7 +61,7 @@ export function MapHeader({ contentQuery, onHeightChange }: MapHeaderProps) {
       {snapshot && (
         <>
           <OfflineBanner detail={formatSnapshotAge(snapshot.loadedAt)} />
-          <LoadFailureNotice query={contentQuery} />
+          <LoadFailureNotice query={contentQuery} title={AREA_FAILURE_TITLE} />
         </>
       )}
     </Column>
@@ -77,6 +79,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },

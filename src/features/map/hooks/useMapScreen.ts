@@ -32,6 +32,7 @@ export function useMapScreen() {
   const markers = buildMarkers({
     content,
     camera: viewport ?? initialCamera,
+    bounds: viewport?.bounds,
     highlight: highlightedPlace && { place: highlightedPlace, label: formatGoingCount(highlightedPlace.goingCount) },
     eventMarkers: content?.isBeyondCity ? [] : eventMarkers,
     ownPosition,

@@ -85,8 +85,8 @@ export function PositionMarker() {
 const useStyles = createThemedStyles((colors) => ({
   frame: { padding: spacing.xs },
   surface: { borderRadius: radii.pill, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
-  label: { maxWidth: 200, gap: 5, padding: 3, paddingRight: 12 },
-  highlighted: { backgroundColor: colors.text },
+  label: { maxWidth: 200, gap: 5, padding: 2, paddingRight: 11, borderWidth: 1, borderColor: colors.surfaceRaised },
+  highlighted: { borderColor: colors.text, backgroundColor: colors.text },
   badge: { position: 'absolute', top: 0, right: 0 },
   count: {
     minWidth: CLUSTER_SIZE,

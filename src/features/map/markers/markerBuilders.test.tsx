@@ -1,6 +1,7 @@
 import type { MapMarker } from '@/platform/mapView';
 import { buildClusterMarker, buildMapContent, buildPlaceMarker } from '@test/builders/map';
 import { HELSINKI_CENTER } from '@test/builders/place';
+import { projectPosition } from '../mapGeometry';
 import { buildMarkers } from './markerBuilders';
 
 /** The degrees of latitude that 41 points cover in Helsinki at zoom 15. */
@@ -82,4 +83,24 @@ it('thins out markers that were loaded for a closer zoom', () => {
   const content = buildMapContent({ places: surroundingPositions.map(buildPlaceMarker) });
 
   expect(getIds(buildTestMarkers({ content, camera: { center: HELSINKI_CENTER, zoom: 12 } }))).toEqual(['row0']);
+});
+
+describe('at the edge of the viewport', () => {
+  const bounds = { west: HELSINKI_CENTER.lng, south: HELSINKI_CENTER.lat, east: 24.96, north: 60.18 };
+
+  it('moves an event fully into view', () => {
+    const corner = projectPosition(HELSINKI_CENTER, 15);
+
+    const markers = buildTestMarkers({ bounds, eventMarkers: [EVENT] });
+
+    expect(markers.map(({ position }) => projectPosition(position, 15))).toEqual([
+      { x: expect.closeTo(corner.x + 64), y: expect.closeTo(corner.y + 26) },
+    ]);
+  });
+
+  it('does not move an event that is outside it', () => {
+    const position = { lat: 60.175, lng: 24.93 };
+
+    expect(buildTestMarkers({ bounds, eventMarkers: [{ ...EVENT, position }] })).toMatchObject([{ position }]);
+  });
 });

@@ -1,14 +1,15 @@
 import type { ClusterMarker, Coordinates, MapContent, MapPlace, PlaceMarker } from '@/api/generated';
 import { formatCount } from '@/lib/text';
-import type { MapCamera, MapMarker } from '@/platform/mapView';
+import type { MapBounds, MapCamera, MapMarker } from '@/platform/mapView';
 import { describePlace, formatGoingCount } from '../mapLabels';
-import { insertEventMarkers, removeOverlaps, type SizedMarker } from './markerLayout';
+import { insertEventMarkers, moveIntoBounds, removeOverlaps, type SizedMarker } from './markerLayout';
 import { CLUSTER_SIZE, CountMarker, LabelMarker, PIN_SIZE, PinMarker, PositionMarker } from './MarkerViews';
 
 const MAX_MARKER_COUNT = 80;
 const LABEL_WIDTH = 92;
 const HIGHLIGHTED_LABEL_WIDTH = 104;
-const Z_INDEX = { cluster: 1, place: 2, going: 3, highlighted: 5, ownPosition: 6 };
+const EVENT_WIDTH = 112;
+const Z_INDEX = { cluster: 1, place: 2, going: 3, event: 4, highlighted: 5, ownPosition: 6 };
 
 interface Highlight {
   place: MapPlace;
@@ -68,7 +69,11 @@ function buildHighlightedMarker({ place, label }: Highlight, handlers: MarkerHan
   };
 }
 
-function buildPositionMarker(position: Coordinates): MapMarker {
+function buildEventMarker(event: MapMarker): SizedMarker {
+  return { ...event, zIndex: Z_INDEX.event, width: EVENT_WIDTH, isEssential: true };
+}
+
+export function buildPositionMarker(position: Coordinates): MapMarker {
   return {
     id: 'ownPosition',
     position,
@@ -82,6 +87,8 @@ function buildPositionMarker(position: Coordinates): MapMarker {
 interface MarkerSources extends MarkerHandlers {
   content: MapContent | undefined;
   camera: MapCamera;
+  /** Of the uncovered area, once the map has reported it. */
+  bounds?: MapBounds;
   highlight: Highlight | undefined;
   eventMarkers?: MapMarker[];
   ownPosition?: Coordinates;
@@ -89,15 +96,17 @@ interface MarkerSources extends MarkerHandlers {
 
 /** Everything that a map mounts, most important first. */
 export function buildMarkers(sources: MarkerSources): MapMarker[] {
-  const { content, camera, highlight, eventMarkers = [], ownPosition, ...handlers } = sources;
+  const { content, camera, bounds, highlight, eventMarkers = [], ownPosition, ...handlers } = sources;
   const { places = [], clusters = [] } = content ?? {};
   const contentMarkers = [
     ...(highlight ? [buildHighlightedMarker(highlight, handlers)] : []),
     ...places.filter(({ id }) => id !== highlight?.place.id).map((place) => buildPlaceMarker(place, handlers)),
     ...clusters.map((cluster) => buildClusterMarker(cluster, handlers)),
   ];
+  const keepInView = (marker: SizedMarker) => (bounds ? moveIntoBounds(marker, bounds, camera.zoom) : marker);
+  const visibleMarkers = removeOverlaps(contentMarkers.map(keepInView), camera.zoom);
   return [
     ...(ownPosition ? [buildPositionMarker(ownPosition)] : []),
-    ...insertEventMarkers(removeOverlaps(contentMarkers, camera.zoom), eventMarkers, camera),
+    ...insertEventMarkers(visibleMarkers, eventMarkers.map(buildEventMarker).map(keepInView), camera),
   ].slice(0, MAX_MARKER_COUNT);
 }

@@ -1,4 +1,4 @@
-import type { MapCamera, MapMarker } from '@/platform/mapView';
+import type { MapBounds, MapCamera, MapMarker } from '@/platform/mapView';
 import { projectPosition, unprojectPoint } from '../mapGeometry';
 
 /*
@@ -7,10 +7,9 @@ import { projectPosition, unprojectPoint } from '../mapGeometry';
  */
 
 const MARKER_HEIGHT = 36;
-const EVENT_WIDTH = 112;
-const EVENT_Z_INDEX = 4;
 const MAX_EVENT_COUNT = 6;
 const EVENT_OFFSET = 41;
+const EDGE_MARGIN = 8;
 
 export interface SizedMarker extends MapMarker {
   /** Of the visible shape, in points. */
@@ -36,17 +35,35 @@ export function removeOverlaps(markers: SizedMarker[], zoom: number): SizedMarke
   return keptMarkers;
 }
 
-function positionEvent(event: MapMarker, markers: SizedMarker[], { center, zoom }: MapCamera): SizedMarker | undefined {
+/** Moves a marker that an edge of `bounds` would cut off. A marker whose position is outside them stays there. */
+export function moveIntoBounds(
+  marker: SizedMarker,
+  { west, south, east, north }: MapBounds,
+  zoom: number,
+): SizedMarker {
+  const { x, y } = projectPosition(marker.position, zoom);
+  const min = projectPosition({ lat: south, lng: west }, zoom);
+  const max = projectPosition({ lat: north, lng: east }, zoom);
+  if (x < min.x || x > max.x || y < min.y || y > max.y) return marker;
+
+  const insetX = marker.width / 2 + EDGE_MARGIN;
+  const insetY = MARKER_HEIGHT / 2 + EDGE_MARGIN;
+  const point = {
+    x: Math.min(Math.max(x, min.x + insetX), max.x - insetX),
+    y: Math.min(Math.max(y, min.y + insetY), max.y - insetY),
+  };
+  return { ...marker, position: unprojectPoint(point, zoom) };
+}
+
+function positionEvent(
+  event: SizedMarker,
+  markers: SizedMarker[],
+  { center, zoom }: MapCamera,
+): SizedMarker | undefined {
   const { x, y } = projectPosition(event.position, zoom);
   // Towards the middle of the map, where neither the filters nor the sheet cover it.
   const inwardOffset = event.position.lat > center.lat ? -EVENT_OFFSET : EVENT_OFFSET;
-  const candidates = [0, inwardOffset].map((offset) => ({
-    ...event,
-    position: unprojectPoint({ x, y: y + offset }, zoom),
-    zIndex: EVENT_Z_INDEX,
-    width: EVENT_WIDTH,
-    isEssential: true,
-  }));
+  const candidates = [event, { ...event, position: unprojectPoint({ x, y: y + inwardOffset }, zoom) }];
   return (
     candidates.find((candidate) => listOverlaps(candidate, markers, zoom).length === 0) ??
     candidates.find((candidate) => !listOverlaps(candidate, markers, zoom).some(({ isEssential }) => isEssential))
@@ -54,7 +71,7 @@ function positionEvent(event: MapMarker, markers: SizedMarker[], { center, zoom 
 }
 
 /** Adds the events that there is room for. The others appear on zooming in. */
-export function insertEventMarkers(markers: SizedMarker[], events: MapMarker[], camera: MapCamera): SizedMarker[] {
+export function insertEventMarkers(markers: SizedMarker[], events: SizedMarker[], camera: MapCamera): SizedMarker[] {
   const eventMarkers: SizedMarker[] = [];
   for (const event of events) {
     const marker = positionEvent(event, [...eventMarkers, ...markers], camera);

@@ -3,18 +3,22 @@ import type { PlaceSummary } from '@/api/generated';
 import { ActionBar } from '@/components/ActionBar';
 import { ChipScroller } from '@/components/Chip';
 import { Column } from '@/components/layout';
+import { LoadFailureNotice } from '@/components/LoadFailureNotice';
 import { ScrollBody } from '@/components/ScrollBody';
-import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { SCREEN_GUTTER, sizes, spacing } from '@/design/tokens';
 import { useServices } from '@/platform/services';
 import { CategoryChips } from '../components/CategoryChips';
 import { ClusterPlaceList } from '../components/ClusterPlaceList';
-import { LoadFailureNotice } from '../components/LoadFailureNotice';
 import { PlaceAttribution } from '../components/PlaceAttribution';
+import { AREA_FAILURE_TITLE } from '../mapLabels';
 import { pickPlaceSummary } from '../mapQueries';
 import { SearchInput } from '../search/SearchInput';
 import { SearchResults } from '../search/SearchResults';
 import { SelectedPlaceBar } from './SelectedPlaceBar';
 import { usePlacePicker } from './usePlacePicker';
+
+/** Clears the category chips. */
+const MAP_PADDING = { top: sizes.touchTarget + spacing.xs, bottom: 0 };
 
 interface PlacePickerProps {
   initialPlace: PlaceSummary | null;
@@ -46,12 +50,12 @@ export function PlacePicker({ initialPlace, onChoose }: PlacePickerProps) {
       {!isSearching && (
         <>
           <Column isFlexible>
-            <MapView {...mapProps} />
+            <MapView {...mapProps} padding={MAP_PADDING} />
             <Column gap="xs" style={styles.filters}>
               <ChipScroller>
                 <CategoryChips value={picker.category} onChange={picker.setCategory} />
               </ChipScroller>
-              <LoadFailureNotice query={picker.contentQuery} />
+              <LoadFailureNotice query={picker.contentQuery} title={AREA_FAILURE_TITLE} />
             </Column>
           </Column>
           {selectedPlace ? (

@@ -25,6 +25,7 @@ export function usePlacePicker(initialPlace: PlaceSummary | null) {
   const markers = buildMarkers({
     content: contentQuery.data,
     camera,
+    bounds: viewport?.bounds,
     highlight: selection.place && { place: selection.place, label: selection.place.name },
     onPlacePress: selectPlace,
     onClusterPress: (cluster) => (cluster.zoomTarget ? fitBounds(cluster.zoomTarget) : setSelection({ cluster })),

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/layout';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { PlaceAttribution } from '../components/PlaceAttribution';
 import type { AreaQuery } from '../mapQueries';
 import { AreaPlaceList } from './AreaPlaceList';
 import { useOverviewPrompt } from './areaPrompts';
@@ -35,10 +36,14 @@ export function AreaLists({ area, content }: { area: AreaQuery; content: MapCont
       ) : (
         <PartnerList area={area} />
       )}
+      <Column style={styles.attribution}>
+        <PlaceAttribution />
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   switcher: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.sm },
+  attribution: { paddingVertical: spacing.xxs },
 });

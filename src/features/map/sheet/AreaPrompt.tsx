@@ -38,7 +38,7 @@ export function AreaPrompt({ contentQuery, onBrowse }: { contentQuery: QueryStat
     if (!hasPlaces(content)) return <Prompt {...emptyAreaPrompt} />;
     const action = { label: 'Browse places', onPress: onBrowse };
     return (
-      <Prompt icon="flag" title="Be the first" message="Pick a place and say when you're going." action={action} />
+      <Prompt icon="flag" title="Get things started" message="People find you through your plans." action={action} />
     );
   }
   if (!isOnline) {

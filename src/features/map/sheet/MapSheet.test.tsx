@@ -92,7 +92,7 @@ describe('collapsed', () => {
 
     await user.press(retryButton);
 
-    expect(await screen.findByText('No plans here yet')).toBeOnTheScreen();
+    expect(await screen.findByText('No one to meet yet')).toBeOnTheScreen();
   });
 });
 

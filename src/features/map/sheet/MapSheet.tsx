@@ -6,7 +6,6 @@ import { Column } from '@/components/layout';
 import type { QueryState } from '@/components/QueryView';
 import { SheetBackground, SheetHandle } from '@/components/SheetParts';
 import { MOTION_DURATION_MS, SCREEN_GUTTER, spacing } from '@/design/tokens';
-import { PlaceAttribution } from '../components/PlaceAttribution';
 import type { AreaQuery } from '../mapQueries';
 import { AreaLists } from './AreaLists';
 import { AreaPrompt } from './AreaPrompt';
@@ -58,13 +57,10 @@ export function MapSheet({ area, contentQuery, topInset, ...highlight }: MapShee
       backgroundComponent={SheetBackground}
       handleComponent={null}
     >
-      <Column isFlexible={isExpanded} style={!isExpanded && { height: collapsedHeight }}>
+      <Column isFlexible={isExpanded} style={!isExpanded && { height: collapsedHeight, paddingBottom: spacing.md }}>
         <SheetHandle />
         <MapSheetHeader content={content} isExpanded={isExpanded} onToggle={() => snapSheet(!isExpanded)} />
         {isExpanded && area ? <AreaLists area={area} content={content} /> : summary}
-        <Column style={styles.attribution}>
-          <PlaceAttribution />
-        </Column>
       </Column>
     </BottomSheet>
   );
@@ -72,5 +68,4 @@ export function MapSheet({ area, contentQuery, topInset, ...highlight }: MapShee
 
 const styles = StyleSheet.create({
   prompt: { paddingHorizontal: SCREEN_GUTTER },
-  attribution: { paddingVertical: spacing.xxs },
 });

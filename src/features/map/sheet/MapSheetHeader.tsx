@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { MapContent } from '@/api/generated';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
@@ -8,11 +8,9 @@ import { Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SCREEN_GUTTER, sizes, spacing } from '@/design/tokens';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useMapFilters } from '../mapFilters';
 import { formatAreaSubtitle, formatAreaTitle } from '../mapLabels';
-
-/** Below this width, at the default text size, the title has no room beside a labelled Offers button. */
-const MIN_WIDTH_FOR_OFFERS_LABEL = 360;
 
 interface MapSheetHeaderProps {
   content: MapContent | undefined;
@@ -22,8 +20,8 @@ interface MapSheetHeaderProps {
 
 export function MapSheetHeader({ content, isExpanded, onToggle }: MapSheetHeaderProps) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const { date } = useMapFilters();
+  const isNarrowLayout = useIsNarrowLayout();
+  const filters = useMapFilters();
   const openOffers = () => navigation.navigate('Offers');
 
   return (
@@ -34,7 +32,7 @@ export function MapSheetHeader({ content, isExpanded, onToggle }: MapSheetHeader
         </Text>
         <Row gap="xs">
           <Text variant="small" color="textSecondary" numberOfLines={1}>
-            {formatAreaSubtitle(content, date)}
+            {formatAreaSubtitle(content, filters)}
           </Text>
           <Row style={styles.toggleLabel}>
             <Text variant="smallBold" color="brandText">
@@ -44,10 +42,10 @@ export function MapSheetHeader({ content, isExpanded, onToggle }: MapSheetHeader
           </Row>
         </Row>
       </Touchable>
-      {width / fontScale >= MIN_WIDTH_FOR_OFFERS_LABEL ? (
-        <Chip label="Offers" icon="pricetag-outline" onPress={openOffers} />
-      ) : (
+      {isNarrowLayout ? (
         <IconButton label="Offers" icon="pricetag-outline" onPress={openOffers} />
+      ) : (
+        <Chip label="Offers" icon="pricetag-outline" onPress={openOffers} />
       )}
     </Row>
   );

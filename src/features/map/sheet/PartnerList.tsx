@@ -1,14 +1,14 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { StyleSheet } from 'react-native';
-import type { ActivityType, Partner } from '@/api/generated';
-import { Chip, ChipScroller } from '@/components/Chip';
+import type { Partner } from '@/api/generated';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/layout';
 import { PagedList } from '@/components/PagedList';
 import { SkeletonCards } from '@/components/Skeleton';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { GoingMemberCard } from '@/features/places/GoingMemberCard';
-import { ACTIVITY_STYLES, ACTIVITY_TYPES } from '@/features/plans/planLabels';
+import { ACTIVITY_OPTIONS, ACTIVITY_STYLES } from '@/features/plans/planLabels';
 import { formatDistance, joinDetails } from '@/lib/text';
 import { updateMapFilters } from '../mapFilters';
 import { usePartners, type AreaQuery } from '../mapQueries';
@@ -23,21 +23,14 @@ function renderPartner(partner: Partner) {
 
 function ActivityChips() {
   const { activityType } = useListSelection();
-  const selectActivity = (value?: ActivityType) => useListSelection.setState({ activityType: value });
   return (
-    <Column role="radiogroup" aria-label="Activity" style={styles.activities}>
-      <ChipScroller>
-        <Chip role="radio" label="Anything" isSelected={!activityType} onPress={() => selectActivity()} />
-        {ACTIVITY_TYPES.map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            {...ACTIVITY_STYLES[type]}
-            isSelected={type === activityType}
-            onPress={() => selectActivity(type)}
-          />
-        ))}
-      </ChipScroller>
+    <Column style={styles.activities}>
+      <ChipRadioGroup
+        label="Activity"
+        options={[{ value: undefined, label: 'Anything' }, ...ACTIVITY_OPTIONS]}
+        value={activityType}
+        onChange={(value) => useListSelection.setState({ activityType: value })}
+      />
     </Column>
   );
 }

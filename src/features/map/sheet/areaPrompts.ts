@@ -12,7 +12,7 @@ export function useEmptyAreaPrompt(): EmptyStateProps {
     return {
       icon,
       title: `Nothing under ${pluralLabel}`,
-      message: 'Move the map, or see what else is here.',
+      message: 'Zoom out, or clear the filter.',
       action: { label: 'Show all places', onPress: () => updateMapFilters({ category: undefined }) },
     };
   }

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { getMaxFontScale } from '@/design/typography';
 
-const COLLAPSED_HEIGHT = 218;
+const COLLAPSED_HEIGHT = 208;
 /** The part of `COLLAPSED_HEIGHT` that grows with the text size. */
 const COLLAPSED_TEXT_HEIGHT = 100;
 

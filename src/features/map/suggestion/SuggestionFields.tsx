@@ -1,35 +1,30 @@
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { Field } from '@/components/form/Field';
 import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/layout';
-import { CATEGORY_STYLES } from '@/design/categories';
+import { Column } from '@/components/layout';
+import { CATEGORY_STYLES, PLACE_CATEGORIES } from '@/design/categories';
 import { createThemedStyles } from '@/design/theme';
-import { radii, spacing } from '@/design/tokens';
+import { radii } from '@/design/tokens';
 import { useServices } from '@/platform/services';
-import { PLACE_CATEGORIES } from '../components/CategoryChips';
 import type { SuggestionValues } from './useSuggestionForm';
 
 const PIN_SIZE = 40;
+const CATEGORY_OPTIONS = PLACE_CATEGORIES.map((value) => ({ value, ...CATEGORY_STYLES[value] }));
 
 export function CategoryField({ control }: { control: Control<SuggestionValues> }) {
   const { field, fieldState } = useController({ control, name: 'category' });
   const label = 'Kind of place';
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <Row role="radiogroup" aria-label={label} isWrapping style={{ columnGap: spacing.xs }}>
-        {PLACE_CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            label={CATEGORY_STYLES[category].label}
-            icon={CATEGORY_STYLES[category].icon}
-            isSelected={category === field.value}
-            onPress={() => field.onChange(category)}
-          />
-        ))}
-      </Row>
+      <ChipRadioGroup
+        label={label}
+        options={CATEGORY_OPTIONS}
+        value={field.value}
+        onChange={field.onChange}
+        isWrapping
+      />
     </Field>
   );
 }

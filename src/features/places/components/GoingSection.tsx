@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { PlaceDetail } from '@/api/generated';
-import { Chip, ChipScroller } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { EmptyState } from '@/components/EmptyState';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { SectionHeader } from '@/components/SectionHeader';
 import { spacing } from '@/design/tokens';
 import { formatDayPhrase } from '@/features/plans/planLabels';
@@ -23,8 +24,8 @@ function listDayOptions({ goingCount, goingDays, timeZone }: PlaceDetail, select
   if (selectedDate && !countByDate.has(selectedDate)) countByDate.set(selectedDate, 0);
   const dayOptions = [...countByDate]
     .sort(([firstDate], [secondDate]) => firstDate.localeCompare(secondDate))
-    .map(([date, count]) => ({ date, name: formatDay(date, timeZone), count }));
-  return [{ date: undefined, name: 'All', count: goingCount }, ...dayOptions];
+    .map(([date, count]) => ({ value: date, label: joinDetails(formatDay(date, timeZone), String(count)) }));
+  return [{ value: undefined, label: joinDetails('All', String(goingCount)) }, ...dayOptions];
 }
 
 export function GoingHeader({ place, filters: { date, intent }, onChange }: GoingSectionProps) {
@@ -43,19 +44,12 @@ export function GoingHeader({ place, filters: { date, intent }, onChange }: Goin
         )}
       </SectionHeader>
       {dayOptions.length > 1 && (
-        <ChipScroller>
-          <Row role="radiogroup" aria-label="Going on" gap="xs">
-            {dayOptions.map((option) => (
-              <Chip
-                key={option.name}
-                role="radio"
-                label={joinDetails(option.name, String(option.count))}
-                isSelected={option.date === date}
-                onPress={() => onChange({ date: option.date, intent })}
-              />
-            ))}
-          </Row>
-        </ChipScroller>
+        <ChipRadioGroup
+          label="Going on"
+          options={dayOptions}
+          value={date}
+          onChange={(value) => onChange({ date: value, intent })}
+        />
       )}
     </Column>
   );

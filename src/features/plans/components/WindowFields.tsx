@@ -1,5 +1,5 @@
 import type { DayPeriod } from '@/api/generated';
-import { Chip, ChipScroller } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FieldError } from '@/components/form/FieldError';
 import { Column, Row } from '@/components/layout';
@@ -17,20 +17,12 @@ export function WindowFields({ value, dayPeriod, error, onChange }: WindowFields
   const { windowStart, windowEnd } = value;
   return (
     <Column gap="xs">
-      <ChipScroller>
-        <Row role="radiogroup" aria-label="Time of day" gap="xs">
-          {DAY_PERIOD_OPTIONS.map((option) => (
-            <Chip
-              key={option.value}
-              role="radio"
-              label={option.label}
-              icon={option.icon}
-              isSelected={option.value === dayPeriod}
-              onPress={() => onChange(PRESET_WINDOWS[option.value])}
-            />
-          ))}
-        </Row>
-      </ChipScroller>
+      <ChipRadioGroup
+        label="Time of day"
+        options={DAY_PERIOD_OPTIONS}
+        value={dayPeriod}
+        onChange={(period) => onChange(PRESET_WINDOWS[period])}
+      />
       <Row gap="sm" align="flex-end">
         <Column isFlexible>
           <DateTimeField

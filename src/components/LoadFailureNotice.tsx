@@ -3,15 +3,15 @@ import { Notice } from '@/components/Notice';
 import type { QueryState } from '@/components/QueryView';
 import { TextButton } from '@/components/TextButton';
 
-/** Floats above a map whose markers failed to load. */
-export function LoadFailureNotice({ query }: { query: QueryState<unknown> }) {
+/** Reports a failed `query` whose screen stays usable without it. */
+export function LoadFailureNotice({ query, title }: { query: QueryState<unknown>; title: string }) {
   const isOnline = useIsOnline();
   if (!query.error || !isOnline) return null;
   return (
     <Notice
       icon="alert-circle"
       tone="danger"
-      title="Couldn't load this area"
+      title={title}
       trailing={<TextButton label="Retry" onPress={() => void query.refetch()} />}
     />
   );
