@@ -5,13 +5,14 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { SheetBackground, SheetHandle } from './SheetParts';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 
 export const IsInSheetContext = createContext(false);
 
@@ -46,14 +47,7 @@ export function SheetModal({ isOpen, onClose, children }: PropsWithChildren<Pick
     else modalRef.current?.dismiss();
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useHardwareBack(isOpen, onClose);
 
   function handleDismiss() {
     if (!isPresented.current) return;

@@ -102,6 +102,18 @@ it('does not reopen a link in the next session', async () => {
   expect(await findMapTab()).toBeVisible();
 });
 
+it('discards an invite code once an existing member has signed in', async () => {
+  await launchApp(`${API_URL}/link/invite/K7QM4XRD`, { isSignedOut: true });
+  await screen.findByText('A friend invited you');
+  await signIn();
+  await findMapTab();
+
+  await act(async () => endSession());
+
+  await screen.findByLabelText('Email');
+  expect(screen.queryByText('A friend invited you')).not.toBeOnTheScreen();
+});
+
 it('opens a link after onboarding', async () => {
   const { user } = await launchAtLastOnboardingStep();
   await openLink('samespot://event/event-1');

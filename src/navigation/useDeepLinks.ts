@@ -34,6 +34,12 @@ const deferLink: typeof getStateFromPath = (path, config) => {
   return undefined;
 };
 
+/** An existing member has no use for an invite code, and the next account on this phone must not inherit it. */
+function clearDeferredLinks(): void {
+  useDeferredLinkStore.setState({}, true);
+  useInviteLinkStore.setState({ inviteCode: null });
+}
+
 /** The navigation container's props for links. The container must remount when `isMember` changes. */
 export function useDeepLinks(isMember: boolean) {
   const { apiUrl } = useServices();
@@ -47,6 +53,6 @@ export function useDeepLinks(isMember: boolean) {
   return {
     linking,
     initialState: useDeferredLinkStore.getState().state,
-    onReady: () => void useDeferredLinkStore.setState({}, true),
+    onReady: clearDeferredLinks,
   };
 }

@@ -24,3 +24,9 @@ it.each([/Sign out/, /Download my data/, /Delete my account/])('offers %s', asyn
 
   expect(screen.getByRole('button', { name })).toBeEnabled();
 });
+
+it('removes the reminders of the cancelled meetups', async () => {
+  const { services } = await renderSuspended();
+
+  expect(services.reminders.replaceReminders).toHaveBeenCalledWith([]);
+});

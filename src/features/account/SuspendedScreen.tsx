@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,14 +10,25 @@ import { HeaderBar } from '@/components/ScreenHeader';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
 import { useContactSupport } from '@/features/settings/useContactSupport';
+import { useServices } from '@/platform/services';
 import { AccountDataSection } from './AccountDataSection';
 import { useOwnAccount } from './ownAccountQueries';
 import { useSignOut } from './useSignOut';
+
+/** A suspension cancels every meetup, and stops the sync that would remove their reminders. */
+function useReminderRemoval(): void {
+  const { reminders } = useServices();
+  useEffect(() => {
+    void reminders.replaceReminders([]);
+  }, [reminders]);
+}
 
 export function SuspendedScreen() {
   const { email, suspensionReason } = useOwnAccount();
   const { supportEmail, contactSupport } = useContactSupport();
   const { signOut, isSigningOut } = useSignOut();
+  useReminderRemoval();
+
   return (
     <Screen>
       <HeaderBar>

@@ -24,6 +24,7 @@ it('opens the code screen with the normalized email', async () => {
 it.each([
   ['', 'Enter your email'],
   ['maya@', "That doesn't look like an email address"],
+  ['maya@gmail', "That doesn't look like an email address"],
 ])('rejects the email %j without a request', async (email, expectedMessage) => {
   await submitEmail(email);
 

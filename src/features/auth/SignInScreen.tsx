@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/form/FieldError';
 import { TextField } from '@/components/form/TextField';
@@ -13,7 +14,11 @@ import { LegalNotice } from './LegalNotice';
 import { SignInHero } from './SignInHero';
 import { useSignInForm } from './useSignInForm';
 
+/** On a narrower phone, the display size wraps the slogan and pushes the legal notice off the screen. */
+const DISPLAY_SLOGAN_MIN_WIDTH = 360;
+
 function Headline() {
+  const { width } = useWindowDimensions();
   const { inviteCode } = useInviteLinkStore();
   return (
     <Column gap="sm">
@@ -27,7 +32,7 @@ function Headline() {
         </Text>
         {inviteCode !== null && <Tag icon="gift" tone="accent" label="A friend invited you" />}
       </Row>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={width < DISPLAY_SLOGAN_MIN_WIDTH ? 'title' : 'display'}>
         {"Pick a place.\nMeet who's going."}
       </Text>
       <Text color="textSecondary">New friends or a date, at places you like.</Text>

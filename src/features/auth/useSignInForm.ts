@@ -6,8 +6,17 @@ import { isTransientError } from '@/api/apiError';
 import { getAuthErrorMessage } from './authErrorMessages';
 import { useRequestCode } from './authQueries';
 
+const INVALID_EMAIL_MESSAGE = "That doesn't look like an email address";
+/** yup accepts "maya@gmail", which the server rejects. */
+const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z]{2,}$/;
+
 const signInSchema = object({
-  email: string().trim().lowercase().required('Enter your email').email("That doesn't look like an email address"),
+  email: string()
+    .trim()
+    .lowercase()
+    .required('Enter your email')
+    .email(INVALID_EMAIL_MESSAGE)
+    .matches(TOP_LEVEL_DOMAIN_PATTERN, { message: INVALID_EMAIL_MESSAGE, excludeEmptyString: true }),
 });
 
 export function useSignInForm() {

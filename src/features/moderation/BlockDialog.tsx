@@ -20,6 +20,7 @@ export function BlockDialog({ target, onClose, onBlocked }: BlockDialogProps) {
   });
   const guestEventIds = events.filter((event) => isSharedAsGuests(event, target.targetId)).map(({ id }) => id);
   const canLeaveEvents = guestEventIds.length > 0;
+  const isStaying = canLeaveEvents && block.isPending && block.variables.length === 0;
 
   return (
     <Dialog
@@ -32,13 +33,15 @@ export function BlockDialog({ target, onClose, onBlocked }: BlockDialogProps) {
       <Button
         label={canLeaveEvents ? 'Block and leave' : 'Block'}
         variant="danger"
-        isLoading={areEventsLoading || block.isPending}
+        isLoading={areEventsLoading || (block.isPending && !isStaying)}
+        isDisabled={isStaying}
         onPress={() => block.mutate(guestEventIds)}
       />
       {canLeaveEvents && (
         <Button
           label="Block and still go"
           variant="secondary"
+          isLoading={isStaying}
           isDisabled={block.isPending}
           onPress={() => block.mutate([])}
         />

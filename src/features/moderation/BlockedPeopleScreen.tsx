@@ -50,7 +50,8 @@ export function BlockedPeopleScreen() {
       <PagedList
         query={blocks}
         keyExtractor={({ id }) => id}
-        renderItem={(block) => <BlockCard block={block} />}
+        // The key keeps a pending unblock from carrying over to the next item of a recycled cell.
+        renderItem={(block) => <BlockCard key={block.id} block={block} />}
         header={blocks.data?.length ? <ListHint icon="eye-off-outline" text={hint} /> : undefined}
         skeleton={<SkeletonCards height={CARD_HEIGHT} />}
         emptyState={

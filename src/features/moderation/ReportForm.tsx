@@ -1,8 +1,6 @@
-import { useIsOnline } from '@/api/useIsOnline';
-import { ActionBar } from '@/components/ActionBar';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RadioGroup } from '@/components/ChoiceSheet';
+import { SubmitBar } from '@/components/form/SubmitBar';
 import { TextField } from '@/components/form/TextField';
 import { Hint } from '@/components/Hint';
 import { IconTile } from '@/components/IconTile';
@@ -36,7 +34,6 @@ function ReasonStep({ form }: { form: ReportFormState }) {
 
 /** Asks for the reason, then for details. */
 export function ReportForm({ form, targetType }: { form: ReportFormState; targetType: ReportTarget['targetType'] }) {
-  const isOnline = useIsOnline();
   const reasonOption = REASON_OPTIONS.find(({ value }) => value === form.reason);
   if (!reasonOption) return <ReasonStep form={form} />;
 
@@ -62,9 +59,7 @@ export function ReportForm({ form, targetType }: { form: ReportFormState; target
         />
         <Hint icon="lock-closed-outline" text={`Only moderators see this, with a copy of ${evidence}.`} />
       </ScrollBody>
-      <ActionBar note={isOnline ? undefined : "You can send this when you're back online."}>
-        <Button label="Send report" isLoading={form.isSending} isDisabled={!isOnline} onPress={form.sendReport} />
-      </ActionBar>
+      <SubmitBar label="Send report" isSubmitting={form.isSending} onSubmit={form.sendReport} />
     </>
   );
 }

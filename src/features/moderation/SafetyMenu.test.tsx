@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { EventSummary } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { useDisclosure } from '@/components/useDisclosure';
-import { createErrorResponse, mockApi } from '@test/api';
+import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
 import { buildEvent } from '@test/builders/event';
 import { buildPage } from '@test/builders/page';
 import { buildProfileSummary } from '@test/builders/profile';
@@ -117,4 +117,13 @@ it.each([
 
   expect(await screen.findByText(event.title)).toBeOnTheScreen();
   expect(screen.getByText(outcome)).toBeOnTheScreen();
+});
+
+it.each(['Block and leave', 'Block and still go'])('marks only "%s" as busy after it is pressed', async (label) => {
+  const { pressButtons } = await openMenu({ sharedEvents: [guestEvent] });
+  mockApi('createBlock', createPendingResponse);
+
+  await pressButtons(/^Block/, label);
+
+  expect(await screen.findByRole('button', { busy: true })).toHaveAccessibleName(label);
 });

@@ -43,11 +43,11 @@ describe('steps', () => {
   it('clears the note beside Continue once the step is valid', async () => {
     const { user } = await renderStep('intent', { intent: undefined });
     await user.press(getButton('Continue'));
-    await screen.findByText(/marked in red/);
+    await screen.findByText(/marked fields/);
 
     await user.press(screen.getByRole('radio', { name: 'Friends' }));
 
-    await waitFor(() => expect(screen.queryByText(/marked in red/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/marked fields/)).toBeNull());
   });
 
   it('requires a home', async () => {
@@ -60,7 +60,9 @@ describe('steps', () => {
 
   it('shows the previous step on a hardware back press', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    const { user } = await renderStep('photos');
+    const { user } = await renderStep('basics');
+    await user.press(getButton('Continue'));
+    await screen.findByRole('heading', { name: 'Add your photos' });
     await user.press(getButton('Continue'));
     await screen.findByRole('heading', { name: 'What are you into?' });
 
@@ -107,6 +109,12 @@ describe('age', () => {
 
     expect(screen.getByRole('radio', { name: 'Friends' })).toBeChecked();
     expect(screen.queryByRole('radio', { name: /^(Dating|Open to both)$/ })).toBeNull();
+  });
+
+  it('does not mention dating to a 17-year-old', async () => {
+    await renderStep('intent', { birthDate: '2009-01-14' });
+
+    expect(screen.queryByText(/dating/i)).toBeNull();
   });
 });
 

@@ -1,6 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
+import { SubmitBar } from '@/components/form/SubmitBar';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/layout';
 import { PageTitle } from '@/components/PageTitle';
@@ -11,7 +12,6 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useSignOut } from '@/features/account/useSignOut';
-import { SaveBar } from '@/features/profileForm/SaveBar';
 import { ONBOARDING_STEPS } from './steps/onboardingSteps';
 import { useOnboarding } from './useOnboarding';
 
@@ -52,9 +52,9 @@ export function OnboardingScreen() {
         </ScrollBody>
       </FormProvider>
       {stepIndex === STEP_COUNT - 1 ? (
-        <SaveBar label="Start exploring" isSaving={isSubmitting} onSave={submitProfile} />
+        <SubmitBar label="Start exploring" isSubmitting={isSubmitting} onSubmit={submitProfile} />
       ) : (
-        <ActionBar note={isStepInvalid ? "Check what's marked in red to continue." : undefined}>
+        <ActionBar note={isStepInvalid ? 'Check the marked fields to continue.' : undefined}>
           <Button label="Continue" onPress={showNextStep} />
         </ActionBar>
       )}

@@ -38,7 +38,7 @@ function OwnAvatar() {
 
 function PlanIllustration() {
   return (
-    <CaptionedPicture icon="location" caption="Going tomorrow morning">
+    <CaptionedPicture icon="location" caption="Tomorrow morning">
       <CategoryPin category="cafe" size={44} />
       <OwnAvatar />
       <CategoryPin category="park" size={44} />

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useHardwareBack } from '@/components/useHardwareBack';
 import { useOnboardingDraftStore } from './onboardingStores';
 
 /** The current step, which is stored with the draft. Android's back button goes to the previous one. */
@@ -10,14 +10,7 @@ export function useStepIndex() {
     useOnboardingDraftStore.setState({ stepIndex });
   }, [stepIndex]);
 
-  useEffect(() => {
-    if (stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useHardwareBack(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
   return [stepIndex, setStepIndex] as const;
 }

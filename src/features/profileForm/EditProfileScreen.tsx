@@ -1,4 +1,5 @@
 import { FormProvider } from 'react-hook-form';
+import { SubmitBar } from '@/components/form/SubmitBar';
 import { Column } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -13,7 +14,6 @@ import { GenderField } from './fields/GenderField';
 import { IntentField } from './fields/IntentField';
 import { InterestsField } from './fields/InterestsField';
 import { PhotosField } from './photos/PhotosField';
-import { SaveBar } from './SaveBar';
 import { useEditProfileForm } from './useEditProfileForm';
 
 export function EditProfileScreen() {
@@ -43,7 +43,7 @@ export function EditProfileScreen() {
           <BillField />
         </ScrollBody>
       </FormProvider>
-      <SaveBar isSaving={isSaving} onSave={submitForm} />
+      <SubmitBar label="Save" isSubmitting={isSaving} onSubmit={submitForm} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { SubmitBar } from '@/components/form/SubmitBar';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -6,7 +7,6 @@ import { Text } from '@/components/Text';
 import { useOwnProfile } from '@/features/account/ownAccountQueries';
 import { buildCityChoice, buildPositionChoice, type HomeChoice } from './home/homeChoice';
 import { HomePicker } from './home/HomePicker';
-import { SaveBar } from './SaveBar';
 import { useSaveProfile } from './useSaveProfile';
 
 export function HomeCityScreen() {
@@ -22,7 +22,9 @@ export function HomeCityScreen() {
         <Text color="textSecondary">Your starting point for places, events and offers.</Text>
         <HomePicker choice={choice} onChange={setNewChoice} />
       </ScrollBody>
-      {newChoice && <SaveBar isSaving={isSaving} onSave={() => saveProfile({ home: newChoice.coordinates })} />}
+      {newChoice && (
+        <SubmitBar label="Save" isSubmitting={isSaving} onSubmit={() => saveProfile({ home: newChoice.coordinates })} />
+      )}
     </Screen>
   );
 }

@@ -46,7 +46,7 @@ export function useEditProfileForm() {
       saveProfile({ ...values, photos: listPhotoKeys(values.photos) });
     },
     // The invalid field can be scrolled out of view.
-    () => showErrorToast('Not saved yet. Check the fields marked in red.'),
+    () => showErrorToast('Not saved yet. Check the marked fields.'),
   );
 
   return { form, isSaving, submitForm: () => void submitForm() };

@@ -1,10 +1,10 @@
+import { SubmitBar } from '@/components/form/SubmitBar';
 import { Hint } from '@/components/Hint';
 import { Column } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
-import { SaveBar } from '@/features/profileForm/SaveBar';
 import { AgeRangeCard, GenderListCard } from './PreferenceCards';
 import { usePreferencesForm } from './usePreferencesForm';
 
@@ -23,7 +23,7 @@ export function PreferencesScreen() {
         </Column>
         <Hint icon="lock-closed-outline" text="Only you can see these choices. Your matches stay." />
       </ScrollBody>
-      <SaveBar isSaving={isSaving} onSave={submitForm} />
+      <SubmitBar label="Save" isSubmitting={isSaving} onSubmit={submitForm} />
     </Screen>
   );
 }

@@ -17,24 +17,27 @@ const INTENT_DESCRIPTIONS: Record<Intent, string> = {
   dating: 'Meet in person, skip the swiping',
   both: 'Decide person by person',
 };
+const MINOR_DESCRIPTION = 'Meet people your own age';
 
 export function IntentField({ allowedIntents }: { allowedIntents: Intent[] }) {
   const styles = useOptionStyles();
   const { adultAge } = useRules().limits;
   const { field, fieldState } = useController<ProfileFormValues, 'intent'>({ name: 'intent' });
+  const isMinor = !allowedIntents.includes('dating');
 
   return (
     <Column gap="sm">
       <Column role="radiogroup" aria-label="What you're here for" gap="xs">
         {allowedIntents.map((intent) => {
           const { label, icon, tone } = INTENT_STYLES[intent];
+          const description = isMinor ? MINOR_DESCRIPTION : INTENT_DESCRIPTIONS[intent];
           const isSelected = intent === field.value;
           return (
             <Touchable
               key={intent}
               role="radio"
               aria-label={label}
-              accessibilityHint={INTENT_DESCRIPTIONS[intent]}
+              accessibilityHint={description}
               aria-checked={isSelected}
               onPress={() => field.onChange(intent)}
               style={[styles.option, isSelected && styles.outlined]}
@@ -42,7 +45,7 @@ export function IntentField({ allowedIntents }: { allowedIntents: Intent[] }) {
               <ListRow
                 leading={<IconTile icon={icon} tone={tone} />}
                 title={label}
-                subtitle={INTENT_DESCRIPTIONS[intent]}
+                subtitle={description}
                 trailing={<RadioMark isSelected={isSelected} />}
               />
             </Touchable>
@@ -50,10 +53,10 @@ export function IntentField({ allowedIntents }: { allowedIntents: Intent[] }) {
         })}
       </Column>
       <FieldError message={fieldState.error?.message} />
-      {!allowedIntents.includes('dating') && (
+      {isMinor && (
         <Hint
           icon="shield-checkmark-outline"
-          text={`Until you're ${adultAge}, Samespot is for making friends with people your own age.`}
+          text={`Until you're ${adultAge}, Samespot is for making friends, and adults can't find you or see your plans.`}
         />
       )}
     </Column>

@@ -11,6 +11,7 @@ import { usePhotoUpload } from './usePhotoUpload';
 
 /** A tile has a fixed size. */
 const MAX_FONT_SCALE = 1.2;
+const OVERLAY_OPACITY = 0.94;
 
 interface PhotoUploadProps {
   localUri: string;
@@ -55,8 +56,12 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.xxs,
     paddingTop: spacing.xl,
-    backgroundColor: applyOpacity(colors.surface, 0.94),
   },
-  uploading: { paddingHorizontal: spacing.lg },
-  failed: { borderRadius: radii.lg, borderWidth: 1, borderColor: colors.dangerText },
+  uploading: { paddingHorizontal: spacing.lg, backgroundColor: applyOpacity(colors.surfaceMuted, OVERLAY_OPACITY) },
+  failed: {
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.dangerText,
+    backgroundColor: applyOpacity(colors.surface, OVERLAY_OPACITY),
+  },
 }));
