@@ -7,7 +7,7 @@ import type { Job } from './job.ts';
 
 const WORKER_CONCURRENCY = 2;
 const RESTART_DELAY_MS = 1000;
-/** Without batching, a failure to record a job's result is an unhandled rejection. With it, only the runner stops. */
+/** Without batching, nothing awaits the write of a job's result, and its failure is an unhandled rejection. */
 const RESULT_BATCHING = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
 
 function createTask(context: Context, job: Job): Task {
@@ -28,6 +28,7 @@ export function buildWorkerOptions(context: Context, pool: Pool, jobs: Job[]): R
     pgPool: pool,
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
+    preset: { worker: RESULT_BATCHING },
     logger: new Logger(() => (level: string, message) => {
       context.logger[level === 'error' ? 'error' : 'debug'](message);
     }),
@@ -51,7 +52,6 @@ export async function runWorker(context: Context, pool: Pool, jobs: Job[], signa
         ...buildWorkerOptions(context, pool, jobs),
         events,
         parsedCronItems: parseCronItems(cronItems),
-        preset: { worker: RESULT_BATCHING },
       });
       const isAborted = await Promise.race([abortEvent.then(() => true), runner.promise.then(() => false)]);
       if (isAborted) await runner.stop();
