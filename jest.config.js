@@ -1,8 +1,10 @@
+const { availableParallelism } = require('node:os');
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Matches the time zone that the expo-localization mock reports. Workers inherit it.
 process.env.TZ = 'Europe/Helsinki';
 
+const MAX_WORKER_COUNT = 6;
 const ES_MODULE_PACKAGES = 'rettime|until-async|@open-draft';
 
 function createProject(platform) {
@@ -34,6 +36,8 @@ module.exports = {
     createProject('android'),
     { displayName: 'release', roots: ['<rootDir>/test/release'] },
   ],
+  // Jest's default leaves one core idle, which doubles the duration on two cores.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // React Native loads its components on first use, so with an empty cache a test also pays for their transform.
   testTimeout: 120_000,
 };

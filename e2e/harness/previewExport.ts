@@ -7,7 +7,7 @@ export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview/dist');
 
 const HASH_PATH = path.join(EXPORT_DIRECTORY, 'source.sha256');
-const SOURCE_DIRECTORIES = ['src', 'assets', 'dev/preview'];
+const SOURCE_DIRECTORIES = ['src', 'assets', 'dev/fakes', 'dev/preview'];
 const IGNORED_PATH_PATTERN = /[\\/](dist|\.expo|node_modules)[\\/]|\.test\.tsx?$|\.tsbuildinfo$/;
 
 function hashSources(): string {
