@@ -19,6 +19,7 @@ function buildLocation(latitude: number): Location.LocationObject {
 }
 
 beforeEach(() => {
+  expoLocation.getForegroundPermissionsAsync.mockResolvedValue(buildPermission({ granted: false }));
   expoLocation.requestForegroundPermissionsAsync.mockResolvedValue(buildPermission());
   expoLocation.getLastKnownPositionAsync.mockResolvedValue(buildLocation(59));
   expoLocation.getCurrentPositionAsync.mockResolvedValue(buildLocation(60));
@@ -45,6 +46,12 @@ it('reuses a recent position for an approximate request', async () => {
 it('takes a fresh position when there is no recent one', async () => {
   expoLocation.getLastKnownPositionAsync.mockResolvedValue(null);
   expect((await location.requestPosition('approximate')).position?.lat).toBe(60);
+});
+
+it('does not request a permission that is already granted', async () => {
+  expoLocation.getForegroundPermissionsAsync.mockResolvedValue(buildPermission());
+  await location.requestPosition('precise');
+  expect(expoLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('fails with permission_denied when the member refuses', async () => {

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import type { LocationService, PositionResult } from '../services';
+import type { LocationService, PositionFailure, PositionResult } from '../services';
 import { getPermissionStatus } from './permissions';
 
 const POSITION_TIMEOUT_MS = 15_000;
@@ -24,16 +24,25 @@ function readPositionWithTimeout(isPrecise: boolean): Promise<PositionResult> {
   });
 }
 
+function findPermissionFailure(
+  { granted, ios, android }: Location.LocationPermissionResponse,
+  isPrecise: boolean,
+): PositionFailure | undefined {
+  if (!granted) return 'permission_denied';
+  const isApproximateOnly = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+  return isPrecise && isApproximateOnly ? 'approximate_only' : undefined;
+}
+
 export const location: LocationService = {
   getPermission: async () => getPermissionStatus(await Location.getForegroundPermissionsAsync()),
 
   async requestPosition(precision) {
-    const { granted, ios, android } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return { failure: 'permission_denied' };
-
     const isPrecise = precision === 'precise';
-    const isApproximateOnly = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
-    if (isPrecise && isApproximateOnly) return { failure: 'approximate_only' };
+    // Android pauses the app for a permission request, even for a granted one.
+    if (findPermissionFailure(await Location.getForegroundPermissionsAsync(), isPrecise)) {
+      const failure = findPermissionFailure(await Location.requestForegroundPermissionsAsync(), isPrecise);
+      if (failure) return { failure };
+    }
     return readPositionWithTimeout(isPrecise);
   },
 };
