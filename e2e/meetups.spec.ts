@@ -1,10 +1,12 @@
+import type { Page } from '@playwright/test';
 import { getBalance } from '../server/src/modules/coins/coin.service.ts';
 import { createTestMatch } from '../server/test/factories/matches.ts';
 import { createTestMeetup, createTestProposal } from '../server/test/factories/meetups.ts';
+import { createTestPlace } from '../server/test/factories/places.ts';
 import { getDeviceLog, getReminders, pickDateTime, restartApp } from './harness/device.ts';
 import { expect, test } from './harness/fixtures.ts';
 
-const getButton = (page, name) => page.getByRole('button', { name });
+const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 test('schedules a meetup for both members when a proposal is accepted', async ({ server, openApp }) => {
   const { id, members } = await createTestMatch(server, { isUnlocked: true });
@@ -40,6 +42,33 @@ test('adds an accepted counter-proposal to the calendar', async ({ server, openA
   await expect
     .poll(() => getDeviceLog(proposerPage))
     .toMatchObject([{ type: 'calendar', text: expect.stringContaining('2027-01-13T16:30:00.000Z, Café Aalto') }]);
+});
+
+test('proposes another place from the picker', async ({ server, openApp }) => {
+  const { match, recipient } = await createTestProposal(server);
+  await createTestPlace(server, { name: 'Ekberg', address: 'Bulevardi 9' });
+  const page = await openApp({ member: recipient, path: `/chat/${match.id}` });
+
+  await getButton(page, 'Counter').click();
+  await getButton(page, /^Place:/).click();
+  await page
+    .getByRole('dialog')
+    .getByPlaceholder(/Search/)
+    .fill('Ekberg');
+  await page.getByText('Bulevardi 9').click();
+  await getButton(page, 'Send suggestion').click();
+
+  await expect(getButton(page, 'Ekberg, view place')).toBeVisible();
+});
+
+test("returns to the chat's proposal form from a cancelled meetup", async ({ server, openApp }) => {
+  const { match, proposer } = await createTestMeetup(server);
+  const page = await openApp({ member: proposer, path: `/chat/${match.id}` });
+  for (const name of ['View meetup', /^Cancel$/, 'Cancel meetup']) await getButton(page, name).click();
+
+  await getButton(page, 'Plan another meetup').click();
+
+  await expect(getButton(page, 'Send suggestion')).toBeVisible();
 });
 
 test('completes the meetup and credits each member once when both check in', async ({ server, openApp, setTime }) => {

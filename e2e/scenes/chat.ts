@@ -4,11 +4,33 @@ import type { DemoData } from '../../server/dev/demo/demoData.ts';
 import { deleteAccount } from '../../server/src/modules/account/deletion.service.ts';
 import { createTestAccount } from '../../server/test/factories/profiles.ts';
 import { setOffline } from '../harness/device.ts';
-import type { Scene } from '../harness/scene.ts';
+import type { AppOptions } from '../harness/fixtures.ts';
+import type { Scene, SceneContext } from '../harness/scene.ts';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getComposer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 const getMatchPath = (partner: keyof DemoData['matches']) => (demo: DemoData) => `/chat/${demo.matches[partner].id}`;
+
+async function storeFailedMessage({ demo, server }: SceneContext): Promise<AppOptions> {
+  const message = {
+    threadId: demo.matches.priya.id,
+    clientId: 'failed-message',
+    body: 'Finished it. We need to talk.',
+    createdAt: server.clock.now(),
+    failureReason: 'Something went wrong. Please try again.',
+  };
+  const outbox = JSON.stringify({ version: 1, state: { messages: [message] } });
+  const key = `${STORAGE_KEYS.appPrefix}outbox`;
+  return {
+    beforeLoad: (page) => page.addInitScript(({ key, outbox }) => sessionStorage.setItem(key, outbox), { key, outbox }),
+  };
+}
+
+async function deletePartnerAccount({ server, demo }: SceneContext): Promise<void> {
+  const { email } = demo.members.jonas;
+  const { accountId } = await createTestAccount(server, email);
+  await deleteAccount(server.context, { id: accountId, email });
+}
 
 export const scenes: Scene[] = [
   {
@@ -40,22 +62,15 @@ export const scenes: Scene[] = [
   {
     name: 'failed-message',
     path: getMatchPath('priya'),
-    async setUp({ demo, server }) {
-      const message = {
-        threadId: demo.matches.priya.id,
-        clientId: 'failed-message',
-        body: 'Finished it. We need to talk.',
-        createdAt: server.clock.now(),
-        failureReason: 'Something went wrong. Please try again.',
-      };
-      const outbox = JSON.stringify({ version: 1, state: { messages: [message] } });
-      const key = `${STORAGE_KEYS.appPrefix}outbox`;
-      return {
-        beforeLoad: (page) =>
-          page.addInitScript(({ key, outbox }) => sessionStorage.setItem(key, outbox), { key, outbox }),
-      };
-    },
+    setUp: storeFailedMessage,
     ready: (page) => getButton(page, 'Retry'),
+  },
+  {
+    name: 'delete-message-dialog',
+    path: getMatchPath('priya'),
+    setUp: storeFailedMessage,
+    steps: (page) => getButton(page, 'Delete').click(),
+    ready: (page) => getButton(page, 'Delete message'),
   },
   {
     name: 'long-draft',
@@ -72,12 +87,15 @@ export const scenes: Scene[] = [
   {
     name: 'deleted-member',
     path: getMatchPath('jonas'),
-    async setUp({ server, demo }) {
-      const { email } = demo.members.jonas;
-      const { accountId } = await createTestAccount(server, email);
-      await deleteAccount(server.context, { id: accountId, email });
-    },
+    setUp: deletePartnerAccount,
     ready: (page) => page.getByText('Message from a deleted user'),
+  },
+  {
+    name: 'remove-chat-dialog',
+    path: getMatchPath('jonas'),
+    setUp: deletePartnerAccount,
+    steps: (page) => getButton(page, 'Remove chat').click(),
+    ready: (page) => page.getByText('Remove this chat?'),
   },
   { name: 'ended', path: getMatchPath('viktor'), ready: (page) => page.getByText('This chat has closed') },
   { name: 'proposal-received', path: getMatchPath('jonas'), ready: (page) => getButton(page, 'Accept') },
@@ -105,6 +123,12 @@ export const scenes: Scene[] = [
     path: getMatchPath('jonas'),
     steps: (page) => getButton(page, 'Not this time').click(),
     ready: (page) => getButton(page, 'Turn it down'),
+  },
+  {
+    name: 'proposal-withdraw',
+    path: getMatchPath('leo'),
+    steps: (page) => getButton(page, 'Withdraw').click(),
+    ready: (page) => getButton(page, 'Withdraw suggestion'),
   },
   {
     name: 'proposal-accepted',

@@ -18,6 +18,7 @@ async function openForm(defaults: Partial<ProposalDefaults> = {}) {
   await user.press(await findButton('Suggest a meetup'));
 
   return {
+    user,
     requests,
     submitForm: async () => user.press(await findButton('Send suggestion')),
     async pickTime(time: string) {
@@ -77,6 +78,36 @@ it('keeps its input after a refusal', async () => {
 
   await screen.findByText('You two already have a meetup around that time.');
   expect(await findButton('Time: 19:30')).toBeOnTheScreen();
+});
+
+it('closes an unedited form without a question', async () => {
+  const { user } = await openForm();
+  await findButton('Send suggestion');
+
+  await user.press(await findButton('Close'));
+
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+});
+
+it('restores an edited form on Keep editing', async () => {
+  const { user, pickTime } = await openForm();
+  await pickTime('19:30');
+  await user.press(await findButton('Close'));
+
+  await user.press(await findButton('Keep editing'));
+
+  expect(await findButton('Time: 19:30')).toBeOnTheScreen();
+});
+
+it('starts from the defaults again after Discard', async () => {
+  const { user, pickTime } = await openForm();
+  await pickTime('19:30');
+  await user.press(await findButton('Close'));
+  await user.press(await findButton('Discard'));
+
+  await user.press(await findButton('Suggest a meetup'));
+
+  expect(await findButton('Time: 18:00')).toBeOnTheScreen();
 });
 
 it('counters with the original terms, apart from what was changed', async () => {

@@ -3,10 +3,11 @@ import { useIsOnline } from '@/api/useIsOnline';
 import { Button } from '@/components/Button';
 import { ControlledDateTimeField } from '@/components/form/ControlledDateTimeField';
 import { FieldError } from '@/components/form/FieldError';
+import { TimeZoneHint } from '@/components/form/TimeZoneHint';
 import { Hint } from '@/components/Hint';
 import { Column, Row } from '@/components/layout';
 import { PlacePickerField } from '@/features/map/PlacePickerField';
-import { formatDay, formatTimeZone, getDeviceTimeZone } from '@/lib/dates';
+import { formatDay } from '@/lib/dates';
 import { BillField } from './BillField';
 import { useProposalForm, type ProposalFormOptions } from './useProposalForm';
 
@@ -49,9 +50,7 @@ export function ProposalForm({ partnerName, ...options }: ProposalFormOptions & 
           />
         </Column>
       </Row>
-      {timeZone !== getDeviceTimeZone() && (
-        <Hint icon="globe-outline" text={`This is in ${formatTimeZone(timeZone)}.`} />
-      )}
+      <TimeZoneHint timeZone={timeZone} />
       <BillField control={control} partnerName={partnerName} />
       <FieldError message={sendError} />
       {!isOnline && <Hint icon="cloud-offline-outline" text="You need a connection to send a suggestion." />}

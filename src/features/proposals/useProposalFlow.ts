@@ -10,8 +10,8 @@ interface FlowState {
 }
 
 /** Which of a chat's proposal overlays is open. */
-export function useProposalFlow(partnerName: string, startsWithForm: boolean) {
-  const [state, setState] = useState<FlowState>({ step: startsWithForm ? 'form' : null });
+export function useProposalFlow(partnerName: string) {
+  const [state, setState] = useState<FlowState>({ step: null });
   return useMemo(
     () => ({
       ...state,

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { getErrorMessage } from '@/api/errorMessages';
 import type { ProposalDefaults } from '@/api/generated';
@@ -14,6 +15,9 @@ export interface ProposalFormOptions {
   defaults: ProposalDefaults;
   /** The proposal that this one replaces. */
   counteredId?: string;
+  /** Earlier changes, which replace `defaults`. */
+  draft: ProposalFormValues | undefined;
+  onChange: (draft: ProposalFormValues) => void;
   onSent: () => void;
 }
 
@@ -22,15 +26,24 @@ function getDefaultValues({ place, startsAt, bill }: ProposalDefaults) {
   return { place: place ?? undefined, bill, ...start };
 }
 
-export function useProposalForm({ matchId, defaults, counteredId, onSent }: ProposalFormOptions) {
+export function useProposalForm({ matchId, defaults, counteredId, draft, onChange, onSent }: ProposalFormOptions) {
   const { limits } = useRules();
   const mutation = useSendProposal(matchId, counteredId);
-  const { control, handleSubmit } = useForm<ProposalFormValues>({
-    defaultValues: getDefaultValues(defaults),
+  const { control, handleSubmit, subscribe } = useForm<ProposalFormValues>({
+    defaultValues: draft ?? getDefaultValues(defaults),
     resolver: yupResolver(createProposalSchema(limits)),
   });
   const timeZone = useWatch({ control }).place?.timeZone ?? getDeviceTimeZone();
   const today = getToday(timeZone);
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type, values }) => type === 'change' && onChange({ ...values }),
+      }),
+    [subscribe, onChange],
+  );
 
   function sendProposal({ place, bill, ...start }: ProposalFormValues) {
     const startsAt = parseLocalDateTime(start, place.timeZone).toISOString();

@@ -55,7 +55,7 @@ function HeaderContent({ thread }: { thread: ThreadDetail }) {
         <ThreadLink
           thread={thread}
           label="view event"
-          onPress={() => navigation.navigate('EventDetail', { eventId: id })}
+          onPress={() => navigation.navigate('EventDetail', { eventId: id }, { pop: true })}
         />
         <IconButton
           icon="people-outline"

@@ -1,3 +1,5 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ThreadDetail } from '@/api/generated';
@@ -11,8 +13,17 @@ import { Composer } from './Composer';
 /** An unlocked chat. */
 export function Conversation({ thread, shouldPropose }: { thread: ThreadDetail; shouldPropose: boolean }) {
   const insets = useSafeAreaInsets();
-  const canPropose = thread.allowedActions.includes('propose');
-  const proposalFlow = useProposalFlow(getThreadTitle(thread), shouldPropose && canPropose);
+  const navigation = useNavigation();
+  const proposalFlow = useProposalFlow(getThreadTitle(thread));
+
+  // A screen above this chat can return to it with `shouldPropose` again, so the param is cleared after each use.
+  const handleProposalRequest = useEffectEvent(() => {
+    if (thread.allowedActions.includes('propose')) proposalFlow.openStep('form');
+    navigation.dispatch(CommonActions.setParams({ shouldPropose: undefined }));
+  });
+  useEffect(() => {
+    if (shouldPropose) handleProposalRequest();
+  }, [shouldPropose]);
 
   return (
     <ProposalFlowContext value={proposalFlow}>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { KeyboardChatScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Message, ThreadDetail } from '@/api/generated';
 import { Column } from '@/components/layout';
@@ -70,7 +70,7 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
         contentContainerStyle={styles.content}
       />
       {!isAtEnd && (
-        <View style={styles.endButton}>
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.endButton}>
           <RoundButton
             icon="chevron-down"
             label="Go to the latest message"
@@ -78,7 +78,7 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
             badgeCount={thread.unreadCount}
             onPress={scrollToEnd}
           />
-        </View>
+        </KeyboardStickyView>
       )}
     </Column>
   );
