@@ -68,6 +68,7 @@ export const scenes: Scene[] = [
     },
     ready: findText('The host removed you'),
   },
+  { name: 'detail-unavailable', member: 'venla', path: buildEventPath('open'), ready: findText('Open wallet') },
   {
     name: 'insufficient-coins',
     path: buildEventPath('open'),

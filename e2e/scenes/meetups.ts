@@ -12,6 +12,12 @@ export const scenes: Scene[] = [
   { name: 'open', path: getOpenMeetupPath, ready: getCheckinButton, loadsData: true },
   { name: 'upcoming', path: getUpcomingMeetupPath, ready: getCheckinButton },
   {
+    name: 'event',
+    path: (demo) => `/event/${demo.events.joined.id}`,
+    steps: (page) => page.getByRole('button', { name: 'Check in', exact: true }).click(),
+    ready: getCheckinButton,
+  },
+  {
     name: 'checkin-reward',
     path: getOpenMeetupPath,
     async steps(page, { demo }) {

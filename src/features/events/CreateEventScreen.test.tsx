@@ -119,6 +119,23 @@ describe('fields', () => {
     expect(screen.getByRole('button', { name: 'Ends: 01:00' })).toBeOnTheScreen();
   });
 
+  it('takes a typed group size', async () => {
+    const { user } = await renderDraft();
+
+    await user.paste(screen.getByLabelText('Group size'), '40');
+
+    expect(getEventDraft(NEW_EVENT_DRAFT_KEY)?.values.capacity).toBe(40);
+  });
+
+  it.each(['', '1', '51'])('refuses the group size "%s"', async (text) => {
+    const { user, pressButton } = await renderDraft();
+    await user.paste(screen.getByLabelText('Group size'), text);
+
+    await pressButton(PUBLISH_LABEL);
+
+    expect(await screen.findByText('Choose a group of 2 to 50 people')).toBeOnTheScreen();
+  });
+
   it('offers no intent to a friends-only member', async () => {
     await renderForm({ profile: { intent: 'friends' } });
 

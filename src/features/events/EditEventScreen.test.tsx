@@ -41,6 +41,18 @@ it('hides the day, intent and bill without canChangeTerms', async () => {
   expect(screen.queryAllByRole('radio')).toEqual([]);
 });
 
+it('keeps an edited bill on the form when a join locks the terms', async () => {
+  mockApi('updateEvent', createErrorResponse('event_terms_locked'));
+  const { user, pressButton } = await renderForm();
+  await user.press(await screen.findByRole('radio', { name: 'My treat' }));
+  mockApi('getEvent', buildHostedEvent({ actions: { canEdit: true, canReschedule: true } }));
+
+  await pressButton('Save changes');
+
+  await screen.findByText('People have joined');
+  expect(screen.getByRole('radio', { name: 'Split' })).toBeOnTheScreen();
+});
+
 it('keeps capacity at or above attendeeCount', async () => {
   await renderForm(buildHostedEvent({ capacity: 4, attendeeCount: 4 }));
 

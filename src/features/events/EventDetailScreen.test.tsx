@@ -136,6 +136,24 @@ describe('attendee', () => {
     );
   });
 
+  it('gets directions to the place', async () => {
+    const { pressButton, services } = await renderEvent(buildJoinedEvent());
+
+    await pressButton('Directions');
+
+    expect(services.openDirections).toHaveBeenCalledWith(expect.objectContaining({ name: 'Café Regatta' }));
+  });
+
+  it('is led to the refund when the event is no longer found', async () => {
+    const { pressButton, onNavigate } = await renderEvent(buildJoinedEvent());
+    mockApi('getEvent', createErrorResponse('not_found'));
+    await emitServerEvent('event:update', { eventId: 'event-1' });
+
+    await pressButton('Open wallet');
+
+    expect(onNavigate).toHaveBeenCalledWith('Wallet');
+  });
+
   it('leaves after a warning that nothing is refunded', async () => {
     mockApi('leaveEvent');
     const { pressButton } = await renderEvent(buildJoinedEvent());

@@ -1,11 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { hasErrorCode } from '@/api/apiError';
 import { HeroPanel } from '@/components/HeroPanel';
-import { getVisibleData, QueryPlaceholder } from '@/components/QueryView';
+import { QueryPlaceholder } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { FloatingHeader } from '@/components/ScreenHeader';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { EventDetailView } from './detail/EventDetailView';
 import { HERO_HEIGHT } from './detail/EventHero';
+import { UnavailableEvent } from './detail/UnavailableEvent';
 import { useEvent } from './eventQueries';
 
 function EventDetailSkeleton() {
@@ -21,11 +23,11 @@ function EventDetailSkeleton() {
 export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string; isJustPublished?: boolean }>) {
   const { eventId, isJustPublished = false } = route.params;
   const query = useEvent(eventId);
-  const event = getVisibleData(query);
+  if (hasErrorCode(query.error, 'not_found')) return <UnavailableEvent />;
   return (
     <Screen>
-      {event ? (
-        <EventDetailView key={eventId} event={event} isJustPublished={isJustPublished} onRefresh={query.refetch} />
+      {query.data ? (
+        <EventDetailView key={eventId} event={query.data} isJustPublished={isJustPublished} onRefresh={query.refetch} />
       ) : (
         <>
           <QueryPlaceholder query={query} skeleton={<EventDetailSkeleton />} />

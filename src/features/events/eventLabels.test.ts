@@ -4,13 +4,13 @@ import { addToNow } from '@test/clock';
 import { formatEventBill, formatTimeRange } from './eventLabels';
 
 it.each([
-  ['host', 'treat', 'Your treat'],
-  ['host', 'invited', 'Your guests treat'],
-  ['visitor', 'invited', "Aino's treat"],
-  ['visitor', 'treat', 'Guests treat Aino'],
-  ['visitor', 'split', 'Everyone pays their own'],
-] as const)('labels the bill of a %s whose side is %s as "%s"', (role, bill, expected) => {
-  expect(formatEventBill(buildEvent({ role, bill }))).toBe(expected);
+  ['treat', undefined, 'Your treat'],
+  ['invited', undefined, 'Your guests treat'],
+  ['invited', 'Aino', "Aino's treat"],
+  ['treat', 'Aino', 'Guests treat Aino'],
+  ['split', 'Aino', 'Everyone pays their own'],
+] as const)('labels the bill %s with hostName %s as "%s"', (bill, hostName, expected) => {
+  expect(formatEventBill(bill, hostName)).toBe(expected);
 });
 
 it('says when an event ends on the next day', () => {

@@ -1,4 +1,4 @@
-import type { EventDetail, EventSummary } from '@/api/generated';
+import type { Bill, EventSummary } from '@/api/generated';
 import { appendTimeZone, countDaysUntil, formatDate, formatDay, formatTime } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { getLocalDateTime } from '@/lib/timeZones';
@@ -47,9 +47,9 @@ export function formatAvailability(event: EventSummary): string {
   return event.status === 'published' && isNearlyFull ? formatSpotsLeft(event) : formatAttendeeCount(event);
 }
 
-/** `bill` is from the viewer's side. */
-export function formatEventBill({ bill, role, host }: EventDetail): string {
+/** `bill` is from the viewer's side. `hostName` is undefined when the viewer is the host. */
+export function formatEventBill(bill: Bill, hostName: string | undefined): string {
   if (bill === 'split') return 'Everyone pays their own';
-  if (role === 'host') return bill === 'treat' ? 'Your treat' : 'Your guests treat';
-  return bill === 'treat' ? `Guests treat ${host.firstName}` : `${host.firstName}'s treat`;
+  if (hostName === undefined) return bill === 'treat' ? 'Your treat' : 'Your guests treat';
+  return bill === 'treat' ? `Guests treat ${hostName}` : `${hostName}'s treat`;
 }

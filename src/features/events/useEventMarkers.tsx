@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { daysInWeek } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 import { getData } from '@/api/client';
 import { listEventMarkers, type EventMarker, type EventMarkerList, type ListEventMarkersData } from '@/api/generated';
@@ -9,7 +10,6 @@ import type { MapMarker } from '@/platform/mapView';
 import { createPersistedStore } from '@/platform/persistedStore';
 import { EventMarkerLabel } from './components/EventMarkerLabel';
 
-const DAYS_PER_WEEK = 7;
 const VIEWPORT_CACHE_LIFETIME_MS = 60_000;
 
 const useLastMarkerList = createPersistedStore<EventMarkerList>({
@@ -26,7 +26,7 @@ function countDaysUntilStart({ startsAt, timeZone }: EventMarker): number {
 function formatMarkerText(marker: EventMarker): string {
   const { date, time } = getLocalDateTime(marker.startsAt, marker.timeZone);
   const dayCount = countDaysUntilStart(marker);
-  if (dayCount >= DAYS_PER_WEEK) return formatDate(date, 'd MMM');
+  if (dayCount >= daysInWeek) return formatDate(date, 'd MMM');
   return `${dayCount === 0 ? 'Today' : formatDate(date, 'EEE')} ${formatLocalTime(time)}`;
 }
 

@@ -1,13 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { createErrorResponse, mockApi } from '@test/api';
+import type { MeetupDetail } from '@/api/generated';
+import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
 import { buildMeetup } from '@test/builders/meetup';
 import { buildProfileSummary } from '@test/builders/profile';
+import { addToNow } from '@test/clock';
+import { advanceTime, type DeviceOptions } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { MeetupDetailScreen } from './MeetupDetailScreen';
+import { POSITION_INTERVAL_MS } from './usePrecisePosition';
 
 const CHECKED_IN_AT = '2027-01-13T10:00:00.000Z';
+const EVENT_FIELDS = { partner: null, event: { id: 'event-1', title: 'Jazz night', endsAt: addToNow({ hours: 2 }) } };
 
-async function renderMeetup(overrides = {}, options = {}) {
+async function renderMeetup(overrides: Partial<MeetupDetail> = {}, options: DeviceOptions = {}) {
   mockApi('getMeetup', buildMeetup(overrides));
   const result = await renderScreen(MeetupDetailScreen, { params: { meetupId: 'meetup-1' }, ...options });
   await screen.findByRole('heading', { name: 'Café Aalto' });
@@ -33,7 +38,7 @@ it.each([
   { status: 'missed', checkedInAt: CHECKED_IN_AT, expectedText: 'Only you checked in' },
   { status: 'missed', checkedInAt: null, expectedText: 'Check-in has closed' },
   { status: 'cancelled', checkedInAt: null, expectedText: 'This meetup was cancelled' },
-])('shows "$expectedText" for a $status meetup', async ({ expectedText, ...state }) => {
+] as const)('shows "$expectedText" for a $status meetup', async ({ expectedText, ...state }) => {
   await renderMeetup({ ...state, allowedActions: ['open_chat'] });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -67,6 +72,56 @@ it('cancels after a confirmation', async () => {
   await user.press(screen.getByRole('button', { name: 'Cancel meetup' }));
 
   expect(requests).toHaveLength(1);
+});
+
+describe("an event's meetup", () => {
+  it('words the bill as the event does', async () => {
+    await renderMeetup({ ...EVENT_FIELDS, bill: 'treat' });
+
+    expect(screen.getByText('Guests treat Aino')).toBeOnTheScreen();
+  });
+
+  it('stays under way after two check-ins have completed it', async () => {
+    await renderMeetup({
+      ...EVENT_FIELDS,
+      status: 'completed',
+      checkedInAt: CHECKED_IN_AT,
+      allowedActions: ['open_chat'],
+    });
+
+    expect(screen.getByText('Starts in 12 minutes')).toBeOnTheScreen();
+  });
+});
+
+describe("the member's own position", () => {
+  it('shows on the map while check-in is open', async () => {
+    await renderMeetup();
+
+    expect(await screen.findByLabelText('You are here')).toBeOnTheScreen();
+  });
+
+  it('is read again after the interval', async () => {
+    const { services } = await renderMeetup();
+
+    await advanceTime(POSITION_INTERVAL_MS);
+
+    expect(services.location.requestPosition).toHaveBeenCalledTimes(2);
+  });
+
+  it('is not read before check-in opens', async () => {
+    const { services } = await renderMeetup({ allowedActions: ['open_chat', 'cancel'] });
+
+    expect(services.location.requestPosition).not.toHaveBeenCalled();
+  });
+
+  it('causes no permission prompt', async () => {
+    const { services } = await renderMeetup(
+      {},
+      { services: { location: { getPermission: async () => 'undetermined' } } },
+    );
+
+    expect(services.location.requestPosition).not.toHaveBeenCalled();
+  });
 });
 
 describe('check-in', () => {
@@ -113,7 +168,7 @@ describe('check-in', () => {
     ['approximate_only', /Turn on Precise Location/],
     ['unavailable', /Location is turned on/],
     ['timeout', /took too long/],
-  ])('explains the position failure %s', async (failure, expectedText) => {
+  ] as const)('explains the position failure %s', async (failure, expectedText) => {
     const { user } = await renderMeetup({}, { services: { location: { requestPosition: async () => ({ failure }) } } });
 
     await user.press(getCheckinButton());
@@ -121,8 +176,20 @@ describe('check-in', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('keeps the dialog open during a retry', async () => {
+    mockApi('createCheckin', createErrorResponse('checkin_inaccurate'));
+    const { user } = await renderMeetup();
+    await user.press(getCheckinButton());
+    const retryButton = await screen.findByRole('button', { name: 'Try again', busy: false });
+    mockApi('createCheckin', createPendingResponse);
+
+    await user.press(retryButton);
+
+    expect(await screen.findByRole('button', { name: 'Try again', busy: true })).toBeOnTheScreen();
+  });
+
   it('opens Settings when the permission is denied', async () => {
-    const location = { requestPosition: async () => ({ failure: 'permission_denied' }) };
+    const location = { requestPosition: async () => ({ failure: 'permission_denied' as const }) };
     const { user, services } = await renderMeetup({}, { services: { location } });
 
     await user.press(getCheckinButton());

@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import type { MeetupDetail } from '@/api/generated';
 import { HeroHeader, useHeroScroll } from '@/components/HeroHeader';
 import { HeroPanel } from '@/components/HeroPanel';
-import { QueryView } from '@/components/QueryView';
+import { getVisibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/design/tokens';
-import { PlaceMap } from '@/features/places/PlaceMap';
 import { MeetupActionBar } from './components/MeetupActionBar';
 import { MeetupHeading } from './components/MeetupHeading';
+import { MeetupMap } from './components/MeetupMap';
 import { MeetupMenu } from './components/MeetupMenu';
 import { MeetupShortcuts } from './components/MeetupShortcuts';
 import { MeetupStatusNotice } from './components/MeetupStatusNotice';
@@ -23,10 +23,7 @@ function MeetupContent({ meetup, onScroll }: { meetup: MeetupDetail } & Pick<Scr
   return (
     <>
       <ScrollView onScroll={onScroll} scrollEventThrottle={16} contentContainerStyle={styles.content}>
-        <HeroPanel
-          heroHeight={HERO_HEIGHT}
-          hero={<PlaceMap place={meetup.place} radiusMeters={meetup.checkinRadiusMeters} />}
-        >
+        <HeroPanel heroHeight={HERO_HEIGHT} hero={<MeetupMap meetup={meetup} />}>
           <MeetupHeading meetup={meetup} />
           <MeetupStatusNotice meetup={meetup} />
           <MeetupTerms meetup={meetup} />
@@ -52,14 +49,15 @@ function MeetupSkeleton() {
 
 export function MeetupDetailScreen({ route }: StaticScreenProps<{ meetupId: string }>) {
   const query = useMeetup(route.params.meetupId);
+  const visibleMeetup = getVisibleData(query);
   const { isHeroHidden, onScroll } = useHeroScroll(HERO_HEIGHT);
   return (
     <Screen>
       <QueryView query={query} skeleton={<MeetupSkeleton />}>
-        {(meetup) => <MeetupContent key={meetup.id} meetup={meetup} onScroll={onScroll} />}
+        {(meetup) => <MeetupContent meetup={meetup} onScroll={onScroll} />}
       </QueryView>
       <HeroHeader title="Meetup" isHeroHidden={isHeroHidden}>
-        {query.data && <MeetupMenu meetup={query.data} isFloating={!isHeroHidden} />}
+        {visibleMeetup && <MeetupMenu meetup={visibleMeetup} isFloating={!isHeroHidden} />}
       </HeroHeader>
     </Screen>
   );

@@ -1,5 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
+import type { MeetupDetail } from '@/api/generated';
+import type { ReminderService } from '@/platform/services';
 import { mockApi } from '@test/api';
+import { setAppState } from '@test/appState';
 import { buildMeetup } from '@test/builders/meetup';
 import { buildPage } from '@test/builders/page';
 import { renderScreen } from '@test/renderScreen';
@@ -8,7 +11,7 @@ import { MeetupSync } from './MeetupSync';
 
 const startsAt = '2027-01-14T17:00:00.000Z';
 
-async function renderSync(meetupOverrides = {}, reminders = {}) {
+async function renderSync(meetupOverrides: Partial<MeetupDetail> = {}, reminders: Partial<ReminderService> = {}) {
   mockApi('listUpcomingMeetups', buildPage([buildMeetup({ startsAt, ...meetupOverrides })]));
   const { services } = await renderScreen(MeetupSync, { services: { reminders } });
   await waitFor(() => expect(services.reminders.replaceReminders).toHaveBeenCalled());
@@ -33,6 +36,19 @@ it('requests the permission for the first reminder', async () => {
   const reminders = await renderSync({}, { getPermission: async () => 'undetermined' });
 
   expect(reminders.requestPermission).toHaveBeenCalled();
+});
+
+it('schedules the reminders again when the permission is granted in Settings', async () => {
+  const reminders = await renderSync({}, { getPermission: jest.fn(async () => 'denied') });
+  await setAppState('background');
+  reminders.getPermission.mockResolvedValue('granted');
+  reminders.replaceReminders.mockClear();
+
+  await setAppState('active');
+
+  await waitFor(() =>
+    expect(reminders.replaceReminders).toHaveBeenCalledWith([expect.objectContaining({ id: 'meetup-1' })]),
+  );
 });
 
 it.each([

@@ -1,10 +1,11 @@
 import { useSocketInvalidation } from '@/api/useSocketInvalidation';
+import { MEETUP_OPERATIONS } from './meetupQueries';
 import { useMeetupReminders } from './useMeetupReminders';
 
 export function MeetupSync() {
-  useSocketInvalidation('meetup:update', ['getMeetup', 'listUpcomingMeetups']);
+  useSocketInvalidation('meetup:update', MEETUP_OPERATIONS);
   // Joining or leaving an event adds or removes its meetup.
-  useSocketInvalidation('event:update', ['getMeetup', 'listUpcomingMeetups']);
+  useSocketInvalidation('event:update', MEETUP_OPERATIONS);
   useMeetupReminders();
   return null;
 }

@@ -1,13 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { getErrorMessage, type ErrorMessages } from '@/api/errorMessages';
 import { createCheckin } from '@/api/generated';
+import { WALLET_OPERATIONS } from '@/features/wallet/walletQueries';
 import { useServices, type PositionFailure } from '@/platform/services';
+import { MEETUP_OPERATIONS } from './meetupQueries';
 
-export interface CheckinRefusal {
+interface CheckinRefusal {
   message: string;
   /** The member resolves it in the phone's Settings. */
   needsSettings?: boolean;
 }
+
+export type CheckinResult = 'accepted' | CheckinRefusal;
 
 const POSITION_REFUSALS: Record<PositionFailure, CheckinRefusal> = {
   permission_denied: {
@@ -30,30 +35,21 @@ const SERVER_REFUSALS: ErrorMessages = {
   meetup_cancelled: 'This meetup was cancelled.',
 };
 
-/** Reads the phone's position and has the server verify it. */
+/** Reads the phone's position and has the server verify it. `result` keeps its value during a retry. */
 export function useCheckin(meetupId: string) {
   const { location } = useServices();
-  const {
-    mutate,
-    reset,
-    data: positionRefusal,
-    error,
-    isPending,
-  } = useMutation({
-    async mutationFn() {
+  const [result, setResult] = useState<CheckinResult>();
+  const { mutate, isPending } = useMutation({
+    async mutationFn(): Promise<CheckinResult> {
       const { position, failure } = await location.requestPosition('precise');
       if (failure) return POSITION_REFUSALS[failure];
       await createCheckin({ path: { id: meetupId }, body: position });
-      return null;
+      return 'accepted';
     },
-    meta: { invalidates: ['getMeetup', 'listUpcomingMeetups', 'getWallet'], handlesError: true },
+    onSuccess: (newResult) => setResult(newResult),
+    onError: (error) => setResult({ message: getErrorMessage(error, SERVER_REFUSALS) }),
+    meta: { invalidates: [...MEETUP_OPERATIONS, ...WALLET_OPERATIONS], handlesError: true },
   });
 
-  return {
-    submitCheckin: () => mutate(),
-    dismissResult: reset,
-    isPending,
-    isAccepted: positionRefusal === null,
-    refusal: error ? { message: getErrorMessage(error, SERVER_REFUSALS) } : positionRefusal,
-  };
+  return { submitCheckin: () => mutate(), dismissResult: () => setResult(undefined), isPending, result };
 }

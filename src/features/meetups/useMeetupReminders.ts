@@ -5,6 +5,7 @@ import { formatTime } from '@/lib/dates';
 import { useServices, type Reminder } from '@/platform/services';
 import { formatMeetupTitle, formatPlaceWithAddress } from './meetupLabels';
 import { useUpcomingMeetups } from './meetupQueries';
+import { useReminderPermission } from './useReminderPermission';
 
 const REMINDER_LEAD_HOURS = 1;
 
@@ -23,16 +24,15 @@ function buildReminder(meetup: MeetupSummary): Reminder {
 export function useMeetupReminders(): void {
   const { reminders: reminderService } = useServices();
   const { data: meetups } = useUpcomingMeetups();
+  const permission = useReminderPermission();
 
   useEffect(() => {
-    if (!meetups) return;
+    if (!meetups || !permission) return;
     const reminders = meetups.map(buildReminder).filter(({ firesAt }) => isFuture(firesAt));
     let isSuperseded = false;
 
     async function scheduleReminders() {
-      if (reminders.length > 0 && (await reminderService.getPermission()) === 'undetermined') {
-        await reminderService.requestPermission();
-      }
+      if (reminders.length > 0 && permission === 'undetermined') await reminderService.requestPermission();
       if (!isSuperseded) await reminderService.replaceReminders(reminders);
     }
 
@@ -40,5 +40,5 @@ export function useMeetupReminders(): void {
     return () => {
       isSuperseded = true;
     };
-  }, [meetups, reminderService]);
+  }, [meetups, permission, reminderService]);
 }

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { mockApi } from '@test/api';
 import { advanceTime } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { buildTestNotification, FakePushGateway } from '../../../dev/fakes/FakePushGateway';
@@ -6,9 +7,9 @@ import { NotificationHost } from './NotificationHost';
 
 const MESSAGE = buildTestNotification({ kind: 'message', threadId: 'thread-1', messagePreview: 'On my way' });
 
-async function renderHost(options = {}) {
+async function renderHost(params?: { threadId: string }) {
   const pushGateway = new FakePushGateway();
-  const result = await renderScreen(NotificationHost, { services: { pushGateway }, ...options });
+  const result = await renderScreen<typeof params>(NotificationHost, { services: { pushGateway }, params });
   act(() => pushGateway.emitNotification(MESSAGE));
   return { ...result, pushGateway };
 }
@@ -36,7 +37,17 @@ it('hides the banner after 5 seconds', async () => {
 });
 
 it('shows no banner for the open thread', async () => {
-  await renderHost({ params: { threadId: 'thread-1' } });
+  await renderHost({ threadId: 'thread-1' });
 
   expect(screen.queryByText('On my way')).not.toBeOnTheScreen();
+});
+
+it('marks a notification about the open thread as read', async () => {
+  const requests = mockApi('markNotificationsRead');
+  const { pushGateway } = await renderHost({ threadId: 'thread-1' });
+  const notification = buildTestNotification({ kind: 'proposal_received', threadId: 'thread-1' });
+
+  await act(async () => pushGateway.emitNotification(notification));
+
+  await waitFor(() => expect(requests).toMatchObject([{ body: { ids: [notification.id] } }]));
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { MemberNotification } from '@/api/generated';
 import { mockApi } from '@test/api';
 import { buildPage } from '@test/builders/page';
 import { buildPlaceSummary } from '@test/builders/place';
@@ -6,7 +7,7 @@ import { renderScreen } from '@test/renderScreen';
 import { buildTestNotification } from '../../../dev/fakes/FakePushGateway';
 import { NotificationsScreen } from './NotificationsScreen';
 
-function renderNotification(overrides = {}) {
+function renderNotification(overrides: Partial<MemberNotification> = {}) {
   mockApi(
     'listNotifications',
     buildPage([

@@ -1,18 +1,11 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { Hint } from '@/components/Hint';
 import { Notice } from '@/components/Notice';
+import { useReminderPermission } from '@/features/meetups/useReminderPermission';
 import { useServices } from '@/platform/services';
 
 export function ReminderPermissionNotice() {
-  const { reminders, openSettings } = useServices();
-  const [isDenied, setIsDenied] = useState(false);
-
-  useEffect(() => {
-    const readPermission = () => void reminders.getPermission().then((status) => setIsDenied(status === 'denied'));
-    readPermission();
-    return focusManager.subscribe(readPermission);
-  }, [reminders]);
+  const { openSettings } = useServices();
+  const isDenied = useReminderPermission() === 'denied';
 
   if (!isDenied) return <Hint icon="alarm-outline" text="Your phone also reminds you an hour before each meetup." />;
   return (

@@ -5,10 +5,12 @@ import {
   listNotifications,
   markNotificationsRead,
   updateNotificationSettings,
+  type MemberNotification,
   type NotificationSettingsUpdate,
 } from '@/api/generated';
 import { usePagedQuery } from '@/api/pagination';
 import type { OperationId } from '@/api/queryClient';
+import { useIsOnline } from '@/api/useIsOnline';
 
 export const NOTIFICATION_OPERATIONS: OperationId[] = ['listNotifications', 'getBadgeCounts'];
 
@@ -31,6 +33,15 @@ export function useMarkNotificationsRead() {
     mutationFn: (ids: string[] | undefined) => markNotificationsRead({ body: { ids } }),
     meta: { invalidates: NOTIFICATION_OPERATIONS },
   });
+}
+
+/** Returns a function that marks one notification as read, if the server stores it: a message's is only pushed. */
+export function useMarkNotificationSeen() {
+  const isOnline = useIsOnline();
+  const { mutate: markRead } = useMarkNotificationsRead();
+  return ({ id, kind, isRead }: MemberNotification) => {
+    if (isOnline && !isRead && kind !== 'message') markRead([id]);
+  };
 }
 
 export function useNotificationSettings() {

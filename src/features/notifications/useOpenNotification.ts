@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MemberNotification } from '@/api/generated';
-import { useIsOnline } from '@/api/useIsOnline';
-import { useMarkNotificationsRead } from './notificationQueries';
+import { useMarkNotificationSeen } from './notificationQueries';
 
 /** Returns a function that marks a notification as read and opens the screen that it is about. */
 export function useOpenNotification() {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { mutate: markRead } = useMarkNotificationsRead();
+  const markSeen = useMarkNotificationSeen();
 
   function openTarget({ kind, threadId, meetupId, eventId }: MemberNotification) {
     if (kind === 'message' && threadId) navigation.navigate('Chat', { threadId });
@@ -18,7 +16,7 @@ export function useOpenNotification() {
   }
 
   return (notification: MemberNotification) => {
-    if (isOnline && !notification.isRead && notification.kind !== 'message') markRead([notification.id]);
+    markSeen(notification);
     openTarget(notification);
   };
 }

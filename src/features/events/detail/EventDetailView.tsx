@@ -34,6 +34,7 @@ export function EventDetailView({ event, isJustPublished, onRefresh }: EventDeta
   const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(isJustPublished);
   const { isHeroHidden, onScroll } = useHeroScroll(HERO_HEIGHT);
   const join = useJoinEvent(event.id);
+  const hostName = event.role === 'host' ? undefined : event.host.firstName;
   const notice = <EventStatusNotice event={event} />;
   return (
     <>
@@ -47,7 +48,7 @@ export function EventDetailView({ event, isJustPublished, onRefresh }: EventDeta
           <Column gap="xs">
             <Row gap="xxs" isWrapping>
               <IntentTag intent={event.intent} />
-              <Tag icon="receipt-outline" label={formatEventBill(event)} />
+              <Tag icon="receipt-outline" label={formatEventBill(event.bill, hostName)} />
             </Row>
             <Text role="heading" variant="title">
               {event.title}

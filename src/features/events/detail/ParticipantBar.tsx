@@ -24,7 +24,7 @@ export function ParticipantBar({ event, threadId, onInvite }: ParticipantBarProp
   const chatButton: ButtonProps = {
     label: 'Group chat',
     icon: 'chatbubbles',
-    onPress: () => navigation.navigate('Chat', { threadId }),
+    onPress: () => navigation.navigate('Chat', { threadId }, { pop: true }),
   };
   return (
     <ActionBar>

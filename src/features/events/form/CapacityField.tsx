@@ -1,30 +1,42 @@
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { useRules } from '@/api/rulesQuery';
 import { FieldError } from '@/components/form/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { spacing } from '@/design/tokens';
+import { createThemedStyles, useTheme } from '@/design/theme';
+import { sizes } from '@/design/tokens';
+import { getMaxFontScale, typography } from '@/design/typography';
 import type { EventFormValues } from './eventFormValues';
 
-export function CapacityField({
-  control,
-  attendeeCount,
-}: {
+const LABEL = 'Group size';
+
+interface CapacityFieldProps {
   control: Control<EventFormValues>;
   attendeeCount: number;
-}) {
+}
+
+/** A stepper whose number can also be typed. An empty input is a capacity of 0. */
+export function CapacityField({ control, attendeeCount }: CapacityFieldProps) {
   const { eventMinCapacity, eventMaxCapacity } = useRules().limits;
+  const styles = useStyles();
+  const { isDark } = useTheme();
   const {
     field: { value: capacity, onChange },
-    fieldState,
+    fieldState: { error },
   } = useController({ control, name: 'capacity' });
+
+  function stepCapacity(step: number) {
+    onChange(capacity + step);
+    AccessibilityInfo.announceForAccessibility(`${capacity + step} people`);
+  }
+
   return (
     <Column gap="xs">
       <Row gap="xs">
         <Column isFlexible>
-          <Text variant="bodyBold">Group size</Text>
+          <Text variant="bodyBold">{LABEL}</Text>
           <Text variant="small" color="textSecondary">
             {attendeeCount > 1 ? `${attendeeCount} are going, including you` : 'Including you'}
           </Text>
@@ -33,28 +45,40 @@ export function CapacityField({
           icon="remove"
           label="Decrease group size"
           isDisabled={capacity <= Math.max(eventMinCapacity, attendeeCount)}
-          onPress={() => onChange(capacity - 1)}
+          onPress={() => stepCapacity(-1)}
         />
-        <Text
-          role="status"
-          aria-live="polite"
-          aria-label={`${capacity} people`}
-          variant="section"
-          align="center"
-          style={styles.value}
-        >
-          {capacity}
-        </Text>
+        <TextInput
+          aria-label={LABEL}
+          value={capacity > 0 ? String(capacity) : ''}
+          onChangeText={(text) => onChange(Number(text.replace(/\D/g, '')))}
+          inputMode="numeric"
+          returnKeyType="done"
+          maxLength={String(eventMaxCapacity).length}
+          selectTextOnFocus
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={getMaxFontScale('section')}
+          style={styles.input}
+        />
         <IconButton
           icon="add"
           label="Increase group size"
           isDisabled={capacity >= eventMaxCapacity}
-          onPress={() => onChange(capacity + 1)}
+          onPress={() => stepCapacity(1)}
         />
       </Row>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={error?.message} />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: spacing.xxl, flexShrink: 0 } });
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    width: sizes.input,
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    fontFamily: typography.section.fontFamily,
+    fontSize: typography.section.fontSize,
+    textAlign: 'center',
+    color: colors.text,
+  },
+}));

@@ -38,11 +38,13 @@ export function EventForm({ form, event, notice, submitButton }: EventFormProps)
   const { limits } = useRules();
   const isOnline = useIsOnline();
   const { control } = form;
-  const { errors, isSubmitted } = useFormState({ control });
+  const { errors, isSubmitted, dirtyFields } = useFormState({ control });
   const upload = useCoverUpload((cover) =>
     form.setValue('cover', cover, { shouldDirty: true, shouldValidate: isSubmitted }),
   );
   const { canReschedule = true, canChangeTerms = true } = event?.actions ?? {};
+  // A join can lock the terms during editing. Edited ones stay, so that the host can change them back.
+  const showsTerms = canChangeTerms || Boolean(dirtyFields.date || dirtyFields.intent || dirtyFields.bill);
 
   function getNote() {
     if (!isOnline) return `Go online to ${event ? 'save' : 'publish'}`;
@@ -64,9 +66,9 @@ export function EventForm({ form, event, notice, submitButton }: EventFormProps)
             returnKeyType="done"
             characterLimit={limits.eventTitleMaxLength}
           />
-          {canReschedule && <ScheduleFields control={control} canChangeDay={canChangeTerms} />}
+          {canReschedule && <ScheduleFields control={control} canChangeDay={showsTerms} />}
           <CapacityField control={control} attendeeCount={event?.attendeeCount ?? 1} />
-          {canChangeTerms && <TermsFields control={control} />}
+          {showsTerms && <TermsFields control={control} />}
           <TextField
             control={control}
             name="description"

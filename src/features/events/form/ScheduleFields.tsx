@@ -1,23 +1,22 @@
 import { useController, type Control } from 'react-hook-form';
 import { useRules } from '@/api/rulesQuery';
+import { ControlledDateTimeField } from '@/components/form/ControlledDateTimeField';
 import { DateTimeField } from '@/components/form/DateTimeField';
-import { Hint } from '@/components/Hint';
+import { TimeZoneHint } from '@/components/form/TimeZoneHint';
 import { Column, Row } from '@/components/layout';
 import { PlacePickerField } from '@/features/map/PlacePickerField';
-import { addDaysToDate, formatTimeZone, getDeviceTimeZone, getToday } from '@/lib/dates';
+import { addDaysToDate, getDeviceTimeZone, getToday } from '@/lib/dates';
 import { endsNextDay, shiftEndTime, type EventFormValues } from './eventFormValues';
 
-/** The place, the day and the times. */
-export function ScheduleFields({
-  control,
-  canChangeDay,
-}: {
+interface ScheduleFieldsProps {
   control: Control<EventFormValues>;
   canChangeDay: boolean;
-}) {
+}
+
+/** The place, the day and the times. */
+export function ScheduleFields({ control, canChangeDay }: ScheduleFieldsProps) {
   const { limits } = useRules();
   const place = useController({ control, name: 'place', rules: { deps: ['date', 'startTime'] } });
-  const date = useController({ control, name: 'date', rules: { deps: ['startTime'] } });
   const start = useController({ control, name: 'startTime', rules: { deps: ['date'] } });
   const end = useController({ control, name: 'endTime' });
   const timeZone = place.field.value?.timeZone ?? getDeviceTimeZone();
@@ -37,14 +36,14 @@ export function ScheduleFields({
         error={place.fieldState.error?.message}
       />
       {canChangeDay && (
-        <DateTimeField
+        <ControlledDateTimeField
           mode="date"
           label="Day"
-          value={date.field.value}
+          control={control}
+          name="date"
+          dependentNames={['startTime']}
           minimumDate={today}
           maximumDate={addDaysToDate(today, limits.eventMaxDaysAhead)}
-          onChange={date.field.onChange}
-          error={date.fieldState.error?.message}
         />
       )}
       <Row gap="sm" align="flex-start">
@@ -68,9 +67,7 @@ export function ScheduleFields({
           />
         </Column>
       </Row>
-      {timeZone !== getDeviceTimeZone() && (
-        <Hint icon="globe-outline" text={`Times are in ${formatTimeZone(timeZone)}.`} />
-      )}
+      <TimeZoneHint timeZone={timeZone} />
     </>
   );
 }

@@ -9,7 +9,8 @@ const HOURS_PER_DAY = 24;
 
 /** `event` is the one being edited. Its start stays valid however near it is. */
 export function createEventFormSchema(limits: Rules['limits'], event?: EventDetail): ObjectSchema<EventFormValues> {
-  const { eventTitleMinLength, eventMinLeadMinutes, eventMaxDaysAhead } = limits;
+  const { eventTitleMinLength, eventMinLeadMinutes, eventMaxDaysAhead, eventMinCapacity, eventMaxCapacity } = limits;
+  const capacityMessage = `Choose a group of ${eventMinCapacity} to ${eventMaxCapacity} people`;
   const getStartMs = (schedule: EventSchedule) => getEventInterval(schedule).startsAt.getTime();
   const currentStartMs = event && getStartMs(convertEventToValues(event));
 
@@ -43,7 +44,7 @@ export function createEventFormSchema(limits: Rules['limits'], event?: EventDeta
         return startMs === currentStartMs || startMs >= addMinutes(Date.now(), eventMinLeadMinutes).getTime();
       }),
     endTime: string().required(),
-    capacity: number().required(),
+    capacity: number().required().min(eventMinCapacity, capacityMessage).max(eventMaxCapacity, capacityMessage),
     intent: string<Intent>().required(),
     bill: string<Bill>().required(),
   });

@@ -1,4 +1,5 @@
 import { addMinutes, differenceInMinutes } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 import type {
   Bill,
   EventChanges,
@@ -30,8 +31,6 @@ export type EventSchedule = Pick<EventFormValues, 'place' | 'date' | 'startTime'
 type TimeRange = Pick<EventFormValues, 'startTime' | 'endTime'>;
 type EventFields = Omit<EventCreation, 'id'>;
 
-const DAYS_PER_WEEK = 7;
-
 export function buildDefaultValues({ intent }: OwnProfile): EventFormValues {
   return {
     cover: null,
@@ -58,8 +57,8 @@ export function convertEventToValues(event: EventDetail): EventFormValues {
 export function buildRepeatValues(event: EventDetail): EventFormValues {
   const values = convertEventToValues(event);
   const elapsedDayCount = -countDaysUntil(values.date, event.place.timeZone);
-  const weekCount = Math.max(0, Math.floor(elapsedDayCount / DAYS_PER_WEEK) + 1);
-  return { ...values, date: addDaysToDate(values.date, weekCount * DAYS_PER_WEEK) };
+  const weekCount = Math.max(0, Math.floor(elapsedDayCount / daysInWeek) + 1);
+  return { ...values, date: addDaysToDate(values.date, weekCount * daysInWeek) };
 }
 
 export function endsNextDay({ startTime, endTime }: TimeRange): boolean {

@@ -6,7 +6,7 @@ import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { isMeetupOpen } from '../meetupState';
 import { useCheckin } from '../useCheckin';
-import { CheckinRefusalDialog, CheckinRewardDialog } from './CheckinDialogs';
+import { CheckinDialog } from './CheckinDialog';
 
 interface CheckinBarProps {
   meetup: MeetupDetail;
@@ -20,9 +20,8 @@ function CheckinBar({ meetup, isPending, onCheckin }: CheckinBarProps) {
 
   function getDisabledReason() {
     if (!isOnline) return 'Checking in needs a connection.';
-    if (!meetup.allowedActions.includes('check_in'))
-      return `Check-in opens ${checkinOpensMinutesBefore} minutes before the start.`;
-    return undefined;
+    if (meetup.allowedActions.includes('check_in')) return undefined;
+    return `Check-in opens ${checkinOpensMinutesBefore} minutes before the start.`;
   }
 
   const disabledReason = getDisabledReason();
@@ -57,7 +56,7 @@ function NextStepBar({ meetup: { allowedActions, threadId, partner, status } }: 
 }
 
 export function MeetupActionBar({ meetup }: { meetup: MeetupDetail }) {
-  const { submitCheckin, dismissResult, isPending, isAccepted, refusal } = useCheckin(meetup.id);
+  const { submitCheckin, dismissResult, isPending, result } = useCheckin(meetup.id);
   return (
     <>
       {isMeetupOpen(meetup) && !meetup.checkedInAt ? (
@@ -65,8 +64,15 @@ export function MeetupActionBar({ meetup }: { meetup: MeetupDetail }) {
       ) : (
         <NextStepBar meetup={meetup} />
       )}
-      {isAccepted && <CheckinRewardDialog reward={meetup.checkinReward} onClose={dismissResult} />}
-      {refusal && <CheckinRefusalDialog refusal={refusal} onRetry={submitCheckin} onClose={dismissResult} />}
+      {result && (
+        <CheckinDialog
+          result={result}
+          reward={meetup.checkinReward}
+          isRetrying={isPending}
+          onRetry={submitCheckin}
+          onClose={dismissResult}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MeetupDetail } from '@/api/generated';
-import { confirmAction } from '@/components/ConfirmationHost';
 import { Row } from '@/components/layout';
 import { ShortcutTile } from '@/components/ShortcutTile';
 import { useOpenDirections } from '@/features/places/useOpenDirections';
@@ -17,17 +16,6 @@ export function MeetupShortcuts({ meetup }: { meetup: MeetupDetail }) {
   if (!isMeetupOpen(meetup)) return null;
   const { place, startsAt, event, threadId, allowedActions } = meetup;
 
-  async function confirmCancellation() {
-    const isConfirmed = await confirmAction({
-      title: 'Cancel this meetup?',
-      message: "We'll let them know. You can suggest another time in the chat.",
-      confirmLabel: 'Cancel meetup',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isConfirmed) cancellation.mutate();
-  }
-
   return (
     <Row gap="xs" align="stretch">
       <ShortcutTile icon="navigate-outline" label="Directions" onPress={() => openDirections(place)} />
@@ -42,7 +30,7 @@ export function MeetupShortcuts({ meetup }: { meetup: MeetupDetail }) {
         onPress={() => navigation.navigate('Chat', { threadId }, { pop: true })}
       />
       {allowedActions.includes('cancel') && (
-        <ShortcutTile icon="close-circle-outline" label="Cancel" onPress={() => void confirmCancellation()} />
+        <ShortcutTile icon="close-circle-outline" label="Cancel" onPress={cancellation.confirmAndMutate} />
       )}
     </Row>
   );

@@ -15,7 +15,7 @@ export function MeetupStatusNotice({ meetup }: { meetup: MeetupDetail }) {
     return <Notice icon="time" tone="muted" title="Only you checked in" subtitle={subtitle} />;
   }
   if (checkedInAt) {
-    const title = status === 'completed' ? 'You met!' : "You're checked in";
+    const title = isMeetupOpen(meetup) ? "You're checked in" : 'You met!';
     return (
       <Notice icon="checkmark-circle" tone="success" title={title} subtitle={`You earned ${checkinReward} coins.`} />
     );

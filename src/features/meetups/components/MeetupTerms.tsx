@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { CategoryTile, IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
+import { formatEventBill } from '@/features/events/eventLabels';
 import { formatNameAndAge, INTENT_STYLES } from '@/features/profiles/profileLabels';
 import { formatDateTime, formatTime } from '@/lib/dates';
 import { formatBill } from '../meetupLabels';
@@ -42,7 +43,7 @@ function describeBill({ bill, event, partner, otherParticipants }: MeetupDetail)
   if (partner) return formatBill(bill, partner.firstName);
   if (!event) return undefined;
   const host = otherParticipants.find(({ isOrganizer }) => isOrganizer);
-  return formatBill(bill, host?.profile.firstName ?? 'The group');
+  return formatEventBill(bill, host?.profile.firstName);
 }
 
 export function MeetupTerms({ meetup }: { meetup: MeetupDetail }) {

@@ -8,10 +8,10 @@ import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/layout';
 import { spacing } from '@/design/tokens';
 import { useServices } from '@/platform/services';
-import type { CheckinRefusal } from '../useCheckin';
+import type { CheckinResult } from '../useCheckin';
 
-export function CheckinRewardDialog({ reward, onClose }: { reward: number; onClose: () => void }) {
-  const hero = (
+function RewardHero() {
+  return (
     <Column style={styles.hero}>
       <Halo>
         <Celebration>
@@ -20,43 +20,47 @@ export function CheckinRewardDialog({ reward, onClose }: { reward: number; onClo
       </Halo>
     </Column>
   );
+}
+
+function RefusalHero() {
   return (
-    <Dialog
-      hero={hero}
-      title="You made it!"
-      message={`${reward} coins are in your wallet. Have a great time.`}
-      onClose={onClose}
-    >
-      <Button label="Done" onPress={onClose} style={styles.lastButton} />
-    </Dialog>
-  );
-}
-
-interface CheckinRefusalDialogProps {
-  refusal: CheckinRefusal;
-  onRetry: () => void;
-  onClose: () => void;
-}
-
-export function CheckinRefusalDialog({ refusal, onRetry, onClose }: CheckinRefusalDialogProps) {
-  const { openSettings } = useServices();
-  const hero = (
     <Column align="center" style={styles.hero}>
       <IconTile icon="location" tone="brand" size={64} />
     </Column>
   );
+}
+
+interface CheckinDialogProps {
+  result: CheckinResult;
+  reward: number;
+  isRetrying: boolean;
+  onRetry: () => void;
+  onClose: () => void;
+}
+
+/** One dialog stays mounted through a retry, because iOS cannot present a modal while it dismisses another. */
+export function CheckinDialog({ result, reward, isRetrying, onRetry, onClose }: CheckinDialogProps) {
+  const { openSettings } = useServices();
 
   function handleOpenSettings() {
     onClose();
     void openSettings();
   }
 
+  if (result === 'accepted') {
+    const message = `${reward} coins are in your wallet. Have a great time.`;
+    return (
+      <Dialog hero={<RewardHero />} title="You made it!" message={message} onClose={onClose}>
+        <Button label="Done" onPress={onClose} style={styles.lastButton} />
+      </Dialog>
+    );
+  }
   return (
-    <Dialog hero={hero} title="Not checked in yet" message={refusal.message} onClose={onClose}>
-      {refusal.needsSettings ? (
+    <Dialog hero={<RefusalHero />} title="Not checked in yet" message={result.message} onClose={onClose}>
+      {result.needsSettings ? (
         <Button label="Open Settings" onPress={handleOpenSettings} />
       ) : (
-        <Button label="Try again" onPress={onRetry} />
+        <Button label="Try again" isLoading={isRetrying} onPress={onRetry} />
       )}
       <Button label="Not now" variant="plain" onPress={onClose} />
     </Dialog>
