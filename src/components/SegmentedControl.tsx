@@ -33,7 +33,12 @@ export function SegmentedControl<Value extends string>({
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="smallBold" color={isSelected ? 'text' : 'textSecondary'} align="center">
+              <Text
+                variant="smallBold"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </Text>
             </View>
