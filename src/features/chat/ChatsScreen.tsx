@@ -42,7 +42,7 @@ export function ChatsScreen() {
         header={
           <Column gap="lg" style={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.lg }}>
             <NextMeetupCard />
-            <NewMatches query={newMatches} />
+            {!threads.isLoadingError && <NewMatches query={newMatches} />}
             <SegmentedControl label="Show chats" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
           </Column>
         }

@@ -41,6 +41,15 @@ it('requests the events of another city that the map shows', async () => {
   expect(requests.at(-1)?.query).toEqual({ lat: '61.5', lng: '23.79' });
 });
 
+it('omits the distance in another city, where it is measured from the centre of the map', async () => {
+  mockApi('listNearbyEvents', buildPage([buildEvent()]));
+  setExploredArea({ center: { lat: 61.5, lng: 23.79 }, cityName: 'Tampere' });
+
+  await renderScreen(EventsScreen);
+
+  expect(await screen.findByText('18:00 · Café Regatta')).toBeOnTheScreen();
+});
+
 it.each([
   [2, '2 of 6 going'],
   [5, '1 spot left'],

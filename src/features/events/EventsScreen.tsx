@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useRefetchOnFocus } from '@/api/useRefetchOnFocus';
 import { Button, type ButtonProps } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { Column, Row } from '@/components/layout';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
+import { Column } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { useExploredArea } from '@/features/map/exploredArea';
+import { useNearbyOrigin } from '@/features/map/useNearbyOrigin';
 import { EventList } from './components/EventList';
-import { useNearbyEvents, useOwnEvents, useRefetchEventListsOnFocus, type OwnEventFilter } from './eventQueries';
+import { EVENT_LIST_OPERATIONS, useNearbyEvents, useOwnEvents, type OwnEventFilter } from './eventQueries';
 
 type OwnRole = 'joined' | 'host';
 type Period = OwnEventFilter['period'];
@@ -43,10 +45,12 @@ const EMPTY_TEXTS = {
 
 function NearbyEventList({ emptyAction }: { emptyAction: ButtonProps }) {
   const events = useNearbyEvents();
+  const { isOwnPosition } = useNearbyOrigin();
   return (
     <EventList
       query={events}
       showsInvitations
+      showsDistance={isOwnPosition}
       emptyState={{ ...EMPTY_TEXTS.nearby, icon: 'calendar', action: emptyAction }}
     />
   );
@@ -58,6 +62,7 @@ function OwnEventList({ role, period, emptyAction }: { role: OwnRole; period: Pe
     <EventList
       query={events}
       showsInvitations={role === 'joined' && period === 'upcoming'}
+      showsDistance
       emptyState={{ ...EMPTY_TEXTS[role][period], icon: role === 'host' ? 'megaphone' : 'ticket', action: emptyAction }}
     />
   );
@@ -68,7 +73,8 @@ export function EventsScreen() {
   const { cityName } = useExploredArea();
   const [segment, setSegment] = useState<'nearby' | OwnRole>('nearby');
   const [period, setPeriod] = useState<Period>('upcoming');
-  useRefetchEventListsOnFocus();
+  // No socket event announces another member's new event or the start of one.
+  useRefetchOnFocus(EVENT_LIST_OPERATIONS);
 
   const openCreateEvent = () => navigation.navigate('CreateEvent');
   const hostAction: ButtonProps = { label: 'Host an event', icon: 'add', onPress: openCreateEvent };
@@ -82,17 +88,7 @@ export function EventsScreen() {
       <Column gap="xs" style={styles.filters}>
         <SegmentedControl label="Events to show" options={SEGMENTS} value={segment} onChange={setSegment} />
         {segment !== 'nearby' && (
-          <Row role="radiogroup" aria-label="Period" gap="xs">
-            {PERIODS.map(({ value, label }) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={label}
-                isSelected={value === period}
-                onPress={() => setPeriod(value)}
-              />
-            ))}
-          </Row>
+          <ChipRadioGroup label="Period" options={PERIODS} value={period} onChange={setPeriod} isWrapping />
         )}
       </Column>
       {segment === 'nearby' ? (

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { mockApi } from '@test/api';
+import { createErrorResponse, mockApi } from '@test/api';
 import { buildEvent } from '@test/builders/event';
 import { buildPage } from '@test/builders/page';
 import { renderScreen } from '@test/renderScreen';
@@ -12,4 +12,12 @@ it('opens an event of the place', async () => {
   await user.press(await screen.findByRole('button', { name: /Tomorrow, 18:00/ }));
 
   expect(onNavigate).toHaveBeenCalledWith('EventDetail', { eventId: 'event-1' });
+});
+
+it('reports a failed read', async () => {
+  mockApi('listPlaceEvents', createErrorResponse('internal_error'));
+
+  await renderScreen(() => <PlaceEvents placeId="place-1" />);
+
+  expect(await screen.findByText("Couldn't load events")).toBeOnTheScreen();
 });

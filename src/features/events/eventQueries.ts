@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { getData } from '@/api/client';
 import {
   getEvent,
@@ -13,15 +11,16 @@ import {
 import { usePagedQuery } from '@/api/pagination';
 import type { OperationId } from '@/api/queryClient';
 import { useDistanceOrigin } from '@/features/map/useDistanceOrigin';
-import { useNearbyOrigin } from './hooks/useNearbyOrigin';
+import { useNearbyOrigin } from '@/features/map/useNearbyOrigin';
 
 export type OwnEventFilter = Required<Pick<ListOwnEventsData['query'], 'role' | 'period'>>;
 
+export const EVENT_LIST_OPERATIONS: OperationId[] = ['listNearbyEvents', 'listOwnEvents'];
+
 /** Everything that shows an event or who attends it. */
 export const EVENT_OPERATIONS: OperationId[] = [
+  ...EVENT_LIST_OPERATIONS,
   'getEvent',
-  'listNearbyEvents',
-  'listOwnEvents',
   'listPlaceEvents',
   'listSharedEvents',
   'listEventMarkers',
@@ -54,21 +53,6 @@ export function useOwnEvents(filter: OwnEventFilter) {
     fetchPage: (cursor) => listOwnEvents({ query: { ...filter, ...origin, cursor } }),
     meta: { isPersisted: true },
   });
-}
-
-/** A tab stays mounted, and no socket event announces another member's new event or the start of one. */
-export function useRefetchEventListsOnFocus(): void {
-  const queryClient = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      for (const operationId of ['listNearbyEvents', 'listOwnEvents'] as const) {
-        void queryClient.refetchQueries(
-          { queryKey: [operationId], type: 'active', stale: true },
-          { cancelRefetch: false },
-        );
-      }
-    }, [queryClient]),
-  );
 }
 
 export function usePlaceEvents(placeId: string) {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useBadgeCounts } from '@/api/badgeCountsQuery';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -6,12 +5,13 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SkeletonRows } from '@/components/Skeleton';
+import { useExploreMapAction } from '@/features/map/useExploreMapAction';
 import { useMarkNotificationsRead, useNotifications } from './notificationQueries';
 import { NotificationRow } from './NotificationRow';
 import { useOpenNotification } from './useOpenNotification';
 
 export function NotificationsScreen() {
-  const navigation = useNavigation();
+  const exploreMapAction = useExploreMapAction();
   const query = useNotifications();
   const { unreadNotificationCount } = useBadgeCounts();
   const { mutate: markRead } = useMarkNotificationsRead();
@@ -41,11 +41,7 @@ export function NotificationsScreen() {
             icon="notifications"
             title="Nothing new yet"
             message="Likes, matches and news about your meetups will show up here."
-            action={{
-              label: 'Explore the map',
-              icon: 'map',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true }),
-            }}
+            action={exploreMapAction}
           />
         }
       />

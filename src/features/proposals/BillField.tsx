@@ -1,8 +1,6 @@
 import { useController, type Control } from 'react-hook-form';
-import { Chip } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { Field } from '@/components/form/Field';
-import { Row } from '@/components/layout';
-import { spacing } from '@/design/tokens';
 import { formatBill } from '@/features/meetups/meetupLabels';
 import type { ProposalFormValues } from './proposalSchema';
 
@@ -11,19 +9,13 @@ const BILLS = ['treat', 'split', 'invited'] as const;
 
 export function BillField({ control, partnerName }: { control: Control<ProposalFormValues>; partnerName: string }) {
   const { field } = useController({ control, name: 'bill' });
+  const options = BILLS.map((value) => ({
+    value,
+    label: value === 'split' ? 'Split' : formatBill(value, partnerName),
+  }));
   return (
     <Field label={LABEL}>
-      <Row role="radiogroup" aria-label={LABEL} isWrapping style={{ columnGap: spacing.xs }}>
-        {BILLS.map((bill) => (
-          <Chip
-            key={bill}
-            role="radio"
-            label={bill === 'split' ? 'Split' : formatBill(bill, partnerName)}
-            isSelected={bill === field.value}
-            onPress={() => field.onChange(bill)}
-          />
-        ))}
-      </Row>
+      <ChipRadioGroup label={LABEL} options={options} value={field.value} onChange={field.onChange} isWrapping />
     </Field>
   );
 }

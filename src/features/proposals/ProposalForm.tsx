@@ -1,11 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useIsOnline } from '@/api/useIsOnline';
+import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { ControlledDateTimeField } from '@/components/form/ControlledDateTimeField';
 import { FieldError } from '@/components/form/FieldError';
 import { TimeZoneHint } from '@/components/form/TimeZoneHint';
-import { Hint } from '@/components/Hint';
 import { Column, Row } from '@/components/layout';
+import { SheetBody, type SheetHeaderProps } from '@/components/Sheet';
 import { PlacePickerField } from '@/features/map/PlacePickerField';
 import { formatDay } from '@/lib/dates';
 import { BillField } from './BillField';
@@ -13,13 +14,25 @@ import { useProposalForm, type ProposalFormOptions } from './useProposalForm';
 
 const INITIAL_PICKER_TIME = '18:00';
 
-export function ProposalForm({ partnerName, ...options }: ProposalFormOptions & { partnerName: string }) {
+export interface ProposalFormProps extends ProposalFormOptions {
+  header: SheetHeaderProps;
+  partnerName: string;
+}
+
+export function ProposalForm({ header, partnerName, ...options }: ProposalFormProps) {
   const isOnline = useIsOnline();
   const { control, timeZone, minimumDate, maximumDate, isSending, sendError, submitForm } = useProposalForm(options);
   const place = useController({ control, name: 'place', rules: { deps: ['date', 'time'] } });
 
+  const footer = (
+    <ActionBar note={isOnline ? undefined : 'You need a connection to send a suggestion.'}>
+      <FieldError message={sendError} />
+      <Button label="Send suggestion" isDisabled={!isOnline} isLoading={isSending} onPress={submitForm} />
+    </ActionBar>
+  );
+
   return (
-    <>
+    <SheetBody {...header} footer={footer}>
       <PlacePickerField
         value={place.field.value ?? null}
         onChange={place.field.onChange}
@@ -52,9 +65,6 @@ export function ProposalForm({ partnerName, ...options }: ProposalFormOptions & 
       </Row>
       <TimeZoneHint timeZone={timeZone} />
       <BillField control={control} partnerName={partnerName} />
-      <FieldError message={sendError} />
-      {!isOnline && <Hint icon="cloud-offline-outline" text="You need a connection to send a suggestion." />}
-      <Button label="Send suggestion" isDisabled={!isOnline} isLoading={isSending} onPress={submitForm} />
-    </>
+    </SheetBody>
   );
 }

@@ -1,18 +1,20 @@
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import { confirmDiscard } from '@/components/form/useDiscardConfirmation';
-import { QueryView } from '@/components/QueryView';
-import { Sheet } from '@/components/Sheet';
+import { QueryPlaceholder } from '@/components/QueryView';
+import { SheetBody, SheetModal } from '@/components/Sheet';
 import { SkeletonCards } from '@/components/Skeleton';
-import { ProposalForm } from './ProposalForm';
+import { ProposalForm, type ProposalFormProps } from './ProposalForm';
 import { useProposalDefaults } from './proposalQueries';
 import type { ProposalFormValues } from './proposalSchema';
 import { useProposalFlowContext } from './useProposalFlow';
 
-function PrefilledProposalForm(props: Omit<ComponentProps<typeof ProposalForm>, 'defaults'>) {
+function PrefilledProposalForm(props: Omit<ProposalFormProps, 'defaults'>) {
+  const query = useProposalDefaults(props.matchId);
+  if (query.data) return <ProposalForm {...props} defaults={query.data} />;
   return (
-    <QueryView query={useProposalDefaults(props.matchId)} skeleton={<SkeletonCards count={4} height={70} />} isCompact>
-      {(defaults) => <ProposalForm {...props} defaults={defaults} />}
-    </QueryView>
+    <SheetBody {...props.header}>
+      <QueryPlaceholder query={query} skeleton={<SkeletonCards count={4} height={70} />} isCompact />
+    </SheetBody>
   );
 }
 
@@ -33,19 +35,19 @@ export function ProposalFormSheet({ matchId }: { matchId: string }) {
     setDraft(undefined);
   }
 
-  const formProps = { matchId, partnerName, draft, onChange: setDraft, onSent: finishEditing };
+  const header = {
+    title: proposal ? 'Suggest a change' : 'Suggest a meetup',
+    subtitle: `${partnerName} can accept it or counter.`,
+    onClose: () => void cancelEditing(),
+  };
+  const formProps = { header, matchId, partnerName, draft, onChange: setDraft, onSent: finishEditing };
   return (
-    <Sheet
-      isOpen={step === 'form'}
-      onClose={() => void cancelEditing()}
-      title={proposal ? 'Suggest a change' : 'Suggest a meetup'}
-      subtitle={`${partnerName} can accept it or counter.`}
-    >
+    <SheetModal isOpen={step === 'form'} onClose={header.onClose}>
       {proposal ? (
         <ProposalForm {...formProps} defaults={proposal} counteredId={proposal.id} />
       ) : (
         <PrefilledProposalForm {...formProps} />
       )}
-    </Sheet>
+    </SheetModal>
   );
 }

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ThreadKind, ThreadSummary } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
+import { useExploreMapAction } from '@/features/map/useExploreMapAction';
 import { getThreadTitle } from '../chatLabels';
 
 export type ThreadFilter = ThreadKind | 'all';
 
 export function EmptyThreadList({ filter, newMatch }: { filter: ThreadFilter; newMatch: ThreadSummary | undefined }) {
   const navigation = useNavigation();
-  const openTab = (screen: 'Map' | 'Events') => navigation.navigate('Tabs', { screen }, { pop: true });
+  const exploreMapAction = useExploreMapAction();
+  const openEvents = () => navigation.navigate('Tabs', { screen: 'Events' }, { pop: true });
 
   if (filter === 'event') {
     return (
@@ -16,7 +18,7 @@ export function EmptyThreadList({ filter, newMatch }: { filter: ThreadFilter; ne
         icon="people"
         title="No event groups yet"
         message="Every event has a group chat. Join one, or host your own."
-        action={{ label: 'Find an event', icon: 'calendar', onPress: () => openTab('Events') }}
+        action={{ label: 'Find an event', icon: 'calendar', onPress: openEvents }}
       />
     );
   }
@@ -39,7 +41,7 @@ export function EmptyThreadList({ filter, newMatch }: { filter: ThreadFilter; ne
       icon="chatbubble-ellipses"
       title="No chats yet"
       message="Pick a place and like someone who's going. When they like you back, you'll plan it here."
-      action={{ label: 'Explore the map', icon: 'map', onPress: () => openTab('Map') }}
+      action={exploreMapAction}
     />
   );
 }

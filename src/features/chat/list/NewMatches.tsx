@@ -3,10 +3,10 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ThreadSummary } from '@/api/generated';
 import { Column } from '@/components/layout';
+import { LoadFailureNotice } from '@/components/LoadFailureNotice';
 import { NextPageStatus } from '@/components/PagedList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { getThreadTitle } from '../chatLabels';
@@ -39,10 +39,8 @@ function NewMatchTile({ thread }: { thread: ThreadSummary }) {
 
 /** The matches whose chats are still locked. */
 export function NewMatches({ query }: { query: UseInfiniteQueryResult<ThreadSummary[]> }) {
-  if (query.isLoadingError) {
-    return <TextButton label="Couldn't load new matches. Try again" onPress={() => void query.refetch()} />;
-  }
-  if (!query.data?.length) return null;
+  if (!query.data) return <LoadFailureNotice query={query} title="Couldn't load new matches" />;
+  if (query.data.length === 0) return null;
   return (
     <Column gap="sm">
       <SectionHeader title="New matches" />

@@ -25,7 +25,7 @@ const TAGS: Partial<Record<EventStatus | EventRole, ComponentProps<typeof Tag>>>
   waitlisted: { label: 'On the waitlist', icon: 'hourglass', tone: 'accent' },
 };
 
-export function EventCard({ event }: { event: EventSummary }) {
+export function EventCard({ event, showsDistance }: { event: EventSummary; showsDistance: boolean }) {
   const navigation = useNavigation();
   const { place, startsAt } = event;
   const tag = TAGS[event.status] ?? TAGS[event.role];
@@ -43,7 +43,7 @@ export function EventCard({ event }: { event: EventSummary }) {
             {event.title}
           </Text>
           <Text variant="small" color="textSecondary" numberOfLines={2}>
-            {joinDetails(startTime, place.name, formatDistance(event.distanceKm))}
+            {joinDetails(startTime, place.name, showsDistance && formatDistance(event.distanceKm))}
           </Text>
         </Column>
         <Row gap="xs" justify="space-between" isWrapping>

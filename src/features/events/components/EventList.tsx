@@ -27,7 +27,13 @@ function Invitations({ query }: { query: EventListQuery }) {
   );
 }
 
-function renderEvent(event: EventSummary, previousEvent: EventSummary | undefined) {
+interface EventListItemProps {
+  event: EventSummary;
+  previousEvent: EventSummary | undefined;
+  showsDistance: boolean;
+}
+
+function EventListItem({ event, previousEvent, showsDistance }: EventListItemProps) {
   const isFirstOfDay = !previousEvent || getStartDate(previousEvent) !== getStartDate(event);
   return (
     <Column gap="sm">
@@ -36,7 +42,7 @@ function renderEvent(event: EventSummary, previousEvent: EventSummary | undefine
           <SectionHeader title={formatDayHeading(event)} />
         </View>
       )}
-      <EventCard event={event} />
+      <EventCard event={event} showsDistance={showsDistance} />
     </Column>
   );
 }
@@ -46,16 +52,19 @@ interface EventListProps {
   emptyState: EmptyStateProps;
   /** Puts the member's open invitations on top. */
   showsInvitations: boolean;
+  showsDistance: boolean;
 }
 
 /** Events grouped by day. */
-export function EventList({ query, emptyState, showsInvitations }: EventListProps) {
+export function EventList({ query, emptyState, showsInvitations, showsDistance }: EventListProps) {
   const invitations = useOwnEvents({ role: 'invited', period: 'upcoming' });
   return (
     <PagedList
       query={query}
       keyExtractor={({ id }) => id}
-      renderItem={renderEvent}
+      renderItem={(event, previousEvent) => (
+        <EventListItem event={event} previousEvent={previousEvent} showsDistance={showsDistance} />
+      )}
       header={showsInvitations && invitations.data?.length ? <Invitations query={invitations} /> : undefined}
       skeleton={<SkeletonCards height={246} />}
       emptyState={<EmptyState {...emptyState} />}

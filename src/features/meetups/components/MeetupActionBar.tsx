@@ -4,6 +4,7 @@ import { useRules } from '@/api/rulesQuery';
 import { useIsOnline } from '@/api/useIsOnline';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
+import { useExploreMapAction } from '@/features/map/useExploreMapAction';
 import { isMeetupOpen } from '../meetupState';
 import { useCheckin } from '../useCheckin';
 import { CheckinDialog } from './CheckinDialog';
@@ -40,6 +41,7 @@ function CheckinBar({ meetup, isPending, onCheckin }: CheckinBarProps) {
 
 function NextStepBar({ meetup: { allowedActions, threadId, partner, status } }: { meetup: MeetupDetail }) {
   const navigation = useNavigation();
+  const exploreMapAction = useExploreMapAction();
   const shouldPropose = partner !== null && status !== 'scheduled';
   return (
     <ActionBar>
@@ -49,7 +51,7 @@ function NextStepBar({ meetup: { allowedActions, threadId, partner, status } }: 
           onPress={() => navigation.navigate('Chat', { threadId, shouldPropose }, { pop: true })}
         />
       ) : (
-        <Button label="Explore the map" onPress={() => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true })} />
+        <Button {...exploreMapAction} />
       )}
     </ActionBar>
   );
