@@ -44,17 +44,19 @@ export function NotificationSettingsScreen() {
     <Screen>
       <ScreenHeader title="Notifications" />
       <ScrollBody>
-        <Text color="textSecondary">Choose what shows a banner while you use Samespot.</Text>
         <QueryView query={query} skeleton={<SkeletonRows />}>
           {(settings) => (
-            <Column>
-              {CATEGORIES.map((category) => (
-                <CategorySwitch key={category.name} {...category} isOn={settings[category.name]} />
-              ))}
-            </Column>
+            <>
+              <Text color="textSecondary">Choose what shows a banner in the app.</Text>
+              <Column>
+                {CATEGORIES.map((category) => (
+                  <CategorySwitch key={category.name} {...category} isOn={settings[category.name]} />
+                ))}
+              </Column>
+              <ReminderPermissionNotice />
+            </>
           )}
         </QueryView>
-        <ReminderPermissionNotice />
       </ScrollBody>
     </Screen>
   );

@@ -30,7 +30,7 @@ export function NotificationSummary({
         <IconTile icon={icon} tone={tone} size={PICTURE_SIZE} />
       )}
       <Column isFlexible>
-        <Text variant={notification.isRead ? 'body' : 'bodyBold'} numberOfLines={2}>
+        <Text variant={notification.isRead ? 'body' : 'bodyBold'} numberOfLines={4}>
           {title}
         </Text>
         {detail ? (

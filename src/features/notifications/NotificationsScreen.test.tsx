@@ -47,6 +47,16 @@ it('marks a pressed notification as read', async () => {
   expect(requests).toMatchObject([{ body: { ids: ['notification-1'] } }]);
 });
 
+it('marks every notification as read', async () => {
+  mockApi('getBadgeCounts', { unreadMessageCount: 0, interestedCount: 0, unreadNotificationCount: 1 });
+  const requests = mockApi('markNotificationsRead');
+  const { user } = await renderNotification();
+
+  await user.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+
+  expect(requests.map(({ body }) => body)).toEqual([{}]);
+});
+
 it('shows an empty state', async () => {
   mockApi('listNotifications', buildPage([]));
   await renderScreen(NotificationsScreen);

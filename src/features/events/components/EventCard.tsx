@@ -6,6 +6,7 @@ import { AvatarStack } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { DateTile } from '@/components/DateTile';
 import { Column, Row } from '@/components/layout';
+import { Skeleton } from '@/components/Skeleton';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { radii, spacing } from '@/design/tokens';
@@ -14,6 +15,8 @@ import { appendTimeZone, formatTime } from '@/lib/dates';
 import { formatDistance, joinDetails } from '@/lib/text';
 import { formatAvailability, getStartDate } from '../eventLabels';
 import { EventCover } from './EventCover';
+
+const COVER_HEIGHT = 136;
 
 const TAGS: Partial<Record<EventStatus | EventRole, ComponentProps<typeof Tag>>> = {
   started: { label: 'Happening now', icon: 'radio', tone: 'success' },
@@ -58,8 +61,21 @@ export function EventCard({ event, showsDistance }: { event: EventSummary; shows
   );
 }
 
+export function EventCardSkeleton() {
+  return (
+    <Card style={styles.card}>
+      <Skeleton height={COVER_HEIGHT} radius={0} />
+      <Column gap="sm" style={styles.body}>
+        <Skeleton width="70%" height={20} />
+        <Skeleton width="50%" height={12} />
+        <Skeleton width="35%" height={26} />
+      </Column>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, borderRadius: radii.xl },
-  cover: { minHeight: 136, padding: 12 },
+  cover: { minHeight: COVER_HEIGHT, padding: 12 },
   body: { padding: spacing.md, paddingTop: 12 },
 });

@@ -6,11 +6,11 @@ import { Column } from '@/components/layout';
 import { PagedList } from '@/components/PagedList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ShowMoreButton } from '@/components/ShowMoreButton';
-import { SkeletonCards } from '@/components/Skeleton';
+import { Skeleton } from '@/components/Skeleton';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { formatDayHeading, getStartDate } from '../eventLabels';
 import { useOwnEvents } from '../eventQueries';
-import { EventCard } from './EventCard';
+import { EventCard, EventCardSkeleton } from './EventCard';
 import { EventRow } from './EventRow';
 
 type EventListQuery = UseInfiniteQueryResult<EventSummary[]>;
@@ -47,6 +47,16 @@ function EventListItem({ event, previousEvent, showsDistance }: EventListItemPro
   );
 }
 
+function EventListSkeleton() {
+  return (
+    <Column gap="sm">
+      <Skeleton width="30%" height={24} />
+      <EventCardSkeleton />
+      <EventCardSkeleton />
+    </Column>
+  );
+}
+
 interface EventListProps {
   query: EventListQuery;
   emptyState: EmptyStateProps;
@@ -66,7 +76,7 @@ export function EventList({ query, emptyState, showsInvitations, showsDistance }
         <EventListItem event={event} previousEvent={previousEvent} showsDistance={showsDistance} />
       )}
       header={showsInvitations && invitations.data?.length ? <Invitations query={invitations} /> : undefined}
-      skeleton={<SkeletonCards height={246} />}
+      skeleton={<EventListSkeleton />}
       emptyState={<EmptyState {...emptyState} />}
       onRefresh={invitations.refetch}
     />
