@@ -19,9 +19,10 @@ export async function startServerProcess(environment: NodeJS.ProcessEnv, nodeArg
 
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
+    let port: string | undefined;
     function appendOutput(chunk: Buffer) {
       output += chunk.toString();
-      const port = START_LOG_PATTERN.exec(output)?.[1];
+      port ??= START_LOG_PATTERN.exec(output)?.[1];
       if (port) resolve(`http://127.0.0.1:${port}`);
     }
     child.stdout.on('data', appendOutput);
@@ -31,6 +32,7 @@ export async function startServerProcess(environment: NodeJS.ProcessEnv, nodeArg
 
   return {
     url,
+    pid: child.pid,
     getOutput: () => output,
     isRunning: () => child.exitCode === null && child.signalCode === null,
     request: (caller?: { token: string }) => supertest.agent(url).auth(caller?.token ?? '', { type: 'bearer' }),
