@@ -64,6 +64,10 @@ export const up = `
     deleted_at timestamptz
   );
   CREATE INDEX profiles_email_hash ON profiles (email_hash);
+  -- Covers the discovery predicate, so that counting a place's members reads no profile row.
+  CREATE INDEX profiles_discovery ON profiles (id)
+    INCLUDE (birth_date, min_age, max_age, gender, intent, friend_genders, dating_genders)
+    WHERE visible AND deleted_at IS NULL AND suspended_at IS NULL;
 `;
 
 export const down = `

@@ -15,7 +15,7 @@ export const up = `
     is_archived boolean NOT NULL DEFAULT false,
     UNIQUE (profile_id, place_id, date)
   );
-  CREATE INDEX place_plans_place ON place_plans (place_id, expires_at) INCLUDE (profile_id, date);
+  CREATE INDEX place_plans_place ON place_plans (place_id, expires_at) INCLUDE (profile_id, date, day_period, activity_type);
   CREATE INDEX place_plans_unarchived ON place_plans (expires_at) WHERE NOT is_archived;
 `;
 

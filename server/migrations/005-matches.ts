@@ -25,6 +25,7 @@ export const up = `
     UNIQUE (a_id, b_id)
   );
   CREATE INDEX matches_b ON matches (b_id);
+  CREATE INDEX matches_unmatched ON matches (a_id, b_id) WHERE status = 'unmatched';
 `;
 
 export const down = 'DROP TABLE matches, likes';

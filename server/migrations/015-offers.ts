@@ -4,6 +4,7 @@ export const up = `
     place_id uuid NOT NULL REFERENCES places,
     lat double precision NOT NULL,
     lng double precision NOT NULL,
+    place_category text NOT NULL,
     title text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 60),
     details text NOT NULL CHECK (char_length(details) <= 200),
     valid_from date NOT NULL,
@@ -14,13 +15,14 @@ export const up = `
   CREATE INDEX offers_place ON offers (place_id, valid_to);
   CREATE INDEX offers_position ON offers USING gist (point(lng, lat)) WHERE ended_at IS NULL;
 
-  CREATE TRIGGER offers_copy_position BEFORE INSERT OR UPDATE OF place_id ON offers
-    FOR EACH ROW EXECUTE FUNCTION copy_place_position();
-  CREATE TRIGGER places_move_offers AFTER UPDATE OF lat, lng ON places
-    FOR EACH ROW WHEN ((OLD.lat, OLD.lng) <> (NEW.lat, NEW.lng)) EXECUTE FUNCTION propagate_place_position('offers');
+  CREATE TRIGGER offers_copy_place BEFORE INSERT OR UPDATE OF place_id ON offers
+    FOR EACH ROW EXECUTE FUNCTION copy_place_columns();
+  CREATE TRIGGER places_update_offers AFTER UPDATE OF lat, lng, category ON places
+    FOR EACH ROW WHEN ((OLD.lat, OLD.lng, OLD.category) <> (NEW.lat, NEW.lng, NEW.category))
+    EXECUTE FUNCTION propagate_place_columns('offers');
 `;
 
 export const down = `
-  DROP TRIGGER places_move_offers ON places;
+  DROP TRIGGER places_update_offers ON places;
   DROP TABLE offers;
 `;

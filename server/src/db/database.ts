@@ -1,7 +1,7 @@
 import { QueryTypes, Sequelize } from 'sequelize';
 import { commitCallbacksByTransaction } from './commitCallbacks.ts';
 import { createConnectionError } from './connectionError.ts';
-import { buildPoolConfig, CONNECTION_OPTIONS } from './connectionOptions.ts';
+import { buildPoolConfig, CONNECTION_OPTIONS, SESSION_OPTIONS } from './connectionOptions.ts';
 import type { ModelDefinition } from './model.ts';
 import { PreparedStatementPool } from './preparedStatementPool.ts';
 import { getCurrentTransaction, transactionNamespace } from './transactionNamespace.ts';
@@ -34,10 +34,11 @@ export class Database {
   }
 
   /**
-   * For a hot statement that takes longer to plan than to run. It never joins an open transaction, and a `date` column
-   * arrives as a Date. Each distinct `sql` is kept, so it must contain no values.
+   * For a hot statement that takes longer to plan than to run. Each distinct `sql` is kept, so it must contain no
+   * values. In an open transaction it runs there, unprepared.
    */
   selectPreparedRows<Row extends object>(sql: string, bindings: Bindings): Promise<Row[]> {
+    if (getCurrentTransaction()) return this.selectRows<Row>(sql, bindings);
     return this.preparedStatementPool.selectRows<Row>(sql, bindings);
   }
 
@@ -62,7 +63,7 @@ export async function connectDatabase(url: string, models: ModelDefinition[], po
     // Timestamps come from the injected clock.
     define: { underscored: true, timestamps: false },
     pool: { max: poolSize, acquire: POOL_ACQUIRE_TIMEOUT_MS },
-    dialectOptions: { ...CONNECTION_OPTIONS },
+    dialectOptions: { ...CONNECTION_OPTIONS, options: SESSION_OPTIONS },
   });
   for (const model of models) model.initialize(sequelize);
   for (const model of models) model.associate?.();

@@ -13,6 +13,22 @@ describe('selectPreparedRows', () => {
     expect(rows).toEqual([{ result: 8 }]);
   });
 
+  it('returns a date as a string', async () => {
+    expect(await selectRows("SELECT DATE '2027-01-13' AS date")).toEqual([{ date: '2027-01-13' }]);
+  });
+
+  it('runs in the open transaction', async () => {
+    const { database } = server.context;
+    const sql = 'SELECT pg_current_xact_id()::text AS id';
+
+    const [expectedRows, rows] = await database.runInTransaction(async () => [
+      await database.selectRows(sql, {}),
+      await selectRows(sql),
+    ]);
+
+    expect(rows).toEqual(expectedRows);
+  });
+
   it('names a parameter that has no value', async () => {
     await expect(selectRows('SELECT $viewerId')).rejects.toThrow('bindings has no value for $viewerId');
   });

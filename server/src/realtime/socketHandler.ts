@@ -4,11 +4,14 @@ import type { RateLimit } from '../http/rateLimiter.ts';
 import type { Caller } from '../http/route.ts';
 import { parseInput } from '../http/validation.ts';
 
+/** The caller that the handshake authenticated. */
+export type SocketCaller = Caller & { token: string };
+
 export interface SocketHandler {
   name: string;
   payload: z.ZodType;
   result: z.ZodType;
-  handleEvent: (context: Context, token: string, payload: unknown) => Promise<unknown>;
+  handleEvent: (context: Context, caller: SocketCaller, payload: unknown) => Promise<unknown>;
 }
 
 interface SocketHandlerDefinition<AuthenticatedCaller, Payload, Result> {
@@ -33,9 +36,11 @@ export function defineSocketHandler<
     name: definition.name,
     payload: definition.payload,
     result: definition.result,
-    async handleEvent(context, token, payload) {
-      const caller = await definition.authenticate(context, token);
-      await context.rateLimiter.consume(definition.rateLimit, caller.callerId);
+    async handleEvent(context, { token, callerId }, payload) {
+      const [caller] = await Promise.all([
+        definition.authenticate(context, token),
+        context.rateLimiter.consume(definition.rateLimit, callerId),
+      ]);
       return definition.handler({ ...caller, context, payload: parseInput(definition.payload, payload) });
     },
   };

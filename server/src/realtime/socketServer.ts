@@ -4,13 +4,17 @@ import type { Logger } from 'pino';
 import { Server, type Socket } from 'socket.io';
 import type { Context } from '../context.ts';
 import { convertToApiError } from '../http/errorHandler.ts';
+import type { Caller } from '../http/route.ts';
 import type { AdapterPool } from './adapterPool.ts';
 import { getProfileRoom, getSessionRoom } from './realtime.ts';
-import type { SocketHandler } from './socketHandler.ts';
+import type { SocketCaller, SocketHandler } from './socketHandler.ts';
 
 const MAX_PAYLOAD_BYTES = 32 * 1024;
 
-type Authenticate = (context: Context, token: string) => Promise<{ sessionId: string; viewer: { id: string } }>;
+type Authenticate = (
+  context: Context,
+  token: string,
+) => Promise<Caller & { sessionId: string; viewer: { id: string } }>;
 type Acknowledge = (acknowledgement: { data: unknown } | { error: unknown }) => void;
 
 export function createSocketServer(adapterPool: AdapterPool, logger: Logger): Server {
@@ -39,7 +43,7 @@ function registerHandler(context: Context, socket: Socket, handler: SocketHandle
   socket.on(handler.name, (...eventArguments: unknown[]) => {
     const acknowledge = eventArguments.find((argument): argument is Acknowledge => typeof argument === 'function');
     const stopTimer = context.metrics.socketEventDuration.startTimer({ event: handler.name });
-    handler.handleEvent(context, getToken(socket), eventArguments[0]).then(
+    handler.handleEvent(context, socket.data as SocketCaller, eventArguments[0]).then(
       (data) => {
         stopTimer({ status: 200 });
         acknowledge?.({ data });
@@ -60,9 +64,11 @@ export function acceptConnections(
   handlers: SocketHandler[],
 ): void {
   socketServer.use((socket, next) => {
-    authenticate(context, getToken(socket))
-      .then(({ sessionId, viewer }) => {
+    const token = getToken(socket);
+    authenticate(context, token)
+      .then(({ callerId, sessionId, viewer }) => {
         context.realtime.assertSubscribed();
+        socket.data = { token, callerId } satisfies SocketCaller;
         return socket.join([getSessionRoom(sessionId), getProfileRoom(viewer.id)]);
       })
       .then(

@@ -31,7 +31,7 @@ export function selectActivityProgress({ database }: Context, profileId: string,
   const progressValues = activityCodeSchema.options.map(
     (code, index) => `(${index}, '${code}', (${PROGRESS_QUERIES[code]})::int)`,
   );
-  return database.selectRows<ProgressRow>(
+  return database.selectPreparedRows<ProgressRow>(
     `SELECT progress.code, progress.count AS "progressCount", EXISTS (
        SELECT FROM activities activity JOIN coin_ledger_entries entry ON entry.ref_id = activity.id
        WHERE activity.code = progress.code AND (activity.week_start IS NULL OR activity.week_start = $weekStartDate)

@@ -12,7 +12,7 @@ export interface BlockRow extends Omit<BlockEntry, 'photo' | 'createdAt'> {
 
 /** A photo is listed only while its owner keeps it on their profile. */
 export function selectBlocks({ database }: Context, blockerId: string, cursor: TimeCursor) {
-  return database.selectRows<BlockRow>(
+  return database.selectPreparedRows<BlockRow>(
     `SELECT block.entry_id AS id, block.created_at AS "createdAt", place.name AS "matchPlaceName",
        CASE WHEN member.id IS NOT NULL THEN block.first_name END AS "firstName",
        CASE WHEN block.photo_key = ANY (member.photos) THEN block.photo_key END AS "photoKey"
@@ -28,7 +28,7 @@ export function selectBlocks({ database }: Context, blockerId: string, cursor: T
 
 /** The viewer sees the member's name on an event that they host, or on a message in a shared thread. */
 export async function isVisibleAsAuthor({ database, clock }: Context, viewerId: string, memberId: string) {
-  const rows = await database.selectRows(
+  const rows = await database.selectPreparedRows(
     `SELECT member.id FROM profiles viewer JOIN profiles member ON member.id = $memberId
      WHERE viewer.id = $viewerId AND ${buildVisibilityCondition('viewer', 'member')} AND (
        EXISTS (

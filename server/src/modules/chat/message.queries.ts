@@ -59,7 +59,7 @@ function buildInsertBindings({ clock }: Context, { senderId, ...fields }: Messag
 }
 
 /**
- * Every send runs this, so it is one prepared statement, outside any open transaction.
+ * Every send runs this, so it is one prepared statement. Call it outside a transaction, which a resend would abort.
  * Returns nothing when the sender may not write to the thread, or has used `creation.clientId` before.
  */
 export async function insertTextMessage(context: Context, senderId: string, creation: MessageCreation) {
@@ -87,16 +87,16 @@ export async function selectMessages(
   threadId: string,
   { beforeSequence, afterSequence, limit }: MessageQuery & { limit: number },
 ): Promise<MessageRow[] | undefined> {
-  const [row] = await database.selectRows<{ messages: MessageRow[] }>(
+  const [row] = await database.selectPreparedRows<{ messages: MessageRow[] }>(
     `SELECT array_to_json(ARRAY(
        SELECT ${MESSAGE_JSON} ${FROM_VISIBLE_MESSAGES}
-         AND ($beforeSequence::int IS NULL OR message.sequence < $beforeSequence)
-         AND ($afterSequence::int IS NULL OR message.sequence > $afterSequence)
+         ${beforeSequence === undefined ? '' : 'AND message.sequence < $beforeSequence'}
+         ${afterSequence === undefined ? '' : 'AND message.sequence > $afterSequence'}
        ORDER BY message.sequence ${afterSequence === undefined ? 'DESC' : 'ASC'}
        LIMIT $limit
      )) AS messages
      FROM ${THREAD_TABLES} WHERE membership.thread_id = $threadId AND ${READABLE_THREAD_CONDITION}`,
-    { viewerId, threadId, beforeSequence: beforeSequence ?? null, afterSequence: afterSequence ?? null, limit },
+    { viewerId, threadId, beforeSequence, afterSequence, limit },
   );
   return row?.messages;
 }
@@ -106,7 +106,7 @@ export async function selectMessage(
   viewerId: string,
   messageId: string,
 ): Promise<MessageRow | undefined> {
-  const [row] = await database.selectRows<{ message: MessageRow }>(
+  const [row] = await database.selectPreparedRows<{ message: MessageRow }>(
     `SELECT visible.message FROM ${THREAD_TABLES}
      CROSS JOIN LATERAL (SELECT ${MESSAGE_JSON} AS message ${FROM_VISIBLE_MESSAGES} AND message.id = $messageId) visible
      WHERE ${READABLE_THREAD_CONDITION}`,

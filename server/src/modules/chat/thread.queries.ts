@@ -72,7 +72,7 @@ const SUMMARY_COLUMNS = `
   ${LAST_ACTIVITY_EXPRESSION} AS "lastActivityAt", ${UNREAD_COUNT_SUBQUERY} AS "unreadCount"`;
 
 export function selectThreads({ database }: Context, viewerId: string, { kind, lockState, cursor }: ThreadQuery) {
-  return database.selectRows<ThreadSummaryRow>(
+  return database.selectPreparedRows<ThreadSummaryRow>(
     `SELECT ${SUMMARY_COLUMNS} ${FROM_READABLE_THREADS}
        AND ($kind::text IS NULL OR thread.kind = $kind)
        AND ($lockState::text IS NULL OR ${IS_LOCKED_EXPRESSION} = ($lockState = 'locked'))
@@ -82,7 +82,7 @@ export function selectThreads({ database }: Context, viewerId: string, { kind, l
 }
 
 export async function selectThreadDetail({ database, clock }: Context, viewerId: string, threadId: string) {
-  const [row] = await database.selectRows<ThreadDetailRow>(
+  const [row] = await database.selectPreparedRows<ThreadDetailRow>(
     `SELECT ${SUMMARY_COLUMNS}, ${SEND_REFUSAL_EXPRESSION} AS "sendRefusal",
        coalesce(match.intent, event.intent) AS intent, membership.last_read_sequence AS "lastReadSequence",
        ${buildPlaceSummarySubquery('coalesce(match.place_id, event.place_id)')} AS place,
@@ -99,7 +99,7 @@ export async function selectThreadDetail({ database, clock }: Context, viewerId:
 }
 
 export async function selectThreadAccess({ database }: Context, viewerId: string, threadId: string) {
-  const [row] = await database.selectRows<ThreadAccessRow>(
+  const [row] = await database.selectPreparedRows<ThreadAccessRow>(
     `SELECT thread.kind, thread.last_sequence AS "lastSequence", ${SEND_REFUSAL_EXPRESSION} AS "sendRefusal",
        viewer.first_name AS "viewerFirstName", ${buildAudienceArray('viewer')} AS "audienceIds"
      ${FROM_READABLE_THREADS} AND thread.id = $threadId`,
@@ -110,7 +110,7 @@ export async function selectThreadAccess({ database }: Context, viewerId: string
 
 /** The sum of `unreadCount` over the viewer's threads. */
 export async function countUnreadMessages({ database }: Context, viewerId: string): Promise<number> {
-  const [row] = await database.selectRows<{ count: number | null }>(
+  const [row] = await database.selectPreparedRows<{ count: number | null }>(
     `SELECT sum(${UNREAD_COUNT_SUBQUERY})::int AS count
      ${FROM_READABLE_THREADS} AND thread.last_sequence > membership.last_read_sequence`,
     { viewerId },

@@ -62,7 +62,7 @@ export function buildEventColumns(maxGuestCount: number): string {
 }
 
 export async function findEventDetailRow({ database, clock }: Context, viewerId: string, eventId: string) {
-  const [row] = await database.selectRows<EventDetailRow>(
+  const [row] = await database.selectPreparedRows<EventDetailRow>(
     `SELECT ${buildEventColumns(LIMITS.eventMaxCapacity)}, event.description, event.bill, place.city_id AS "cityId",
        (SELECT checkins <> '{}' FROM meetups WHERE event_id = event.id) AS "hasCheckins",
        ${buildAttendanceCount('waitlisted')} AS "waitlistCount",
@@ -77,7 +77,7 @@ export async function findEventDetailRow({ database, clock }: Context, viewerId:
 
 /** An event's id is also its thread's id, like a match's, and the `refId` of a refund, like a join's. */
 export async function isEventIdTaken({ database }: Context, id: string): Promise<boolean> {
-  const rows = await database.selectRows(
+  const rows = await database.selectPreparedRows(
     `SELECT 1 FROM events WHERE id = $id
      UNION ALL SELECT 1 FROM matches WHERE id = $id
      UNION ALL SELECT 1 FROM event_attendees WHERE join_id = $id`,

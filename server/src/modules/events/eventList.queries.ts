@@ -101,7 +101,7 @@ export function selectEventRows(
   filter: EventFilter,
   cursor: TimeCursor,
 ) {
-  return database.selectRows<EventRow>(
+  return database.selectPreparedRows<EventRow>(
     `${buildEventSelection(buildEventColumns(PREVIEW_GUEST_COUNT), filter)}
      WHERE ${buildTimeKeysetClauses('candidate.starts_at', 'candidate.id', filter.isDescending ? 'DESC' : 'ASC')}`,
     { ...filter.bindings, viewerId, now: clock.now(), ...getTimeKeysetBindings(cursor) },

@@ -58,7 +58,7 @@ export const eventListRoutes = [
     method: 'get',
     path: '/event-markers',
     operationId: 'listEventMarkers',
-    summary: 'List the soonest events in a viewport, one per place',
+    summary: 'List the soonest events in a viewport, one per place; none if it is larger than a city',
     guard: memberGuard,
     query: eventMarkerQuerySchema,
     response: eventMarkerListSchema,

@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { buildBoundedPage } from '../../http/boundedPage.ts';
 import type { Page } from '../../http/pagination.ts';
+import { Viewport } from '../map/viewport.ts';
 import { getPublishedPlace } from '../places/place.service.ts';
 import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
 import type { EventListQuery, EventSummary, OwnEventQuery } from './event.schemas.ts';
@@ -46,6 +47,7 @@ export async function listEventMarkers(
   viewerId: string,
   query: EventMarkerQuery,
 ): Promise<EventMarker[]> {
+  if (new Viewport(query.bbox).isBeyondCity) return [];
   const rows = await selectEventMarkers(context, viewerId, query);
   return rows.map((row) => ({ ...row, startsAt: row.startsAt.toISOString() }));
 }

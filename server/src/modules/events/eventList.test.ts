@@ -114,7 +114,22 @@ describe('GET /event-markers', () => {
   it('covers a viewport across the antimeridian', async () => {
     const event = await createEventAt({ lat: -16.8, lng: -179.9 });
 
-    expect(await listIds(event.host, '/event-markers?bbox=179,-17,-179,-16')).toEqual([event.id]);
+    expect(await listIds(event.host, '/event-markers?bbox=179.8,-17,-179.8,-16.6')).toEqual([event.id]);
+  });
+
+  it('returns no markers for a viewport that is larger than a city', async () => {
+    const event = await createTestEvent(server);
+
+    expect(await listIds(event.host, '/event-markers?bbox=20,58,30,62')).toEqual([]);
+  });
+
+  it("follows a change of the place's category", async () => {
+    const place = await createTestPlace(server, { category: 'cafe' });
+    const event = await createTestEvent(server, { placeId: place.id });
+
+    await place.update({ category: 'park' });
+
+    expect(await listIds(event.host, MARKER_PATH, { category: 'park' })).toEqual([event.id]);
   });
 });
 

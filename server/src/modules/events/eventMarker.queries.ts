@@ -19,9 +19,9 @@ const DATE_RANGE_CONDITION = `
 function buildMarkerFilter({ bbox, category, date, intent }: EventMarkerQuery): EventFilter {
   return {
     candidateCondition: `${UPCOMING_CONDITION} AND ${buildBoundingBoxCondition('event', bbox)}
+      ${category ? 'AND event.place_category = $category' : ''}
       ${date ? `AND ${DATE_RANGE_CONDITION}` : ''}`,
     condition: `${LISTED_CONDITION}
-      ${category ? 'AND place.category = $category' : ''}
       ${date ? 'AND (event.starts_at AT TIME ZONE place.time_zone)::date = $date' : ''}
       ${intent ? "AND event.intent IN ($intent, 'both')" : ''}`,
     bindings: { category, date, intent, ...buildBoundingBoxBindings(bbox) },
@@ -31,7 +31,7 @@ function buildMarkerFilter({ bbox, category, date, intent }: EventMarkerQuery): 
 /** Of the soonest events in the viewport, the first at each place. Place Detail lists the others. */
 export function selectEventMarkers({ database, clock }: Context, viewerId: string, query: EventMarkerQuery) {
   const filter = buildMarkerFilter(query);
-  return database.selectRows<EventMarkerRow>(
+  return database.selectPreparedRows<EventMarkerRow>(
     `WITH soonest AS (
        ${buildEventSelection(MARKER_COLUMNS, filter)} ORDER BY candidate.starts_at, candidate.id LIMIT ${MAX_EVENT_COUNT}
      )

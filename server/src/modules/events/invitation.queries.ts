@@ -28,7 +28,7 @@ const INVITABLE_MATCH_QUERY = `
     AND ${buildEventAccessCondition('member', 'true')}`;
 
 export function selectInvitableMatchPage({ database, clock }: Context, eventId: string, cursor: TimeCursor) {
-  return database.selectRows<InvitableMatchRow>(
+  return database.selectPreparedRows<InvitableMatchRow>(
     `${INVITABLE_MATCH_QUERY} AND ${buildTimeKeysetClauses('match.created_at', 'member.id', 'DESC')}`,
     { eventId, now: clock.now(), ...getTimeKeysetBindings(cursor) },
   );
@@ -36,7 +36,7 @@ export function selectInvitableMatchPage({ database, clock }: Context, eventId: 
 
 export function selectInvitableMatches({ database, clock }: Context, eventId: string, profileIds: string[]) {
   const sql = `${INVITABLE_MATCH_QUERY} AND member.id = ANY ($profileIds)`;
-  return database.selectRows<InvitableMatchRow>(sql, { eventId, profileIds, now: clock.now() });
+  return database.selectPreparedRows<InvitableMatchRow>(sql, { eventId, profileIds, now: clock.now() });
 }
 
 /** A waitlisted member stays on the waitlist. */

@@ -45,7 +45,9 @@ function listSearchKeys(word: string[]): string[] {
 
 /** The database normalizes `query`, as it does the names. Returns undefined if `query` has only punctuation. */
 export async function createNameMatcher(database: Database, query: string): Promise<NameMatcher | undefined> {
-  const [row] = await database.selectRows<{ text: string }>('SELECT normalize_search_text($query) AS text', { query });
+  const [row] = await database.selectPreparedRows<{ text: string }>('SELECT normalize_search_text($query) AS text', {
+    query,
+  });
   if (!row?.text) return undefined;
 
   const words = row.text.split(' ', MAX_WORD_COUNT).map((word) => Array.from(word).slice(0, MAX_WORD_LENGTH));

@@ -64,7 +64,7 @@ function buildMatchQuery(matcher: NameMatcher, hasOrigin: boolean): string {
 /** Order: no typo, nearby, the whole name, then distance. */
 export function searchPlaces(database: Database, matcher: NameMatcher, origin?: Coordinates) {
   const order = 'is_exact DESC, is_nearby DESC, is_whole_name DESC, arc, matches.search_name, matches.id';
-  return database.selectRows<PlaceSearchRow>(
+  return database.selectPreparedRows<PlaceSearchRow>(
     `SELECT ${buildPlaceSummaryJson('places')} AS place, cities.name AS "cityName",
        is_exact AS "isExact", is_nearby AS "isNearby"
      FROM (

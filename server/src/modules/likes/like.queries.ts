@@ -16,7 +16,7 @@ const FROM_INTERESTED = `
   WHERE viewer.id = $viewerId AND ${buildInterestedCondition('received', 'viewer', 'liker')}`;
 
 export function selectInterested({ database, clock }: Context, viewerId: string, cursor: TimeCursor) {
-  return database.selectRows<ReceivedLikeRow>(
+  return database.selectPreparedRows<ReceivedLikeRow>(
     `SELECT ${buildProfileSummaryJson('liker')} AS profile, received.intent, received.created_at AS "createdAt",
        ${buildPlaceSummarySubquery('received.place_id')} AS place
      ${FROM_INTERESTED} AND ${buildTimeKeysetClauses('received.created_at', 'received.from_id', 'DESC')}`,
@@ -25,7 +25,7 @@ export function selectInterested({ database, clock }: Context, viewerId: string,
 }
 
 export async function countInterested({ database, clock }: Context, viewerId: string): Promise<number> {
-  const [row] = await database.selectRows<{ count: number }>(`SELECT count(*)::int ${FROM_INTERESTED}`, {
+  const [row] = await database.selectPreparedRows<{ count: number }>(`SELECT count(*)::int ${FROM_INTERESTED}`, {
     viewerId,
     now: clock.now(),
   });
@@ -38,6 +38,9 @@ export async function isListedInInterested(
   likerId: string,
 ): Promise<boolean> {
   const bindings = { viewerId, likerId, now: clock.now() };
-  const rows = await database.selectRows(`SELECT liker.id ${FROM_INTERESTED} AND liker.id = $likerId`, bindings);
+  const rows = await database.selectPreparedRows(
+    `SELECT liker.id ${FROM_INTERESTED} AND liker.id = $likerId`,
+    bindings,
+  );
   return rows.length > 0;
 }

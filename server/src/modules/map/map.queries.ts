@@ -15,6 +15,9 @@ import {
 
 /** How many of a viewport's busiest places have their members counted for the viewer. */
 const CANDIDATE_COUNT = 30;
+export const MAX_CARD_COUNT = 10;
+/** Counting costs time per plan, so a candidate after the first `MAX_CARD_COUNT` must keep the total within this. */
+const MAX_COUNTED_PLAN_COUNT = 300;
 const PREVIEW_PHOTO_COUNT = 3;
 const MAX_AREA_PLACE_COUNT = 200;
 /** GiST sorts only by distance. Nearest to an unreachable count is highest first, and reads no other rows. */
@@ -22,6 +25,7 @@ const BUSIEST_FIRST = 'plan_count <-> 1000000';
 
 const MAP_PLACE_COLUMNS = `place.id, left(place.name, ${LIMITS.placeNameMaxLength}) AS name, place.category, place.lat, place.lng`;
 
+/** Only the first `MAX_CARD_COUNT` rows have photos and an offer. */
 export interface GoingPlaceRow extends MapPlace {
   photoKeys: string[];
   offerTitle: string | null;
@@ -48,28 +52,33 @@ function buildCountedPlaceColumns(filters: MapFilters): string {
 export async function selectGoingSummary(context: Context, viewerId: string, filters: MapFilters) {
   const [summary] = await context.database.selectPreparedRows<GoingSummaryRow>(
     `WITH candidate AS (
-       SELECT place_id FROM planned_places planned WHERE ${buildPlannedPlaceCondition('planned', filters)}
-       ORDER BY ${BUSIEST_FIRST} LIMIT ${CANDIDATE_COUNT}
+       SELECT place_id, row_number() OVER busiest_first <= ${MAX_CARD_COUNT}
+         OR sum(plan_count) OVER busiest_first <= ${MAX_COUNTED_PLAN_COUNT} AS is_counted
+       FROM (
+         SELECT place_id, plan_count FROM planned_places planned WHERE ${buildPlannedPlaceCondition('planned', filters)}
+         ORDER BY ${BUSIEST_FIRST} LIMIT ${CANDIDATE_COUNT}
+       ) busiest WINDOW busiest_first AS (ORDER BY plan_count DESC, place_id)
      ),
      going AS (
-       SELECT DISTINCT ON (plan.place_id, member.id) plan.place_id, member.id AS member_id, member.photos[1] AS photo_key
-       FROM ${buildGoingSource(filters)} WHERE plan.place_id = ANY (ARRAY(SELECT place_id FROM candidate))
+       SELECT DISTINCT plan.place_id, member.id AS member_id FROM ${buildGoingSource(filters)}
+       WHERE plan.place_id = ANY (ARRAY(SELECT place_id FROM candidate WHERE is_counted))
      ),
      going_place AS (
        SELECT ${MAP_PLACE_COLUMNS}, counted.going_count AS "goingCount",
-         counted.photo_keys[:${PREVIEW_PHOTO_COUNT}] AS "photoKeys",
+         ARRAY(SELECT unnest(photos[:1]) FROM profiles WHERE has_card AND id = ANY (preview_ids)) AS "photoKeys",
          (SELECT title FROM offers offer
-          WHERE offer.place_id = place.id AND ${buildActiveOfferCondition('offer', 'place')}
+          WHERE has_card AND offer.place_id = place.id AND ${buildActiveOfferCondition('offer', 'place')}
           ORDER BY offer.valid_to, offer.id LIMIT 1) AS "offerTitle"
        FROM (
-         SELECT place_id, count(*) AS going_count, array_remove(array_agg(photo_key), NULL) AS photo_keys
+         SELECT place_id, count(*) AS going_count, (array_agg(member_id))[:${PREVIEW_PHOTO_COUNT}] AS preview_ids,
+           row_number() OVER (ORDER BY count(*) DESC, place_id) <= ${MAX_CARD_COUNT} AS has_card
          FROM going GROUP BY place_id
        ) counted JOIN places place ON place.id = counted.place_id
      )
      SELECT
        (SELECT coalesce(json_agg(going_place ORDER BY "goingCount" DESC, id), '[]') FROM going_place) AS "goingPlaces",
        (SELECT count(DISTINCT member_id)::integer FROM going) AS "goingCount",
-       (SELECT count(*) = ${CANDIDATE_COUNT} FROM candidate) AS "isGoingCountPartial",
+       (SELECT count(*) = ${CANDIDATE_COUNT} OR every(is_counted) IS FALSE FROM candidate) AS "isGoingCountPartial",
        (SELECT json_build_object('name', name, 'timeZone', time_zone) FROM cities
         WHERE id = ${buildCityIdSubquery('$lat', '$lng')}) AS city`,
     { ...buildMapBindings(context, viewerId, filters), ...getBoundingBoxCenter(filters.bbox) },
@@ -100,7 +109,7 @@ export async function selectSinglePlaces(
 
 /** The limit is a subquery: with a constant, the planner underestimates the box and sorts all of its places. */
 export function selectAreaPlaces(context: Context, viewerId: string, query: AreaPlaceQuery): Promise<MapPlace[]> {
-  return context.database.selectRows<MapPlace>(
+  return context.database.selectPreparedRows<MapPlace>(
     `WITH nearest AS (
        SELECT id, name, category, lat, lng, point(lng, lat) <-> point($lng, $lat) AS distance FROM places place
        WHERE status = 'published' AND ${buildAreaCondition('place', query)}

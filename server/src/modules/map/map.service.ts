@@ -2,13 +2,11 @@ import type { Context } from '../../context.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
 import { selectCells } from './cell.queries.ts';
-import { selectAreaPlaces, selectGoingSummary, selectSinglePlaces } from './map.queries.ts';
+import { MAX_CARD_COUNT, selectAreaPlaces, selectGoingSummary, selectSinglePlaces } from './map.queries.ts';
 import type { AreaPlaceQuery, MapContent, MapPlace, MapQuery } from './map.schemas.ts';
 import { serializeClusterMarker, serializePlaceCard, serializePlaceMarker } from './map.serializer.ts';
 import { layOutMarkers, type GroupFrame } from './markerLayout.ts';
 import { Viewport } from './viewport.ts';
-
-const MAX_CARD_COUNT = 10;
 
 function isSinglePlace({ placeCount, isDisplaced }: GroupFrame): boolean {
   return placeCount === 1 && !isDisplaced;
@@ -68,10 +66,6 @@ export function getMapContent(context: Context, viewer: Viewer, query: MapQuery)
     : getCityContent(context, viewer, query, viewport);
 }
 
-export async function listAreaPlaces(
-  context: Context,
-  viewer: Viewer,
-  query: AreaPlaceQuery,
-): Promise<Page<MapPlace>> {
+export async function listAreaPlaces(context: Context, viewer: Viewer, query: AreaPlaceQuery): Promise<Page<MapPlace>> {
   return buildPage(await selectAreaPlaces(context, viewer.id, query), ({ id }) => id);
 }

@@ -6,6 +6,7 @@ import { createTestPlan } from '../../../test/factories/plans.ts';
 import { createTestProfile } from '../../../test/factories/profiles.ts';
 import { repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { addCalendarDays } from '../plans/planFields.ts';
 
 const server = setUpTestServer();
 
@@ -108,6 +109,16 @@ describe('GET /places', () => {
 
     expect(places.find(({ id }) => id === plan.placeId).goingCount).toBe(1);
     expect(isGoingCountPartial).toBe(true);
+  });
+
+  it('counts only the ten busiest places when more would exceed 300 plans', async () => {
+    const [member, otherMember] = await repeatConcurrently(2, () => createTestProfile(server));
+    const places = await repeatConcurrently(10, () => createTestPlace(server));
+    const dates = Array.from({ length: 30 }, (_, index) => addCalendarDays('2027-01-14', index));
+    for (const date of dates) await Promise.all(places.map((place) => createTestPlan(server, { place, member, date })));
+    await createTestPlan(server, { member: otherMember });
+
+    expect(await getMap()).toMatchObject({ goingCount: 1, isGoingCountPartial: true });
   });
 
   it('ignores places whose plans have all expired, before any job has run', async () => {

@@ -40,7 +40,7 @@ const SELECT_ACTIVE_MATCHES = `
   ${FROM_VIEWER_MATCHES} AND match.status = 'active' AND ${buildVisibilityCondition('viewer', 'partner')}`;
 
 export function selectMatches({ database, clock }: Context, viewerId: string, cursor: TimeCursor) {
-  return database.selectRows<MatchRow>(
+  return database.selectPreparedRows<MatchRow>(
     `${SELECT_ACTIVE_MATCHES} AND ${buildTimeKeysetClauses('match.created_at', 'match.id', 'DESC')}`,
     { viewerId, now: clock.now(), ...getTimeKeysetBindings(cursor) },
   );
@@ -48,14 +48,17 @@ export function selectMatches({ database, clock }: Context, viewerId: string, cu
 
 export async function selectMatch({ database, clock }: Context, viewerId: string, matchId: string) {
   const bindings = { viewerId, matchId, now: clock.now() };
-  const [row] = await database.selectRows<MatchRow>(`${SELECT_ACTIVE_MATCHES} AND match.id = $matchId`, bindings);
+  const [row] = await database.selectPreparedRows<MatchRow>(
+    `${SELECT_ACTIVE_MATCHES} AND match.id = $matchId`,
+    bindings,
+  );
   return row;
 }
 
 /** A match with a deleted or suspended member is listed too, so that leaving the service does not escape a report. */
 export function selectEndedMatches({ database }: Context, viewerId: string, cursor: TimeCursor) {
   const endedAt = 'least(match.ended_at, partner.suspended_at, partner.deleted_at)';
-  return database.selectRows<EndedMatchRow>(
+  return database.selectPreparedRows<EndedMatchRow>(
     `SELECT ${COMMON_COLUMNS}, ${endedAt} AS "endedAt", ${OWN_BLOCK_CONDITION} AS "isBlocked" ${FROM_VIEWER_MATCHES}
        AND ${endedAt} IS NOT NULL AND ${buildTimeKeysetClauses(endedAt, 'match.id', 'DESC')}`,
     { viewerId, ...getTimeKeysetBindings(cursor) },

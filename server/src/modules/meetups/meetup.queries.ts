@@ -42,7 +42,7 @@ const SUMMARY_COLUMNS = `
 
 /** A completed meetup stays upcoming for an attendee who can still check in. */
 export function selectUpcomingMeetups({ database, clock }: Context, viewerId: string, cursor: TimeCursor) {
-  return database.selectRows<MeetupSummaryRow>(
+  return database.selectPreparedRows<MeetupSummaryRow>(
     `SELECT ${SUMMARY_COLUMNS} FROM ${MEETUP_TABLES}
      WHERE membership.profile_id IS NOT NULL AND meetup.starts_at >= $earliestStart
        AND (meetup.status = 'scheduled' OR (meetup.status = 'completed' AND NOT meetup.checkins ? viewer.id::text))
@@ -53,7 +53,7 @@ export function selectUpcomingMeetups({ database, clock }: Context, viewerId: st
 
 /** The members of an ended match can still open its meetups, which then name nobody. */
 export async function selectMeetupDetail({ database }: Context, viewerId: string, meetupId: string) {
-  const [row] = await database.selectRows<MeetupDetailRow>(
+  const [row] = await database.selectPreparedRows<MeetupDetailRow>(
     `SELECT ${SUMMARY_COLUMNS}, coalesce(match.intent, event.intent) AS intent, meetup.bill, meetup.checkins,
        meetup.organizer_id AS "organizerId", meetup.created_at AS "createdAt",
        array_to_json(ARRAY(

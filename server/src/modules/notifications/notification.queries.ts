@@ -44,7 +44,7 @@ export function selectNotificationsToDeliver(
   ids: string[],
   category: NotificationCategory,
 ) {
-  return database.selectRows<NotificationRow & { isMuted: boolean }>(
+  return database.selectPreparedRows<NotificationRow & { isMuted: boolean }>(
     `SELECT ${NOTIFICATION_COLUMNS}, ${buildMutedCondition('recipient.id', category)} AS "isMuted"
      ${FROM_VISIBLE_NOTIFICATIONS} AND notification.id = ANY ($ids::uuid[])`,
     { ids, now: clock.now() },
@@ -52,7 +52,7 @@ export function selectNotificationsToDeliver(
 }
 
 export function selectNotifications({ database, clock }: Context, viewerId: string, cursor: TimeCursor) {
-  return database.selectRows<NotificationRow>(
+  return database.selectPreparedRows<NotificationRow>(
     `SELECT ${NOTIFICATION_COLUMNS} ${FROM_VISIBLE_NOTIFICATIONS} AND recipient.id = $viewerId
      AND ${buildTimeKeysetClauses('notification.created_at', 'notification.id', 'DESC')}`,
     { viewerId, now: clock.now(), ...getTimeKeysetBindings(cursor) },
@@ -60,7 +60,7 @@ export function selectNotifications({ database, clock }: Context, viewerId: stri
 }
 
 export async function countUnreadNotifications({ database, clock }: Context, viewerId: string): Promise<number> {
-  const [row] = await database.selectRows<{ count: number }>(
+  const [row] = await database.selectPreparedRows<{ count: number }>(
     `SELECT count(*)::int ${FROM_VISIBLE_NOTIFICATIONS} AND recipient.id = $viewerId AND NOT notification.is_read`,
     { viewerId, now: clock.now() },
   );
@@ -68,7 +68,7 @@ export async function countUnreadNotifications({ database, clock }: Context, vie
 }
 
 export async function findEventTitle({ database }: Context, eventId: string): Promise<string | undefined> {
-  const [row] = await database.selectRows<{ title: string }>('SELECT title FROM events WHERE id = $eventId', {
+  const [row] = await database.selectPreparedRows<{ title: string }>('SELECT title FROM events WHERE id = $eventId', {
     eventId,
   });
   return row?.title;

@@ -6,6 +6,8 @@ import { buildPlaceSummaryJson } from '../places/place.serializer.ts';
 import type { ActiveOffer, NearbyOffer, NearbyOfferQuery, PlaceOfferQuery } from './offer.schemas.ts';
 
 const OFFER_POSITION = 'point(offer.lng, offer.lat)';
+/** No time zone is further behind UTC. */
+const EARLIEST_LOCAL_DATE = "(SELECT ($now::timestamptz AT TIME ZONE 'UTC' - interval '12 hours')::date)";
 
 function buildLocalDateExpression(place: string): string {
   return `($now::timestamptz AT TIME ZONE ${place}.time_zone)::date`;
@@ -22,32 +24,37 @@ const OFFER_COLUMNS = `
   offer.id, offer.title, offer.details, offer.valid_from::text AS "validFrom", offer.valid_to::text AS "validTo",
   offer.valid_to - ${buildLocalDateExpression('place')} AS "remainingDayCount"`;
 
-const ACTIVE_OFFER_TABLES = `
-  offers offer JOIN places place
-    ON place.id = offer.place_id AND place.status = 'published' AND ${buildActiveOfferCondition('offer', 'place')}`;
+const ACTIVE_AT_PLACE_CONDITION = `
+  place.id = offer.place_id AND place.status = 'published' AND ${buildActiveOfferCondition('offer', 'place')}`;
 
+/** Sorts before joining, so that only one page's places are read. OFFSET 0 keeps PostgreSQL from merging the subqueries. */
 export function selectNearbyOffers(
   { database, clock }: Context,
   origin: Coordinates,
   { category, cursor }: NearbyOfferQuery,
 ) {
   const distance = buildArcExpression(OFFER_POSITION);
-  return database.selectRows<Omit<NearbyOffer, 'distanceKm'>>(
+  return database.selectPreparedRows<Omit<NearbyOffer, 'distanceKm'>>(
     `SELECT ${OFFER_COLUMNS}, ${buildPlaceSummaryJson('place')} AS place
-     FROM ${ACTIVE_OFFER_TABLES}
-     WHERE ${buildNearbyCondition(OFFER_POSITION)}
-       ${category ? 'AND place.category = $category' : ''}
-       ${cursor ? `AND (${distance}, offer.id) > (${buildArcExpression('point($lng, $lat)')}, $id)` : ''}
-     ORDER BY ${distance}, offer.id
+     FROM (
+       SELECT id, ${distance} AS distance FROM offers offer
+       WHERE ended_at IS NULL AND valid_to >= ${EARLIEST_LOCAL_DATE} AND ${buildNearbyCondition(OFFER_POSITION)}
+         ${category ? 'AND place_category = $category' : ''}
+         ${cursor ? `AND (${distance}, id) > (${buildArcExpression('point($lng, $lat)')}, $id)` : ''}
+       ORDER BY distance, id
+     ) candidate,
+     LATERAL (SELECT * FROM offers WHERE id = candidate.id OFFSET 0) offer,
+     LATERAL (SELECT * FROM places place WHERE ${ACTIVE_AT_PLACE_CONDITION} OFFSET 0) place
+     ORDER BY candidate.distance, candidate.id
      LIMIT ${PAGE_SIZE + 1}`,
     { now: clock.now(), category, ...cursor, ...buildNearbyBindings(origin) },
   );
 }
 
 export function selectPlaceOffers({ database, clock }: Context, placeId: string, { cursor }: PlaceOfferQuery) {
-  return database.selectRows<ActiveOffer>(
+  return database.selectPreparedRows<ActiveOffer>(
     `SELECT ${OFFER_COLUMNS}
-     FROM ${ACTIVE_OFFER_TABLES}
+     FROM offers offer JOIN places place ON ${ACTIVE_AT_PLACE_CONDITION}
      WHERE offer.place_id = $placeId ${cursor ? 'AND (offer.valid_to, offer.id) > ($validTo, $id)' : ''}
      ORDER BY offer.valid_to, offer.id
      LIMIT ${PAGE_SIZE + 1}`,

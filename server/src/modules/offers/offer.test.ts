@@ -56,6 +56,15 @@ describe('GET /offers', () => {
     expect(getIds((await getPage('/offers', { category: 'gym' })).items)).toEqual([offer.id]);
   });
 
+  it("follows a change of the place's category", async () => {
+    const place = await createTestPlace(server, { category: 'cafe' });
+    const offer = await createTestOffer(server, { placeId: place.id });
+
+    await place.update({ category: 'gym' });
+
+    expect(getIds((await getPage('/offers', { category: 'gym' })).items)).toEqual([offer.id]);
+  });
+
   it('omits the offers of a hidden place', async () => {
     await createOfferAt({ status: 'hidden' });
 

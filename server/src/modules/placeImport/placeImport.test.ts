@@ -29,6 +29,11 @@ describe('importPlaces', () => {
     ]);
   });
 
+  it('truncates an address to 120 characters', async () => {
+    await importElements(buildCafeNode({ 'addr:full': '𠮷'.repeat(121) }));
+    expect(await listPlaces()).toMatchObject([{ address: '𠮷'.repeat(120) }]);
+  });
+
   it('puts the house number first where the country does', async () => {
     await createTestCity(server, { countryCode: 'GB' });
     await importElements(buildCafeNode({ 'addr:street': 'High Street', 'addr:housenumber': '9' }));

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { coordinatesSchema, createTextSchema, idSchema } from '../../lib/schemas.ts';
 import { LIMITS } from '../rules/rules.constants.ts';
 
-const MAX_STORED_TEXT_LENGTH = 255;
+export const MAX_STORED_NAME_LENGTH = 255;
+/** Keeps a member's 20 plans, which are not paged, within one list response. */
+export const MAX_ADDRESS_LENGTH = 120;
 
 export const placeCategorySchema = z
   .enum(['cafe', 'park', 'restaurant', 'gym', 'beach', 'running_route', 'activity', 'concert', 'community'])
@@ -32,9 +34,9 @@ export function createPlaceNameSchema(max: number = LIMITS.placeNameMaxLength) {
 /** What a moderator enters. The name can be as long as an imported one. */
 export const placeFieldsSchema = z
   .object({
-    name: createPlaceNameSchema(MAX_STORED_TEXT_LENGTH),
+    name: createPlaceNameSchema(MAX_STORED_NAME_LENGTH),
     category: placeCategorySchema,
-    address: createTextSchema({ min: 0, max: MAX_STORED_TEXT_LENGTH }),
+    address: createTextSchema({ min: 0, max: MAX_ADDRESS_LENGTH }),
     ...coordinatesSchema.shape,
   })
   .meta({ id: 'PlaceFields' });

@@ -14,7 +14,7 @@ import {
   type GoingQuery,
   type PartnerQuery,
 } from './going.schemas.ts';
-import { buildGoingBindings, buildGoingSource } from './goingSource.ts';
+import { buildActivePlansSubquery, buildGoingBindings, buildGoingSource } from './goingSource.ts';
 import { dayPeriodSchema } from './plan.schemas.ts';
 
 /** Keeps the cost of the partner list flat, however many plans the area has. */
@@ -37,8 +37,8 @@ function buildDescribedPlanQuery(placeIdQuery: string, filters: GoingFilters): s
   return `
     SELECT plan.profile_id, plan.place_id, plan.date, plan.day_period, plan.activity_type,
       coalesce((
-        SELECT CASE WHEN own.day_period = plan.day_period THEN 'same_period' ELSE 'same_day' END FROM place_plans own
-        WHERE own.profile_id = viewer.id AND own.place_id = plan.place_id AND own.date = plan.date AND own.expires_at > $now
+        SELECT CASE WHEN own.day_period = plan.day_period THEN 'same_period' ELSE 'same_day' END FROM own_plan own
+        WHERE own.place_id = plan.place_id AND own.date = plan.date
       ), 'none') AS overlap,
       ARRAY(SELECT code FROM unnest(member.interests) code WHERE code = ANY (viewer.interests)) AS shared_interests,
       (SELECT kind FROM likes WHERE from_id = viewer.id AND to_id = member.id) AS like_kind
@@ -48,8 +48,9 @@ function buildDescribedPlanQuery(placeIdQuery: string, filters: GoingFilters): s
 
 /** One row a member, for their plan with the lowest sort key. The key holds nothing that the viewer cannot see. */
 function selectGoingRows(context: Context, viewerId: string, query: GoingQuery, scope: GoingScope) {
-  return context.database.selectRows<GoingRow>(
-    `WITH described_plan AS MATERIALIZED (${buildDescribedPlanQuery(scope.placeIdQuery, query)}),
+  return context.database.selectPreparedRows<GoingRow>(
+    `WITH own_plan AS MATERIALIZED ${buildActivePlansSubquery('$viewerId')},
+     described_plan AS MATERIALIZED (${buildDescribedPlanQuery(scope.placeIdQuery, query)}),
      best_plan AS (
        SELECT DISTINCT ON (profile_id) *, ARRAY[
          (like_kind IS NOT DISTINCT FROM 'pass')::integer,
@@ -102,8 +103,7 @@ export function selectPartnerRows(context: Context, viewerId: string, query: Par
     placeIdQuery: `
       (${plannedPlaceIds} ORDER BY point(lng, lat) <-> point($lng, $lat) LIMIT ${PARTNER_PLACE_COUNT})
       UNION ALL
-      SELECT own_place.place_id FROM place_plans own, LATERAL (${plannedPlaceIds} AND place_id = own.place_id LIMIT 1) own_place
-      WHERE own.profile_id = $viewerId AND own.expires_at > $now`,
+      SELECT own_place.place_id FROM own_plan own, LATERAL (${plannedPlaceIds} AND place_id = own.place_id LIMIT 1) own_place`,
     bindings: { ...buildAreaBindings(query), ...getBoundingBoxCenter(query.bbox) },
     ranksSharedInterests: true,
   });
@@ -118,7 +118,7 @@ export async function selectGoingCounts(
   const periodCounts = dayPeriodSchema.options.map(
     (period) => `'${period}', count(*) FILTER (WHERE day_period = '${period}')`,
   );
-  const days = await context.database.selectRows<GoingCounts['goingDays'][number] & { memberCount: number }>(
+  const days = await context.database.selectPreparedRows<GoingCounts['goingDays'][number] & { memberCount: number }>(
     `WITH going AS (
        SELECT plan.profile_id, plan.date, plan.day_period FROM ${buildGoingSource(filters)} WHERE plan.place_id = $placeId
      )

@@ -1,5 +1,6 @@
 import type { Context } from '../../context.ts';
-import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
+import { getBoundedPageSize } from '../../http/boundedPage.ts';
+import { buildPage, PAGE_SIZE, type Page } from '../../http/pagination.ts';
 import { getRoundedDistanceKm } from '../../lib/geo.ts';
 import { getPublishedPlace } from '../places/place.service.ts';
 import { serializeProfileSummary } from '../profiles/profile.serializer.ts';
@@ -7,8 +8,11 @@ import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
 import { selectPartnerRows, selectPlaceGoingRows, type GoingRow } from './going.queries.ts';
 import type { GoingMember, GoingQuery, Partner, PartnerQuery } from './going.schemas.ts';
 
-function buildGoingPage(rows: GoingRow[]): Page<GoingRow> {
-  return buildPage(rows, ({ sortKey, profile }) => ({ sortKey, id: profile.id }));
+function buildGoingPage<Item>(rows: GoingRow[], serializeRow: (row: GoingRow) => Item): Page<Item> {
+  const items = rows.map(serializeRow);
+  const pageSize = getBoundedPageSize(items, PAGE_SIZE);
+  const { nextCursor } = buildPage(rows, ({ sortKey, profile }) => ({ sortKey, id: profile.id }), pageSize);
+  return { items: items.slice(0, pageSize), nextCursor };
 }
 
 function serializeGoingMember(context: Context, row: GoingRow): GoingMember {
@@ -25,13 +29,13 @@ export async function listGoingMembers(
 ): Promise<Page<GoingMember>> {
   const place = await getPublishedPlace(placeId);
   const rows = await selectPlaceGoingRows(context, viewer.id, place.id, query);
-  return mapPage(buildGoingPage(rows), (row) => serializeGoingMember(context, row));
+  return buildGoingPage(rows, (row) => serializeGoingMember(context, row));
 }
 
 export async function listPartners(context: Context, viewer: Viewer, query: PartnerQuery): Promise<Page<Partner>> {
   const origin = getViewerOrigin(viewer, query);
   const rows = await selectPartnerRows(context, viewer.id, query);
-  return mapPage(buildGoingPage(rows), (row) => ({
+  return buildGoingPage(rows, (row) => ({
     ...serializeGoingMember(context, row),
     place: row.place,
     distanceKm: getRoundedDistanceKm(origin, row.place),

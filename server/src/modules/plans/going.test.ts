@@ -133,6 +133,17 @@ describe('GET /partners', () => {
     expect((await getPartnerPage()).items).toMatchObject([{ place: { id: place.id }, distanceKm: 0.5 }]);
   });
 
+  it('ends a page early when its texts are long, and continues from there', async () => {
+    await place.update({ name: '𠮷'.repeat(255), address: '𠮷'.repeat(120) });
+    await repeatConcurrently(20, () => createGoingMember({ firstName: '𠮷'.repeat(30) }));
+
+    const firstPage = await getPartnerPage();
+    const secondPage = await getPartnerPage({ cursor: firstPage.nextCursor });
+
+    expect(Buffer.byteLength(JSON.stringify(firstPage))).toBeLessThan(40_000);
+    expect([...firstPage.items, ...secondPage.items]).toHaveLength(20);
+  });
+
   it('sorts by overlap, then by shared interests', async () => {
     await createTestPlan(server, { member: viewer, place, date: '2027-01-20' });
     await createGoingMember({ firstName: 'Zara', interests: ['coffee'] });

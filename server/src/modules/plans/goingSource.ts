@@ -20,6 +20,14 @@ export function buildGoingSource({ date, dayPeriod, intent, activityType }: Goin
   )`;
 }
 
+/**
+ * SQL for the active plans of the member whose id is the SQL expression `profileId`. OFFSET 0 keeps PostgreSQL from finding
+ * them by place: a member has few plans, but a place can have thousands. The statement must bind `$now`.
+ */
+export function buildActivePlansSubquery(profileId: string): string {
+  return `(SELECT place_id, date, day_period FROM place_plans WHERE profile_id = ${profileId} AND expires_at > $now OFFSET 0)`;
+}
+
 export function buildGoingBindings({ clock }: Context, viewerId: string, filters: GoingFilters) {
   const { date, dayPeriod, intent, activityType } = filters;
   return { now: clock.now(), viewerId, date, dayPeriod, intent, activityType };

@@ -39,7 +39,7 @@ const SHARED_EVENT_CONDITION = `EXISTS (
 
 /** Returns nothing unless the viewer has a context with the member, or is the member. */
 export async function selectProfileCard({ database, clock }: Context, viewerId: string, profileId: string) {
-  const [row] = await database.selectRows<ProfileCardRow>(
+  const [row] = await database.selectPreparedRows<ProfileCardRow>(
     `SELECT ${buildProfileSummaryJson('member')} AS summary, member.gender, member.bio, member.photos, member.interests,
        viewer.intent AS "viewerIntent", viewer.interests AS "viewerInterests",
        discovery.is_discoverable AS "isDiscoverable",

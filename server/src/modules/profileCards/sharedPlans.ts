@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateSchema } from '../../lib/schemas.ts';
 import { placeSummarySchema } from '../places/place.schemas.ts';
 import { buildPlaceSummaryJson } from '../places/place.serializer.ts';
+import { buildActivePlansSubquery } from '../plans/goingSource.ts';
 import { dayPeriodSchema } from '../plans/plan.schemas.ts';
 import { buildDiscoveryCondition } from '../profiles/visibility.ts';
 
@@ -20,13 +21,11 @@ export function buildSharedPlansJson(viewer: string, member: string): string {
       'place', ${buildPlaceSummaryJson('place')}, 'date', plan.date, 'dayPeriod', plan.day_period,
       'isSameDay', bool_or(own_plan.date = plan.date)
     )
-    FROM place_plans plan
-    JOIN place_plans own_plan ON own_plan.place_id = plan.place_id
+    FROM ${buildActivePlansSubquery(`${member}.id`)} plan
+    JOIN ${buildActivePlansSubquery(`${viewer}.id`)} own_plan ON own_plan.place_id = plan.place_id
     JOIN places place ON place.id = plan.place_id AND place.status = 'published'
-    WHERE plan.profile_id = ${member}.id AND plan.expires_at > $now
-      AND own_plan.profile_id = ${viewer}.id AND own_plan.expires_at > $now
-      AND ${buildDiscoveryCondition(viewer, member)}
-    GROUP BY plan.id, place.id
+    WHERE ${buildDiscoveryCondition(viewer, member)}
+    GROUP BY place.id, plan.date, plan.day_period
     ORDER BY bool_or(own_plan.date = plan.date) DESC, plan.date, place.name
   ))`;
 }

@@ -8,7 +8,7 @@ import type { LedgerEntry } from './wallet.schemas.ts';
 type LedgerRow = Omit<LedgerEntry, 'createdAt'> & { createdAt: Date };
 
 export function selectLedgerEntries({ database }: Context, viewerId: string, cursor: TimeCursor) {
-  return database.selectRows<LedgerRow>(
+  return database.selectPreparedRows<LedgerRow>(
     `SELECT entry.id, entry.amount, entry.reason, entry.created_at AS "createdAt",
        (SELECT place.name FROM meetups meetup JOIN places place ON place.id = meetup.place_id
         WHERE entry.reason = 'checkin' AND meetup.id = entry.ref_id) AS "placeName",
