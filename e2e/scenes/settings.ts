@@ -1,3 +1,4 @@
+import { getProfile } from '../../server/src/modules/profiles/profile.service.ts';
 import type { Scene } from '../harness/scene.ts';
 
 export const scenes: Scene[] = [
@@ -5,8 +6,16 @@ export const scenes: Scene[] = [
     name: 'profile',
     path: '/profile',
     loadsData: true,
-    hasEmptyState: true,
     ready: (page) => page.getByRole('button', { name: 'Edit profile' }),
+  },
+  {
+    name: 'profile-without-photos',
+    path: '/profile',
+    async setUp({ demo }) {
+      const profile = await getProfile(demo.members.sofia.id);
+      await profile.update({ photos: [] });
+    },
+    ready: (page) => page.getByText('Add a new photo'),
   },
   {
     name: 'appearance',
@@ -29,6 +38,15 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Save' }).click();
     },
     ready: (page) => page.getByText('Switch to friends only?'),
+  },
+  {
+    name: 'discard-confirmation',
+    path: '/settings/profile',
+    async steps(page) {
+      await page.getByLabel('First name').fill('Sofi');
+      await page.getByRole('button', { name: 'Back' }).click();
+    },
+    ready: (page) => page.getByText('Discard your changes?'),
   },
   { name: 'home-city', path: '/settings/home-city', ready: (page) => page.getByText('Uusimaa') },
   {

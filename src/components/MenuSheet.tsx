@@ -1,6 +1,6 @@
 import type { IconName } from '@/design/icons';
 import { Column } from './layout';
-import { SettingsRow } from './SettingsRow';
+import { ActionRow } from './SettingsRow';
 import { Sheet, type SheetProps } from './Sheet';
 
 export interface MenuItem {
@@ -17,7 +17,7 @@ export function MenuSheet({ items, ...sheet }: SheetProps & { items: MenuItem[] 
     <Sheet {...sheet}>
       <Column>
         {items.map(({ onPress, ...item }) => (
-          <SettingsRow
+          <ActionRow
             key={item.label}
             {...item}
             onPress={() => {

@@ -44,11 +44,20 @@ export function SettingsRow({ value, onPress, ...content }: RowContentProps & { 
   return (
     <Touchable onPress={() => onPress()}>
       <RowContent {...content}>
-        <Text variant="small" color="textSecondary" numberOfLines={1} style={styles.value}>
+        <Text variant="small" color="textSecondary" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
         <Chevron />
       </RowContent>
+    </Touchable>
+  );
+}
+
+/** A row that acts at once, so it has no chevron. */
+export function ActionRow({ onPress, ...content }: RowContentProps & { onPress: () => void }) {
+  return (
+    <Touchable onPress={() => onPress()}>
+      <RowContent {...content} />
     </Touchable>
   );
 }
@@ -83,7 +92,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   body: { minHeight: sizes.settingsRow, paddingVertical: spacing.xs, borderBottomWidth: 1, borderColor: colors.border },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   track: { width: 50, padding: 2, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
   activeTrack: { backgroundColor: colors.brand },
   thumb: { width: 26, height: 26, borderRadius: radii.pill, backgroundColor: colors.textOnFill },

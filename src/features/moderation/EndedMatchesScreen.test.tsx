@@ -11,6 +11,7 @@ const MATCH: EndedMatch = {
   place: buildPlaceSummary({ name: 'Café Aalto' }),
   createdAt: '2027-01-02T10:00:00Z',
   endedAt: '2027-01-06T10:00:00Z',
+  isBlocked: false,
 };
 const TARGET = { targetType: 'match', targetId: 'match-1' };
 
@@ -30,7 +31,7 @@ it("reports by the match's id", async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Report Match at Café Aalto' }));
 
-  expect(onNavigate).toHaveBeenCalledWith('Report', TARGET);
+  expect(onNavigate).toHaveBeenCalledWith('Report', { ...TARGET, isBlocked: false });
 });
 
 it("blocks by the match's id", async () => {
@@ -42,4 +43,10 @@ it("blocks by the match's id", async () => {
 
   await screen.findByText('You blocked this person');
   expect(requests).toMatchObject([{ body: TARGET }]);
+});
+
+it('marks a match whose partner is already blocked', async () => {
+  await renderMatches([{ ...MATCH, isBlocked: true }]);
+
+  expect(await screen.findByRole('button', { name: 'Blocked Match at Café Aalto' })).toBeDisabled();
 });

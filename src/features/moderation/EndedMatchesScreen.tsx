@@ -22,7 +22,8 @@ const CARD_HEIGHT = 132;
 
 function EndedMatchCard({ match, onBlock }: { match: EndedMatch; onBlock: (target: BlockTarget) => void }) {
   const navigation = useNavigation();
-  const { place, createdAt, endedAt } = match;
+  const { place, createdAt, endedAt, isBlocked } = match;
+  const blockLabel = isBlocked ? 'Blocked' : 'Block';
   const target = { targetType: 'match', targetId: match.id } as const;
   const title = place ? `Match at ${place.name}` : 'Past match';
   return (
@@ -39,15 +40,16 @@ function EndedMatchCard({ match, onBlock }: { match: EndedMatch; onBlock: (targe
           icon="flag-outline"
           label="Report"
           accessibilityLabel={`Report ${title}`}
-          onPress={() => navigation.navigate('Report', target)}
+          onPress={() => navigation.navigate('Report', { ...target, isBlocked })}
           style={styles.action}
         />
         <Button
           isCompact
           variant="secondary"
           icon="ban-outline"
-          label="Block"
-          accessibilityLabel={`Block ${title}`}
+          label={blockLabel}
+          accessibilityLabel={`${blockLabel} ${title}`}
+          isDisabled={isBlocked}
           onPress={() => onBlock(target)}
           style={styles.action}
         />

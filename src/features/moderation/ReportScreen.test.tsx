@@ -112,3 +112,12 @@ it.each<{ params: ReportParams; label: string; body: object }>([
   await screen.findByText(/^You blocked/);
   expect(blockRequests).toMatchObject([{ body }]);
 });
+
+it('does not offer to block a member who is already blocked', async () => {
+  const { sendReport } = await renderReport({ params: { targetType: 'match', targetId: 'match-1', isBlocked: true } });
+
+  await sendReport();
+
+  await screen.findByText('Thanks for telling us');
+  expect(screen.queryByRole('button', { name: /^Block/ })).not.toBeOnTheScreen();
+});

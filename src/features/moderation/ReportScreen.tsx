@@ -7,14 +7,19 @@ import { ReportForm } from './ReportForm';
 import { ReportSent } from './ReportSent';
 import { useReportForm, type ReportTarget } from './useReportForm';
 
-/** `person` is the profile's owner, the event's host or the message's sender. */
-type ReportParams = ReportTarget & { person?: Pick<ProfileSummary, 'id' | 'firstName'> };
+type ReportParams = ReportTarget & {
+  /** The profile's owner, the event's host or the message's sender. */
+  person?: Pick<ProfileSummary, 'id' | 'firstName'>;
+  /** Omits the offer to block. */
+  isBlocked?: boolean;
+};
 
 function getTitle({ targetType, person }: ReportParams): string {
   return targetType === 'profile' && person ? `Report ${person.firstName}` : `Report this ${targetType}`;
 }
 
-function getBlockTarget({ targetType, targetId, person }: ReportParams): BlockTarget | undefined {
+function getBlockTarget({ targetType, targetId, person, isBlocked }: ReportParams): BlockTarget | undefined {
+  if (isBlocked) return undefined;
   if (targetType === 'match') return { targetType, targetId };
   return person && { targetType: 'profile', targetId: person.id, firstName: person.firstName };
 }

@@ -84,6 +84,16 @@ describe('photos', () => {
     expect(services.photoLibrary.pickPhotos).toHaveBeenCalledWith(3);
   });
 
+  it('saves a new photo for a member without photos', async () => {
+    mockApi('uploadImage', buildPhoto('new-photo'));
+    const { user } = await renderScreen(EditProfileScreen, { profile: { photo: null, photos: [] } });
+
+    await user.press(getButton('Add photo 1'));
+    await screen.findByRole('button', { name: 'Edit photo 1' });
+
+    expect(await saveProfile(user)).toMatchObject({ photos: ['new-photo'] });
+  });
+
   it('refuses to save during an upload', async () => {
     mockApi('uploadImage', createPendingResponse);
     const { user } = await renderScreen(EditProfileScreen);

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { sizes } from '@/design/tokens';
 import { formatNameAndAge } from '@/features/profiles/profileLabels';
@@ -12,6 +13,7 @@ import { ProfileTags } from '@/features/profiles/ProfileTags';
 
 export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
   const navigation = useNavigation();
+  const openEditor = () => navigation.navigate('EditProfile');
   return (
     <Card>
       <Row gap="md">
@@ -21,6 +23,16 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
           <ProfileTags profile={profile} />
         </Column>
       </Row>
+      {/* Only a moderator can remove the last photo. */}
+      {profile.photos.length === 0 && (
+        <Notice
+          icon="camera"
+          tone="accent"
+          title="Add a new photo"
+          subtitle="A moderator removed your last one."
+          onPress={openEditor}
+        />
+      )}
       <Row gap="xs" align="stretch">
         <Button
           label="Preview"
@@ -28,12 +40,7 @@ export function OwnProfileCard({ profile }: { profile: OwnProfile }) {
           onPress={() => navigation.navigate('ProfilePreview')}
           style={styles.button}
         />
-        <Button
-          label="Edit profile"
-          variant="soft"
-          onPress={() => navigation.navigate('EditProfile')}
-          style={styles.button}
-        />
+        <Button label="Edit profile" variant="soft" onPress={openEditor} style={styles.button} />
       </Row>
     </Card>
   );

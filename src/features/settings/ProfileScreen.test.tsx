@@ -66,3 +66,11 @@ it('keeps the selected appearance after a restart', async () => {
 
   expect(screen.getByRole('button', { name: 'Appearance' })).toHaveTextContent(/Dark/);
 });
+
+it('leads a member without photos to the editor', async () => {
+  const { user, onNavigate } = await renderScreen(ProfileScreen, { profile: { photo: null, photos: [] } });
+
+  await user.press(screen.getByRole('button', { name: /Add a new photo/ }));
+
+  expect(onNavigate).toHaveBeenCalledWith('EditProfile');
+});

@@ -1,26 +1,23 @@
 import { useController } from 'react-hook-form';
-import { Chip } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { Field } from '@/components/form/Field';
-import { Row } from '@/components/layout';
 import { GENDER_LABELS } from '@/features/profiles/profileLabels';
 import { GENDERS } from '../genders';
 import type { ProfileFormValues } from '../profileSchema';
+
+const GENDER_OPTIONS = GENDERS.map((gender) => ({ value: gender, label: GENDER_LABELS[gender] }));
 
 export function GenderField() {
   const { field, fieldState } = useController<ProfileFormValues, 'gender'>({ name: 'gender' });
   return (
     <Field label="Gender" error={fieldState.error?.message}>
-      <Row role="radiogroup" aria-label="Gender" gap="xs" isWrapping>
-        {GENDERS.map((gender) => (
-          <Chip
-            key={gender}
-            role="radio"
-            label={GENDER_LABELS[gender]}
-            isSelected={gender === field.value}
-            onPress={() => field.onChange(gender)}
-          />
-        ))}
-      </Row>
+      <ChipRadioGroup
+        isWrapping
+        label="Gender"
+        options={GENDER_OPTIONS}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }
