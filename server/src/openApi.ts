@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { commonErrors } from './http/errors.ts';
 import type { Route } from './http/route.ts';
 import { errorCodes, routes, serverEvents, socketHandlers } from './modules/index.ts';
+import { SESSION_COOKIE_NAME } from './modules/staff/sessionCookie.ts';
 
 const apiErrorSchema = z
   .object({
@@ -58,7 +59,11 @@ function buildSocketSchemas() {
 export function buildOpenApiDocument() {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearerToken', { type: 'http', scheme: 'bearer' });
-  registry.registerComponent('securitySchemes', 'staffCookie', { type: 'apiKey', in: 'cookie', name: 'staff_session' });
+  registry.registerComponent('securitySchemes', 'staffCookie', {
+    type: 'apiKey',
+    in: 'cookie',
+    name: SESSION_COOKIE_NAME,
+  });
   for (const route of routes) registry.registerPath(describeRoute(route));
 
   return new OpenApiGeneratorV31([...registry.definitions, ...buildSocketSchemas()]).generateDocument({

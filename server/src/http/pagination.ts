@@ -31,6 +31,11 @@ export const timeCursorSchema = createCursorSchema(z.object({ time: timestampSch
 export const timeCursorQuerySchema = z.object({ cursor: timeCursorSchema });
 export type TimeCursor = z.output<typeof timeCursorSchema>;
 
+/** The sort key of a list that is ordered by creation time. */
+export function getCreationSortKey({ createdAt, id }: { createdAt: string | Date; id: string }) {
+  return { time: createdAt, id };
+}
+
 /** Builds a page from `rows`, which were selected with a limit of `pageSize + 1`. */
 export function buildPage<Row>(rows: Row[], getSortKey: (row: Row) => unknown, pageSize = PAGE_SIZE): Page<Row> {
   const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;

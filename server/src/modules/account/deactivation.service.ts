@@ -1,8 +1,8 @@
 import type { Context } from '../../context.ts';
 import { revokeAccountSessions } from '../auth/session.service.ts';
-import { visibilityUpdateEvent } from '../blocks/block.events.ts';
 import { withdrawFromAllEvents } from '../events/eventSafety.service.ts';
 import { cancelMemberMeetupsAndProposals } from '../matches/matchEnding.service.ts';
+import { visibilityUpdateEvent } from '../profiles/profile.events.ts';
 import type { Profile } from '../profiles/profile.model.ts';
 import { selectRelatedMemberIds } from './deactivation.queries.ts';
 

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
-import { buildPage, type Page } from '../../http/pagination.ts';
+import { buildPage, getCreationSortKey, type Page } from '../../http/pagination.ts';
 import { createNameMatcher } from '../geocode/nameMatcher.ts';
 import { selectMember, selectMembers } from './member.queries.ts';
 import type { MemberDetail, MemberQuery, MemberSummary } from './member.schemas.ts';
@@ -11,7 +11,7 @@ export async function searchMembers(context: Context, query: MemberQuery): Promi
   const matcher = query.q ? await createNameMatcher(context.database, query.q) : undefined;
   const rows = await selectMembers(context, query, matcher);
   const members = rows.map(({ member }) => serializeMemberSummary(context, member));
-  return buildPage(members, ({ createdAt, id }) => ({ time: createdAt, id }));
+  return buildPage(members, getCreationSortKey);
 }
 
 export async function getMember(context: Context, profileId: string): Promise<MemberDetail> {

@@ -5,7 +5,7 @@ import { approveSuggestion, rejectSuggestion } from '../suggestions/suggestion.s
 
 export function approvePlaceSuggestion(context: Context, staffId: string, suggestionId: string, fields: PlaceFields) {
   return context.database.runInTransaction(async () => {
-    const { placeId } = await approveSuggestion(context, suggestionId, fields);
+    const placeId = await approveSuggestion(context, suggestionId, fields);
     await recordAction(context, staffId, 'approve_suggestion', { placeId });
   });
 }

@@ -1,14 +1,14 @@
 import { v7 as generateUuidV7 } from 'uuid';
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
-import { buildPage, type Page, type TimeCursor } from '../../http/pagination.ts';
+import { buildPage, getCreationSortKey, type Page, type TimeCursor } from '../../http/pagination.ts';
 import { applyBlockToEvents } from '../events/eventSafety.service.ts';
 import { getMatchPartnerId } from '../matches/match.service.ts';
 import { endMatch } from '../matches/matchEnding.service.ts';
 import { selectProfileCard } from '../profileCards/profileCard.queries.ts';
+import { visibilityUpdateEvent } from '../profiles/profile.events.ts';
 import type { Profile } from '../profiles/profile.model.ts';
 import { getProfile, lockMailbox, lockProfiles } from '../profiles/profile.service.ts';
-import { visibilityUpdateEvent } from './block.events.ts';
 import { Block } from './block.model.ts';
 import { isVisibleAsAuthor, selectBlocks } from './block.queries.ts';
 import type { BlockCreation, BlockEntry } from './block.schemas.ts';
@@ -18,7 +18,7 @@ import { copyBlocks } from './blockInheritance.service.ts';
 export async function listBlocks(context: Context, blockerId: string, cursor: TimeCursor): Promise<Page<BlockEntry>> {
   const rows = await selectBlocks(context, blockerId, cursor);
   const blocks = rows.map((row) => serializeBlock(context, row));
-  return buildPage(blocks, ({ createdAt, id }) => ({ time: createdAt, id }));
+  return buildPage(blocks, getCreationSortKey);
 }
 
 /**

@@ -1,10 +1,5 @@
 import type { Module } from '../module.ts';
-import { visibilityUpdateEvent } from './block.events.ts';
 import { blockModel } from './block.model.ts';
 import { blockRoutes } from './block.routes.ts';
 
-export const blocksModule: Module = {
-  models: [blockModel],
-  routes: blockRoutes,
-  serverEvents: [visibilityUpdateEvent],
-};
+export const blocksModule: Module = { models: [blockModel], routes: blockRoutes };

@@ -32,7 +32,7 @@ export async function listMessages(
 }
 
 /** Throws `not_found` unless the message is in the viewer's history. */
-export async function getMessage(context: Context, viewerId: string, messageId: string): Promise<ChatMessage> {
+async function getMessage(context: Context, viewerId: string, messageId: string): Promise<ChatMessage> {
   const row = await selectMessage(context, viewerId, messageId);
   if (!row) throw createNotFoundError('message');
   return serializeMessage(context, row, viewerId);

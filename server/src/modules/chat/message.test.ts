@@ -7,9 +7,7 @@ import { createTestProfile } from '../../../test/factories/profiles.ts';
 import { repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
-import { Profile } from '../profiles/profile.model.ts';
-import { getMessage } from './message.service.ts';
-import { removeMessage, replaceMessagesWithDeletedUserMarker } from './messageRemoval.service.ts';
+import { removeMessage } from './messageRemoval.service.ts';
 
 const server = setUpTestServer();
 
@@ -159,15 +157,6 @@ describe('GET /threads/:id/messages', () => {
   });
 });
 
-describe('getMessage', () => {
-  it('throws not_found for a non-member', async () => {
-    const { id } = await createTestMessage(server, await createChat());
-    const { sender: outsider } = await createChat();
-
-    await expect(getMessage(server.context, outsider.id, id)).rejects.toMatchObject({ code: 'not_found' });
-  });
-});
-
 describe('message removal', () => {
   it('replaces only the moderated message with a marker', async () => {
     const chat = await createChat();
@@ -185,9 +174,8 @@ describe('message removal', () => {
   it("leaves a deleted member's chat read-only, with markers and no identity", async () => {
     const chat = await createChat();
     await createTestMessage(server, chat);
-    await Profile.update({ deletedAt: server.clock.now() }, { where: { id: chat.sender.id } });
 
-    await replaceMessagesWithDeletedUserMarker(server.context, chat.sender.id);
+    await server.request(chat.sender).delete('/me');
 
     expect((await server.request(chat.recipient).get(`/threads/${chat.threadId}`)).body).toMatchObject({
       partner: null,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const CREDIT_REASONS = ['signup', 'referral', 'checkin', 'activity'] as const;
-export const DEBIT_REASONS = ['unlock_chat', 'join_event', 'create_event'] as const;
+const CREDIT_REASONS = ['signup', 'referral', 'checkin', 'activity'] as const;
+const DEBIT_REASONS = ['unlock_chat', 'join_event', 'create_event'] as const;
 
 export const ledgerReasonSchema = z.enum([...CREDIT_REASONS, ...DEBIT_REASONS, 'refund']).meta({ id: 'LedgerReason' });
 

@@ -17,8 +17,9 @@ import { getEndedRefusal, getJoinRefusal, isParticipant } from './eventPolicy.ts
 import { assertHost, assertNoRefusal } from './eventValidation.ts';
 
 function assertNotHost(event: EventFields, profileId: string): void {
-  if (profileId === event.hostId)
+  if (profileId === event.hostId) {
     throw commonErrors.create('forbidden', "the host's attendance ends only by cancellation");
+  }
 }
 
 /** Charges the viewer and adds them to the group chat. A retry by an attendee does nothing. */

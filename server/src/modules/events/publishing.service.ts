@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import { createThread } from '../chat/thread.service.ts';
 import { debitCoins } from '../coins/coin.service.ts';
-import { createEventMeetup } from '../meetups/eventMeetup.service.ts';
+import { createMeetup } from '../meetups/meetup.service.ts';
 import { getPublishedPlace } from '../places/place.service.ts';
 import { assertIntentAllowed, getAge } from '../profiles/age.ts';
 import { lockActiveProfile } from '../profiles/profile.service.ts';
@@ -44,7 +44,7 @@ export function publishEvent(context: Context, caller: HostCaller, creation: Eve
     const { placeId, startsAt, bill, createdAt } = await insertEvent(context, caller, creation);
     await debitCoins(context, { profileId: hostId, reason: 'create_event', refId: eventId, eventId });
     await EventAttendee.create({ eventId, profileId: hostId, status: 'joined', joinedAt: createdAt });
-    await createEventMeetup(context, { eventId, placeId, organizerId: hostId, startsAt, bill });
+    await createMeetup(context, { eventId, placeId, organizerId: hostId, startsAt, bill });
     await createThread(context, { id: eventId, kind: 'event', memberIds: [hostId] });
     await emitEventUpdate(context, eventId);
   });

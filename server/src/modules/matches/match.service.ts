@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { buildBoundedPage } from '../../http/boundedPage.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import type { Page, TimeCursor } from '../../http/pagination.ts';
+import { getCreationSortKey } from '../../http/pagination.ts';
 import { chatUnlockedEvent } from '../chat/chat.events.ts';
 import { createSystemMessage } from '../chat/message.service.ts';
 import { createThread } from '../chat/thread.service.ts';
@@ -25,7 +26,7 @@ interface MatchActivation extends Pick<Match, 'intent' | 'placeId'> {
 export async function listMatches(context: Context, viewerId: string, cursor: TimeCursor): Promise<Page<MatchSummary>> {
   const rows = await selectMatches(context, viewerId, cursor);
   const matches = rows.map((row) => serializeMatch(context, row));
-  return buildBoundedPage(matches, ({ createdAt, id }) => ({ time: createdAt, id }));
+  return buildBoundedPage(matches, getCreationSortKey);
 }
 
 /** Throws `not_found` unless the match is the viewer's, is active, and its other member is visible. */

@@ -1,13 +1,13 @@
 import type { Context } from '../../context.ts';
 import { buildBoundedPage } from '../../http/boundedPage.ts';
 import type { Page, TimeCursor } from '../../http/pagination.ts';
-import { visibilityUpdateEvent } from '../blocks/block.events.ts';
 import { chatLockedEvent } from '../chat/chat.events.ts';
 import { removeThreadMember } from '../chat/thread.service.ts';
 import { revokeInvitations } from '../events/invitation.service.ts';
 import { retractLikes } from '../likes/like.service.ts';
 import { cancelScheduledMeetups } from '../meetups/matchMeetup.service.ts';
 import { deletePairNotifications } from '../notifications/notification.service.ts';
+import { visibilityUpdateEvent } from '../profiles/profile.events.ts';
 import { lockProfiles } from '../profiles/profile.service.ts';
 import { withdrawPendingProposals } from '../proposals/proposalClosing.service.ts';
 import { selectEndedMatches } from './match.queries.ts';

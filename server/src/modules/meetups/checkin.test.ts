@@ -120,6 +120,14 @@ describe("an event's check-in", () => {
     expect(statuses).toEqual(['scheduled', 'completed', 'completed']);
   });
 
+  it('rewards a check-in after the meetup has completed', async () => {
+    const { members, meetup } = await createStartedEvent();
+
+    for (const member of members) await sendCheckin(member, meetup);
+
+    expect(await getBalance(members[2].id)).toBe(25);
+  });
+
   it('records the event in the ledger entry', async () => {
     const { event, meetup } = await createStartedEvent();
 

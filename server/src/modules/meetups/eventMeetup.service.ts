@@ -1,17 +1,10 @@
 import type { Context } from '../../context.ts';
 import type { Meetup } from './meetup.model.ts';
-import { createMeetup, emitMeetupUpdate, lockMeetup } from './meetup.service.ts';
+import { emitMeetupUpdate, lockMeetup } from './meetup.service.ts';
 
 /* The caller holds the event's row lock, and notifies the attendees. */
 
 type MeetupTerms = Pick<Meetup, 'placeId' | 'startsAt' | 'bill'>;
-
-export function createEventMeetup(
-  context: Context,
-  fields: MeetupTerms & { eventId: string; organizerId: string },
-): Promise<Meetup> {
-  return createMeetup(context, fields);
-}
 
 /** No check-in can commit until the caller's transaction ends. */
 export function lockEventMeetup(eventId: string): Promise<Meetup> {

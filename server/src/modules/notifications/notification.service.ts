@@ -3,6 +3,7 @@ import { Op } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { buildBoundedPage } from '../../http/boundedPage.ts';
 import type { Page, TimeCursor } from '../../http/pagination.ts';
+import { getCreationSortKey } from '../../http/pagination.ts';
 import { newNotificationEvent, notificationUpdateEvent } from './notification.events.ts';
 import { Notification } from './notification.model.ts';
 import { findEventTitle, selectNotifications, selectNotificationsToDeliver } from './notification.queries.ts';
@@ -64,7 +65,7 @@ export async function listNotifications(
 ): Promise<Page<MemberNotification>> {
   const rows = await selectNotifications(context, viewerId, cursor);
   const notifications = rows.map((row) => serializeNotification(context, row));
-  return buildBoundedPage(notifications, ({ createdAt, id }) => ({ time: createdAt, id }));
+  return buildBoundedPage(notifications, getCreationSortKey);
 }
 
 export async function markNotificationsRead(context: Context, recipientId: string, ids?: string[]): Promise<void> {

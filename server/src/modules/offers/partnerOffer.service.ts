@@ -2,6 +2,7 @@ import type { Context } from '../../context.ts';
 import { buildBoundedPage } from '../../http/boundedPage.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import type { TimeCursor } from '../../http/pagination.ts';
+import { getCreationSortKey } from '../../http/pagination.ts';
 import { getLocalDate } from '../../lib/dates.ts';
 import { recordAction } from '../staff/audit.service.ts';
 import { getAssignedPlace } from '../staff/staff.service.ts';
@@ -34,7 +35,7 @@ export async function listPartnerOffers(context: Context, staffId: string, place
   const { today } = await authorizePlace(context, staffId, placeId);
   const rows = await selectOfferHistory(context, placeId, cursor);
   const offers = rows.map((row) => serializePartnerOffer(row, today));
-  return buildBoundedPage(offers, ({ createdAt, id }) => ({ time: createdAt, id }));
+  return buildBoundedPage(offers, getCreationSortKey);
 }
 
 export function createOffer(context: Context, staffId: string, placeId: string, fields: OfferFields) {

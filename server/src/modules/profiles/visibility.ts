@@ -32,7 +32,7 @@ export function buildPreferenceCondition(owner: string, candidate: string, inten
 }
 
 /** Both are open to `intent`, and each fits the other's preferences for it. The statement must bind `$now`. */
-export function buildSharedIntentCondition(viewer: string, member: string, intent: string): string {
+function buildSharedIntentCondition(viewer: string, member: string, intent: string): string {
   return `(
     ${viewer}.intent IN (${intent}, 'both') AND ${member}.intent IN (${intent}, 'both')
     AND ${buildPreferenceCondition(viewer, member, intent)}

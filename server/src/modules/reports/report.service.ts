@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { getMatchPartnerId } from '../matches/match.service.ts';
@@ -54,4 +55,12 @@ export async function resolveReport(
   const where = { id: reportId, status: 'open' };
   const [updatedCount] = await Report.update({ status, resolvedAt: clock.now() }, { where });
   return updatedCount === 1;
+}
+
+/** Records an action against `reportedId`. Unlike `resolveReport`, this also overrides a dismissal. */
+export async function markReportActioned({ clock }: Context, reportId: string, reportedId: string): Promise<void> {
+  const report = await getReport(reportId);
+  if (report.reportedId !== reportedId) throw createNotFoundError('report');
+  const where = { id: reportId, status: { [Op.ne]: 'actioned' } };
+  await Report.update({ status: 'actioned', resolvedAt: clock.now() }, { where });
 }

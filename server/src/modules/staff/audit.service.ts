@@ -2,6 +2,7 @@ import type { CreationAttributes } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { buildBoundedPage } from '../../http/boundedPage.ts';
 import type { Page, TimeCursor } from '../../http/pagination.ts';
+import { getCreationSortKey } from '../../http/pagination.ts';
 import { selectAuditEntries } from './audit.queries.ts';
 import type { AuditAction, AuditLogEntry } from './audit.schemas.ts';
 import { AuditEntry } from './auditEntry.model.ts';
@@ -22,5 +23,5 @@ export async function recordAction(
 export async function listAuditEntries(context: Context, cursor: TimeCursor): Promise<Page<AuditLogEntry>> {
   const rows = await selectAuditEntries(context, cursor);
   const entries = rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
-  return buildBoundedPage(entries, ({ createdAt, id }) => ({ time: createdAt, id }));
+  return buildBoundedPage(entries, getCreationSortKey);
 }

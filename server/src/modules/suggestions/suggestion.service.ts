@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
-import { buildPage, PAGE_SIZE, type Page, type TimeCursor } from '../../http/pagination.ts';
+import { buildPage, getCreationSortKey, PAGE_SIZE, type Page, type TimeCursor } from '../../http/pagination.ts';
 import type { PlaceFields } from '../places/place.schemas.ts';
 import { createPlace } from '../places/place.service.ts';
 import { PlaceSuggestion } from './placeSuggestion.model.ts';
@@ -33,7 +33,7 @@ export async function listSuggestions(status: SuggestionStatus, cursor?: TimeCur
     order: ['createdAt', 'id'],
     limit: PAGE_SIZE + 1,
   });
-  return buildPage(suggestions.map(serializeSuggestion), ({ createdAt, id }) => ({ time: createdAt, id }));
+  return buildPage(suggestions.map(serializeSuggestion), getCreationSortKey);
 }
 
 async function lockPendingSuggestion(suggestionId: string): Promise<PlaceSuggestion> {
@@ -45,23 +45,19 @@ async function lockPendingSuggestion(suggestionId: string): Promise<PlaceSuggest
   return suggestion;
 }
 
-/** Publishes the suggested place, with the moderator's `corrections`. */
-export function approveSuggestion(
-  context: Context,
-  suggestionId: string,
-  corrections: Partial<PlaceFields> = {},
-): Promise<Suggestion> {
+/** Publishes a place with `fields`, the suggestion as the moderator corrected it, and returns the place's id. */
+export function approveSuggestion(context: Context, suggestionId: string, fields: PlaceFields): Promise<string> {
   return context.database.runInTransaction(async () => {
     const suggestion = await lockPendingSuggestion(suggestionId);
-    const { name, category, lat, lng } = suggestion;
-    const place = await createPlace(context, { name, category, lat, lng, address: '', ...corrections });
-    return serializeSuggestion(await suggestion.update({ status: 'approved', placeId: place.id }));
+    const { id: placeId } = await createPlace(context, fields);
+    await suggestion.update({ status: 'approved', placeId });
+    return placeId;
   });
 }
 
-export function rejectSuggestion({ database }: Context, suggestionId: string): Promise<Suggestion> {
+export function rejectSuggestion({ database }: Context, suggestionId: string): Promise<void> {
   return database.runInTransaction(async () => {
     const suggestion = await lockPendingSuggestion(suggestionId);
-    return serializeSuggestion(await suggestion.update({ status: 'rejected' }));
+    await suggestion.update({ status: 'rejected' });
   });
 }

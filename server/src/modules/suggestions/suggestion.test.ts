@@ -8,6 +8,7 @@ import { approveSuggestion, createSuggestion, listSuggestions, rejectSuggestion 
 const server = setUpTestServer();
 
 const creation = { name: 'Hietaniemi beach', category: 'beach', lat: 60.1737, lng: 24.9065 };
+const placeFields = { ...creation, address: 'Hiekkarannantie 11' };
 
 const postSuggestion = (member, body = creation) => server.request(member).post('/place-suggestions').send(body);
 
@@ -62,11 +63,10 @@ describe('approveSuggestion', () => {
     await createTestCity(server);
     const { member, suggestion } = await createPendingSuggestion();
 
-    const { placeId } = await approveSuggestion(server.context, suggestion.id, { address: 'Hiekkarannantie 11' });
+    const placeId = await approveSuggestion(server.context, suggestion.id, placeFields);
 
     expect((await server.request(member).get(`/places/${placeId}`)).body).toMatchObject({
-      ...creation,
-      address: 'Hiekkarannantie 11',
+      ...placeFields,
       timeZone: 'Europe/Helsinki',
       cityName: 'Helsinki',
     });
@@ -75,7 +75,7 @@ describe('approveSuggestion', () => {
   it('creates one place for concurrent approvals', async () => {
     const { member, suggestion } = await createPendingSuggestion();
 
-    await Promise.allSettled([1, 2].map(() => approveSuggestion(server.context, suggestion.id)));
+    await Promise.allSettled([1, 2].map(() => approveSuggestion(server.context, suggestion.id, placeFields)));
 
     expect(await listMarkerNames(member)).toEqual([creation.name]);
   });
@@ -84,7 +84,7 @@ describe('approveSuggestion', () => {
     const { suggestion } = await createPendingSuggestion();
     await rejectSuggestion(server.context, suggestion.id);
 
-    await expect(approveSuggestion(server.context, suggestion.id)).rejects.toMatchObject({
+    await expect(approveSuggestion(server.context, suggestion.id, placeFields)).rejects.toMatchObject({
       code: 'suggestion_reviewed',
     });
   });

@@ -1,5 +1,5 @@
 import type { Context } from '../../context.ts';
-import { buildPage, mapPage, type Page, type TimeCursor } from '../../http/pagination.ts';
+import { buildPage, getCreationSortKey, mapPage, type Page, type TimeCursor } from '../../http/pagination.ts';
 import { getBalance } from '../coins/coin.service.ts';
 import { countMonthlyReferrals } from '../coins/referral.service.ts';
 import { getProfile } from '../profiles/profile.service.ts';
@@ -22,6 +22,6 @@ export async function listLedgerEntries(
   cursor: TimeCursor,
 ): Promise<Page<LedgerEntry>> {
   const rows = await selectLedgerEntries(context, profileId, cursor);
-  const page = buildPage(rows, ({ createdAt, id }) => ({ time: createdAt, id }));
+  const page = buildPage(rows, getCreationSortKey);
   return mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
