@@ -29,7 +29,10 @@ describe('GET /area-places', () => {
 
   it('pages through the nearest 200 places', async () => {
     const lats = Array.from({ length: 210 }, (_, index) => 60.17 + index * 0.0001);
-    await createTestPlaces(server, lats.map((lat) => ({ lat })));
+    await createTestPlaces(
+      server,
+      lats.map((lat) => ({ lat })),
+    );
 
     expect((await listAllPlaces()).map(({ lat }) => lat)).toEqual(lats.slice(0, 200));
   });

@@ -13,6 +13,18 @@ export interface Cell {
   bounds: BoundingBox;
 }
 
+export type CellRow = [
+  x: number,
+  y: number,
+  placeCount: number,
+  latSum: number,
+  lngSum: number,
+  west: number,
+  south: number,
+  east: number,
+  north: number,
+];
+
 /** Each column of the grid is one index range, so the cost depends on the number of cells, not of places. */
 function buildPrecomputedSource(area: MapArea): string {
   const parts = splitBoundingBox(area.bbox);
@@ -35,20 +47,31 @@ function buildPlaceSource(area: MapArea): string {
     FROM places place WHERE status = 'published' AND ${buildAreaCondition('place', area)}`;
 }
 
-export async function selectCells(database: Database, area: MapArea, zoom: number): Promise<Cell[]> {
-  const { bbox } = area;
-  const rows = await database.selectPreparedRows<Omit<Cell, 'id' | 'bounds'> & BoundingBox & { x: number; y: number }>(
-    `SELECT x, y, sum(place_count)::integer AS "placeCount", sum(lat_sum) AS "latSum", sum(lng_sum) AS "lngSum",
-       min(west) AS west, min(south) AS south, max(east) AS east, max(north) AS north
-     FROM (${zoom <= MAX_PRECOMPUTED_ZOOM ? buildPrecomputedSource(area) : buildPlaceSource(area)}) cell
-     GROUP BY x, y ORDER BY x, y`,
-    { ...buildAreaBindings(area), ...bbox, zoom, parts: JSON.stringify(splitBoundingBox(bbox)) },
-  );
-  return rows.map(({ x, y, placeCount, latSum, lngSum, west, south, east, north }) => ({
+/** SQL for a JSON array of `CellRow`. The statement must bind `buildCellBindings`. */
+export function buildCellsJson(area: MapArea, zoom: number): string {
+  return `to_json(ARRAY(
+    SELECT ARRAY[x, y, sum(place_count), sum(lat_sum), sum(lng_sum), min(west), min(south), max(east), max(north)]
+    FROM (${zoom <= MAX_PRECOMPUTED_ZOOM ? buildPrecomputedSource(area) : buildPlaceSource(area)}) cell
+    GROUP BY x, y ORDER BY x, y
+  ))`;
+}
+
+export function buildCellBindings(area: MapArea, zoom: number) {
+  return { ...buildAreaBindings(area), ...area.bbox, zoom, parts: JSON.stringify(splitBoundingBox(area.bbox)) };
+}
+
+export function parseCells(rows: CellRow[], zoom: number): Cell[] {
+  return rows.map(([x, y, placeCount, latSum, lngSum, west, south, east, north]) => ({
     id: `${zoom}/${x}/${y}`,
     placeCount,
     latSum,
     lngSum,
     bounds: { west, south, east, north },
   }));
+}
+
+export async function selectCells(database: Database, area: MapArea, zoom: number): Promise<Cell[]> {
+  const sql = `SELECT ${buildCellsJson(area, zoom)} AS cells`;
+  const [row] = await database.selectPreparedRows<{ cells: CellRow[] }>(sql, buildCellBindings(area, zoom));
+  return parseCells(row?.cells ?? [], zoom);
 }

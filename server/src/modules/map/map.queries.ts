@@ -5,6 +5,7 @@ import { buildActiveOfferCondition } from '../offers/offer.queries.ts';
 import { buildGoingBindings, buildGoingSource } from '../plans/goingSource.ts';
 import { LIMITS } from '../rules/rules.constants.ts';
 import { formatSqlBox, getBoundingBoxCenter, type BoundingBox } from './boundingBox.ts';
+import { buildCellBindings, buildCellsJson, parseCells, type CellRow } from './cell.queries.ts';
 import type { AreaPlaceQuery, MapFilters, MapPlace } from './map.schemas.ts';
 import {
   buildAreaBindings,
@@ -31,7 +32,8 @@ export interface GoingPlaceRow extends MapPlace {
   offerTitle: string | null;
 }
 
-interface GoingSummaryRow {
+interface CityContentRow {
+  cells: CellRow[];
   /** Busiest first. */
   goingPlaces: GoingPlaceRow[];
   goingCount: number;
@@ -49,8 +51,9 @@ function buildCountedPlaceColumns(filters: MapFilters): string {
   ) AS "goingCount"`;
 }
 
-export async function selectGoingSummary(context: Context, viewerId: string, filters: MapFilters) {
-  const [summary] = await context.database.selectPreparedRows<GoingSummaryRow>(
+/** One statement, because a round trip is a tenth of the server's time for a map request. */
+export async function selectCityContent(context: Context, viewerId: string, filters: MapFilters, zoom: number) {
+  const [row] = await context.database.selectPreparedRows<CityContentRow>(
     `WITH candidate AS (
        SELECT place_id, row_number() OVER busiest_first <= ${MAX_CARD_COUNT}
          OR sum(plan_count) OVER busiest_first <= ${MAX_COUNTED_PLAN_COUNT} AS is_counted
@@ -75,16 +78,20 @@ export async function selectGoingSummary(context: Context, viewerId: string, fil
          FROM going GROUP BY place_id
        ) counted JOIN places place ON place.id = counted.place_id
      )
-     SELECT
+     SELECT ${buildCellsJson(filters, zoom)} AS cells,
        (SELECT coalesce(json_agg(going_place ORDER BY "goingCount" DESC, id), '[]') FROM going_place) AS "goingPlaces",
        (SELECT count(DISTINCT member_id)::integer FROM going) AS "goingCount",
        (SELECT count(*) = ${CANDIDATE_COUNT} OR every(is_counted) IS FALSE FROM candidate) AS "isGoingCountPartial",
        (SELECT json_build_object('name', name, 'timeZone', time_zone) FROM cities
         WHERE id = ${buildCityIdSubquery('$lat', '$lng')}) AS city`,
-    { ...buildMapBindings(context, viewerId, filters), ...getBoundingBoxCenter(filters.bbox) },
+    {
+      ...buildMapBindings(context, viewerId, filters),
+      ...buildCellBindings(filters, zoom),
+      ...getBoundingBoxCenter(filters.bbox),
+    },
   );
-  if (!summary) throw new Error('going summary statement returned no row');
-  return summary;
+  if (!row) throw new Error('city content statement returned no row');
+  return { ...row, cells: parseCells(row.cells, zoom) };
 }
 
 /** The place in each of `boxes`, which each hold one place apart from `excludedIds`. */

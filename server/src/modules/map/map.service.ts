@@ -2,7 +2,7 @@ import type { Context } from '../../context.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
 import { selectCells } from './cell.queries.ts';
-import { MAX_CARD_COUNT, selectAreaPlaces, selectGoingSummary, selectSinglePlaces } from './map.queries.ts';
+import { MAX_CARD_COUNT, selectAreaPlaces, selectCityContent, selectSinglePlaces } from './map.queries.ts';
 import type { AreaPlaceQuery, MapContent, MapPlace, MapQuery } from './map.schemas.ts';
 import { serializeClusterMarker, serializePlaceCard, serializePlaceMarker } from './map.serializer.ts';
 import { layOutMarkers, type GroupFrame } from './markerLayout.ts';
@@ -32,10 +32,7 @@ async function getCityContent(
   query: MapQuery,
   viewport: Viewport,
 ): Promise<MapContent> {
-  const [cells, { goingPlaces, goingCount, isGoingCountPartial, city }] = await Promise.all([
-    selectCells(context.database, query, viewport.zoom),
-    selectGoingSummary(context, viewer.id, query),
-  ]);
+  const { cells, goingPlaces, city, ...totals } = await selectCityContent(context, viewer.id, query, viewport.zoom);
   const { placeFrames, groupFrames } = layOutMarkers(viewport, cells, goingPlaces);
   const singlePlaces = await selectSinglePlaces(context, viewer.id, query, {
     boxes: groupFrames.filter(isSinglePlace).map(({ bounds }) => bounds),
@@ -51,8 +48,8 @@ async function getCityContent(
       .filter((frame) => !isSinglePlace(frame))
       .map((frame) => serializeClusterMarker(viewport, frame)),
     busiestPlaces: goingPlaces.slice(0, MAX_CARD_COUNT).map((place) => serializePlaceCard(context, place, origin)),
-    goingCount,
-    isGoingCountPartial,
+    goingCount: totals.goingCount,
+    isGoingCountPartial: totals.isGoingCountPartial,
     cityName: city?.name ?? null,
     timeZone: city?.timeZone ?? null,
     isBeyondCity: false,

@@ -48,7 +48,8 @@ function layOutPlaces(viewport: Viewport, places: MapPlace[]): PlaceFrame[] {
   for (const place of places) {
     const { x, y } = viewport.projectPosition(place);
     const isLabelOnScreen = Math.abs(x) <= (SCREEN_WIDTH - LABEL_WIDTH) / 2;
-    const hasLabel = isLabelOnScreen && frames.length < MAX_LABEL_COUNT && !findOverlap({ x, y, width: LABEL_WIDTH }, frames);
+    const hasLabel =
+      isLabelOnScreen && frames.length < MAX_LABEL_COUNT && !findOverlap({ x, y, width: LABEL_WIDTH }, frames);
     const frame = { x, y, width: hasLabel ? LABEL_WIDTH : MARKER_SIZE, place, hasLabel };
     if (!findOverlap(frame, frames)) frames.push(frame);
   }
