@@ -1,29 +1,11 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { AppState } from 'react-native';
-import { hasErrorCode } from '@/api/apiError';
 import { configureClient } from '@/api/client';
-import { CACHE_LIFETIME_MS } from '@/api/queryClient';
 import { useSessionStore } from '@/api/sessionStore';
 import { hydrateStores, resetMemberStores } from '@/platform/persistedStore';
+import { persistQueries } from '@/platform/queryPersistence';
 import type { PlatformServices } from '@/platform/services';
-
-function persistQueries({ keyValueStorage }: PlatformServices, queryClient: QueryClient) {
-  return persistQueryClient({
-    queryClient,
-    persister: createAsyncStoragePersister({ storage: keyValueStorage, key: 'queryCache' }),
-    maxAge: CACHE_LIFETIME_MS,
-    // Response shapes can change between releases, and the cache holds nothing that the server lacks.
-    buster: Constants.expoConfig?.version,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true && state.data !== undefined && !hasErrorCode(state.error, 'not_found'),
-    },
-  });
-}
 
 async function clearMemberData(
   { reminders, deleteLocalFiles }: PlatformServices,
@@ -42,7 +24,7 @@ export function startRuntime(services: PlatformServices, queryClient: QueryClien
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
   });
-  const [stopPersistingQueries, queriesRestored] = persistQueries(services, queryClient);
+  const [stopPersistingQueries, queriesRestored] = persistQueries(services.keyValueStorage, queryClient);
   const stopWatchingSession = useSessionStore.subscribe(({ token }, previous) => {
     if (token === previous.token) return;
     void services.tokenStorage.writeToken(token);
