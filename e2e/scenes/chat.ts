@@ -41,6 +41,12 @@ export const scenes: Scene[] = [
     hasEmptyState: true,
   },
   { name: 'locked', path: getMatchPath('zara'), ready: (page) => page.getByText('You have'), loadsData: true },
+  {
+    name: 'unlocked',
+    path: getMatchPath('zara'),
+    steps: (page) => getButton(page, 'Unlock for 10 coins').click(),
+    ready: (page) => getButton(page, 'Plan a meetup'),
+  },
   { name: 'match', path: getMatchPath('aino'), ready: (page) => getButton(page, 'View meetup') },
   {
     name: 'group',

@@ -9,7 +9,16 @@ const getCheckinButton = (page: Page) => page.getByRole('button', { name: 'Check
 const pressCancel = (page: Page) => page.getByRole('button', { name: 'Cancel', exact: true }).click();
 
 export const scenes: Scene[] = [
-  { name: 'open', path: getOpenMeetupPath, ready: getCheckinButton, loadsData: true },
+  {
+    name: 'open',
+    path: getOpenMeetupPath,
+    async setUp({ demo }) {
+      const { lat, lng } = demo.places.cafeAalto;
+      return { position: { lat: lat - 0.0006, lng: lng + 0.0012 } };
+    },
+    ready: (page) => page.getByLabel('You are here'),
+    loadsData: true,
+  },
   { name: 'upcoming', path: getUpcomingMeetupPath, ready: getCheckinButton },
   {
     name: 'event',

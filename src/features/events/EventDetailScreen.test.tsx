@@ -4,9 +4,12 @@ import { API_URL, createErrorResponse, mockApi } from '@test/api';
 import { buildEvent, buildHostedEvent, buildJoinedEvent } from '@test/builders/event';
 import { buildPage } from '@test/builders/page';
 import { buildProfileSummary } from '@test/builders/profile';
+import { NOW } from '@test/clock';
+import { advanceTime } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { emitServerEvent } from '@test/socket';
 import { EventDetailScreen } from './EventDetailScreen';
+import { EVENT_REFETCH_INTERVAL_MS } from './eventQueries';
 import { EventSync } from './EventSync';
 
 const JOIN_LABEL = 'Join for 5 coins';
@@ -166,6 +169,15 @@ describe('attendee', () => {
     expect(await screen.findByText('You left the event')).toBeOnTheScreen();
   });
 
+  it('sees the event start while the screen is open', async () => {
+    await renderEvent(buildJoinedEvent());
+    mockApi('getEvent', buildJoinedEvent({ status: 'started' }));
+
+    await advanceTime(EVENT_REFETCH_INTERVAL_MS);
+
+    expect(await screen.findByText('Happening now')).toBeOnTheScreen();
+  });
+
   it('sees a cancellation on event:update', async () => {
     await renderEvent(buildJoinedEvent());
     mockApi('getEvent', buildJoinedEvent({ status: 'cancelled' }));
@@ -187,6 +199,22 @@ describe('host', () => {
     await pressButton('Cancel and refund');
 
     expect(await screen.findByText('Event cancelled and coins refunded')).toBeOnTheScreen();
+  });
+
+  it('is no longer offered Cancel event after a check-in', async () => {
+    const { pressButton } = await renderEvent(buildHostedEvent());
+    await pressButton('Event options');
+    const cancelItem = screen.getByText('Cancel event');
+    mockApi('getEvent', buildHostedEvent({ actions: { canEdit: true } }));
+
+    await emitServerEvent('meetup:update', {
+      meetupId: 'meetup-1',
+      threadId: 'event-1',
+      status: 'scheduled',
+      startsAt: NOW,
+    });
+
+    await waitFor(() => expect(cancelItem).not.toBeOnTheScreen());
   });
 
   it('invites a match', async () => {

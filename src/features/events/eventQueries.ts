@@ -12,6 +12,10 @@ import { usePagedQuery } from '@/api/pagination';
 import type { OperationId } from '@/api/queryClient';
 import { useDistanceOrigin } from '@/features/map/useDistanceOrigin';
 import { useNearbyOrigin } from '@/features/map/useNearbyOrigin';
+import { hasEventEnded } from './eventLabels';
+
+/** No socket event announces the start or the end of an event. */
+export const EVENT_REFETCH_INTERVAL_MS = 60_000;
 
 export type OwnEventFilter = Required<Pick<ListOwnEventsData['query'], 'role' | 'period'>>;
 
@@ -33,6 +37,7 @@ export function useEvent(eventId: string) {
     // `origin` affects only the distance. Leaving it out of the key keeps the event available offline.
     queryKey: ['getEvent', eventId],
     queryFn: () => getData(getEvent({ path: { id: eventId }, query: origin })),
+    refetchInterval: ({ state: { data } }) => (data && !hasEventEnded(data) ? EVENT_REFETCH_INTERVAL_MS : false),
     meta: { isPersisted: true },
   });
 }

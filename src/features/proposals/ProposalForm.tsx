@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '@/api/useIsOnline';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
@@ -38,8 +39,8 @@ export function ProposalForm({ header, partnerName, ...options }: ProposalFormPr
         onChange={place.field.onChange}
         error={place.fieldState.error?.message}
       />
-      <Row gap="sm" align="flex-start">
-        <Column isFlexible>
+      <Row gap="sm" align="flex-start" isWrapping>
+        <Column style={styles.startField}>
           <ControlledDateTimeField
             mode="date"
             label="Date"
@@ -52,7 +53,7 @@ export function ProposalForm({ header, partnerName, ...options }: ProposalFormPr
             maximumDate={maximumDate}
           />
         </Column>
-        <Column isFlexible>
+        <Column style={styles.startField}>
           <ControlledDateTimeField
             mode="time"
             label="Time"
@@ -68,3 +69,6 @@ export function ProposalForm({ header, partnerName, ...options }: ProposalFormPr
     </SheetBody>
   );
 }
+
+// The date and the time share a line, unless large text or an error needs more width.
+const styles = StyleSheet.create({ startField: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });

@@ -12,6 +12,16 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const TYPIST = { threadId: THREAD_ID, profileId: 'profile-1', firstName: 'Aino' };
 
+it('leads from a newly unlocked chat to the proposal form', async () => {
+  const { user } = await renderChat({
+    messages: [buildMessage({ kind: 'system', body: null, systemCode: 'chat_unlocked' })],
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Plan a meetup' }));
+
+  expect(await screen.findByRole('heading', { name: 'Suggest a meetup' })).toBeOnTheScreen();
+});
+
 it('shows one separator for each day', async () => {
   const yesterday = buildMessage({ sequence: 1, createdAt: addToNow({ days: -1 }) });
 

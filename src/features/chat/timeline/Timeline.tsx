@@ -37,7 +37,8 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
   useReadReceipt(thread, history, isAtEnd);
   useMessageAnnouncements(thread, viewerId);
 
-  if (items.length === 0) return <EmptyTimeline thread={thread} query={query} />;
+  const isEmpty = outbox.length === 0 && history.every(({ systemCode }) => systemCode === 'chat_unlocked');
+  if (isEmpty) return <EmptyTimeline thread={thread} query={query} viewerId={viewerId} />;
 
   return (
     <Column isFlexible>

@@ -7,6 +7,7 @@ import { spacing } from '@/design/tokens';
 import { ProposalCard } from '@/features/proposals/ProposalCard';
 import { formatTime } from '@/lib/dates';
 import { formatMessage, getSenderName } from '../chatLabels';
+import { CenteredNote } from './CenteredNote';
 import { MessageBubble, RemovalMarker } from './MessageBubble';
 import { OutboxBubble } from './OutboxBubble';
 import { SenderFrame } from './SenderFrame';
@@ -18,14 +19,6 @@ interface TimelineRowProps extends TimelineItem {
 }
 
 type DeliveredMessageProps = Omit<TimelineRowProps, 'message'> & { message: Message };
-
-function CenteredNote({ text }: { text: string }) {
-  return (
-    <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
-      {text}
-    </Text>
-  );
-}
 
 function MessageContent({ message, viewerId }: { message: Message; viewerId: string }) {
   const { id, sender, proposal, removalReason, createdAt } = message;
@@ -66,7 +59,6 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
 });
 
 const styles = StyleSheet.create({
-  note: { paddingVertical: spacing.xxs, paddingHorizontal: spacing.lg },
   proposal: { width: '82%', minWidth: 260 },
   ownProposal: { alignSelf: 'flex-end' },
 });

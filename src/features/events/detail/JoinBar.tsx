@@ -16,14 +16,19 @@ const REFUSAL_NOTES: Partial<Record<EventJoinRefusal, string>> = {
   event_ends_after_adult_age: "You turn 18 before this event ends, so you can't join it",
 };
 
+/** The captions have half the bar's width, and at 200% would make it a quarter of the screen high. */
+const MAX_CAPTION_SCALE = 1.3;
+
 function CaptionedAction({ title, caption, ...button }: ButtonProps & { title: string; caption: string }) {
   const isOnline = useIsOnline();
   return (
     <ActionBar>
       <Row gap="sm">
         <Column isFlexible>
-          <Text variant="bodyBold">{title}</Text>
-          <Text variant="small" color="textSecondary">
+          <Text variant="bodyBold" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+            {title}
+          </Text>
+          <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
             {isOnline ? caption : 'Go online to join'}
           </Text>
         </Column>

@@ -21,7 +21,7 @@ function ParticipantsRow({ meetup }: { meetup: MeetupDetail }) {
       <ListRow
         leading={<CategoryTile category={meetup.place.category} />}
         title={event.title}
-        subtitle={`${checkinCount} checked in`}
+        subtitle={checkinCount > 0 ? `${checkinCount} checked in` : 'Group event'}
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id }, { pop: true })}
       />
     );
