@@ -81,7 +81,7 @@ describe('publishing', () => {
     await pressButton(PUBLISH_LABEL);
     await pressButton('Not now');
 
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue(event.title);
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(event.title);
   });
 
   it('retries with the same id after a restart', async () => {
