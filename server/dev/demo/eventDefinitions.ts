@@ -84,7 +84,7 @@ export const EVENT_DEFINITIONS = {
     title: 'A table for four',
     description: 'Dinner with three people you have never met. Phones stay in pockets.',
     host: 'leila',
-    place: 'kappeli',
+    place: 'lasipalatsi',
     start: [7, '19:00'],
     capacity: 4,
     attendees: ['henrik', 'maya', 'samir'],

@@ -17,7 +17,7 @@ interface LikeDefinition {
 
 /** Sofia's matches, by partner. */
 const MATCHES = {
-  viktor: { intent: 'friends', place: 'kappeli', hoursAgo: 400 },
+  viktor: { intent: 'friends', place: 'lasipalatsi', hoursAgo: 400 },
   aino: { intent: 'friends', place: 'cafeAalto', hoursAgo: 240 },
   leo: { intent: 'friends', place: 'gym', hoursAgo: 200 },
   priya: { intent: 'friends', place: 'cafeEngel', hoursAgo: 120 },
