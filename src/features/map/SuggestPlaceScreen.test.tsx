@@ -83,3 +83,11 @@ it('disables sending offline', async () => {
 
   expect(getSendButton()).toBeDisabled();
 });
+
+it('reports an incomplete form in a toast', async () => {
+  const { user } = await renderScreen(SuggestPlaceScreen);
+
+  await user.press(screen.getByRole('button', { name: 'Send suggestion' }));
+
+  expect(await screen.findByText('Add a name, a position and a kind of place.')).toBeOnTheScreen();
+});

@@ -1,9 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRules } from '@/api/rulesQuery';
-import { useIsOnline } from '@/api/useIsOnline';
-import { ActionBar } from '@/components/ActionBar';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { SubmitBar } from '@/components/form/SubmitBar';
 import { TextField } from '@/components/form/TextField';
 import { Hint } from '@/components/Hint';
 import { Screen } from '@/components/Screen';
@@ -27,7 +25,6 @@ function SuggestionReceipt({ name }: { name: string }) {
 export function SuggestPlaceScreen({ route }: StaticScreenProps<{ name?: string } | undefined>) {
   const { control, submitForm, isSubmitting, suggestion } = useSuggestionForm(route.params?.name);
   const { placeNameMaxLength } = useRules().limits;
-  const isOnline = useIsOnline();
 
   return (
     <Screen>
@@ -52,14 +49,7 @@ export function SuggestPlaceScreen({ route }: StaticScreenProps<{ name?: string 
             <CategoryField control={control} />
             <Hint icon="shield-checkmark-outline" text="Public places only. We check each one before it appears." />
           </ScrollBody>
-          <ActionBar note={isOnline ? undefined : "You can send it when you're back online."}>
-            <Button
-              label="Send suggestion"
-              isLoading={isSubmitting}
-              isDisabled={!isOnline}
-              onPress={() => void submitForm()}
-            />
-          </ActionBar>
+          <SubmitBar label="Send suggestion" isSubmitting={isSubmitting} onSubmit={() => void submitForm()} />
         </>
       )}
     </Screen>

@@ -1,9 +1,9 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useRef, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useHardwareBack } from '@/components/useHardwareBack';
 
 /** The list replaces the carousel early in a drag, so that the rising sheet is never bare. */
 const EXPANSION_THRESHOLD = 0.1;
@@ -15,10 +15,10 @@ export function useSheetExpansion() {
   const isFocused = useIsFocused();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const snapSheet = useCallback((shouldExpand: boolean) => {
+  function snapSheet(shouldExpand: boolean) {
     setIsExpanded(shouldExpand);
     sheetRef.current?.snapToIndex(shouldExpand ? 1 : 0);
-  }, []);
+  }
 
   useAnimatedReaction(
     () => animatedIndex.get() > EXPANSION_THRESHOLD,
@@ -27,14 +27,7 @@ export function useSheetExpansion() {
     },
   );
 
-  useEffect(() => {
-    if (!isExpanded || !isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      snapSheet(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isExpanded, isFocused, snapSheet]);
+  useHardwareBack(isExpanded && isFocused, () => snapSheet(false));
 
   return { sheetRef, animatedIndex, isExpanded, snapSheet };
 }

@@ -6,6 +6,7 @@ import { getData } from '@/api/client';
 import { createPlaceSuggestion, type PlaceCategory } from '@/api/generated';
 import { useRules } from '@/api/rulesQuery';
 import { useDiscardConfirmation } from '@/components/form/useDiscardConfirmation';
+import { showErrorToast } from '@/components/ToastHost';
 import { createTextSchema } from '@/lib/validation';
 import type { MapCamera } from '@/platform/mapView';
 import { CITY_ZOOM, STREET_ZOOM } from '../mapGeometry';
@@ -47,7 +48,11 @@ export function useSuggestionForm(initialName = '') {
 
   return {
     control,
-    submitForm: handleSubmit((values) => mutation.mutate(values)),
+    submitForm: handleSubmit(
+      (values) => mutation.mutate(values),
+      // On a small phone the invalid field can be out of view.
+      () => showErrorToast('Add a name, a position and a kind of place.'),
+    ),
     isSubmitting: mutation.isPending,
     suggestion: mutation.data,
   };

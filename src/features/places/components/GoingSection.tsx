@@ -36,7 +36,7 @@ export function GoingHeader({ place, filters: { date, intent }, onChange }: Goin
         {intent && (
           <Chip
             role="checkbox"
-            label={`${INTENT_STYLES[intent].label} only`}
+            label={`For ${INTENT_STYLES[intent].label.toLowerCase()}`}
             icon="close"
             isSelected
             onPress={() => onChange({ date })}

@@ -33,7 +33,7 @@ export function PlanAudience(props: PlanAudienceProps) {
   const { visible: isVisible } = useOwnProfile();
   const goingCount = place.goingDays.find((day) => day.date === date)?.countByDayPeriod[dayPeriod] ?? 0;
   const visibilityText = isVisible
-    ? `Others see “${formatDayPeriod(props, place.timeZone)}”, never your exact times.`
+    ? `Others see “${formatDayPeriod(props, place.timeZone)}”, not your times.`
     : "You're hidden from Going lists, so nobody sees this plan.";
 
   return (

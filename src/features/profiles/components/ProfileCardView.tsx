@@ -17,6 +17,8 @@ import { SharedPlans } from './SharedPlans';
 
 /** Of the window's height. */
 const PHOTO_HEIGHT_FRACTION = 0.47;
+/** A longer name in the title size would cover the face. */
+const MAX_LARGE_NAME_LENGTH = 16;
 
 function Interests({ card: { interests, commonInterests } }: { card: ProfileCard }) {
   const catalog = useRules().interests;
@@ -64,7 +66,11 @@ export function ProfileCardView({ query }: { query: QueryState<ProfileCard> }) {
           <>
             <Column style={styles.photo}>
               <PhotoPager key={card.id} photos={card.photos} firstName={card.firstName} minHeight={photoHeight}>
-                <Text role="heading" variant="title" color="textOnFill">
+                <Text
+                  role="heading"
+                  variant={card.firstName.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'title'}
+                  color="textOnFill"
+                >
                   {formatNameAndAge(card)}
                 </Text>
                 <ProfileTags profile={card}>
