@@ -69,7 +69,8 @@ main {
 footer {
   display: flex;
   flex-wrap: wrap;
-  column-gap: 18px;
+  justify-content: space-between;
+  column-gap: 10px;
   padding: 10px 0;
   border-top: 1px solid var(--border);
   font-size: 0.8125rem;

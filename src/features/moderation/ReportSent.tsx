@@ -25,6 +25,7 @@ export function ReportSent({ blockTarget }: { blockTarget: BlockTarget | undefin
     <>
       <ScrollBody>
         <EmptyState
+          isCompact
           icon="shield-checkmark"
           title={TITLE}
           message="A moderator will review your report. We never tell anyone who reported them."
