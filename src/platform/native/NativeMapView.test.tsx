@@ -1,6 +1,6 @@
 import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { darkColors, lightColors } from '@/design/colors';
 import { ThemeProvider } from '@/design/theme';
 import { mapCommands } from '@test/fakes/googleMaps';
@@ -111,6 +111,26 @@ it('tracks a marker again when its contentKey changes', () => {
   act(() => jest.advanceTimersByTime(500));
   screen.rerender(<TestMap markers={[{ ...MARKER, contentKey: 'selected' }]} />);
   expect(getMarker()).toHaveProp('tracksViewChanges', true);
+});
+
+it('mounts a new marker after the existing ones', () => {
+  render(<TestMap />);
+  screen.rerender(<TestMap markers={[{ ...MARKER, id: 'place-2', accessibilityLabel: 'Café Aalto' }, MARKER]} />);
+  const labels = screen.getAllByLabelText(/^Café/).map(({ props }) => String(props.accessibilityLabel));
+  expect(labels).toEqual(['Café Regatta', 'Café Aalto']);
+});
+
+it("passes a marker's zIndex on iOS only", () => {
+  render(<TestMap markers={[{ ...MARKER, zIndex: 2 }]} />);
+  expect(getMarker().props.zIndex).toBe(Platform.OS === 'ios' ? 2 : undefined);
+});
+
+it('defers a padding change until the map is ready', async () => {
+  render(<TestMap padding={{ top: 10, bottom: 0 }} />);
+  screen.rerender(<TestMap padding={{ top: 20, bottom: 0 }} />);
+  expect(getMap().props.mapPadding).toMatchObject({ top: 10 });
+  await fireEventAsync(getMap(), 'mapReady');
+  expect(getMap().props.mapPadding).toMatchObject({ top: 20 });
 });
 
 it('draws the circle', () => {

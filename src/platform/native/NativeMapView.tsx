@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import GoogleMap, { Circle, Marker, PROVIDER_GOOGLE, type Camera, type LatLng } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Coordinates } from '@/api/generated';
@@ -49,7 +49,8 @@ function BitmapMarker({ position, accessibilityLabel, content, zIndex, onPress }
     <Marker
       coordinate={convertToLatLng(position)}
       anchor={CENTER_ANCHOR}
-      zIndex={zIndex}
+      // React Native mounts siblings in `zIndex` order, which would defeat `useAppendOnlyOrder`.
+      zIndex={Platform.OS === 'android' ? undefined : zIndex}
       tracksViewChanges={isTracking}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress?.()}
@@ -58,6 +59,14 @@ function BitmapMarker({ position, accessibilityLabel, content, zIndex, onPress }
       <View collapsable={false}>{content}</View>
     </Marker>
   );
+}
+
+/** On Android, react-native-maps 1.27 loses track of a marker when another is inserted before it. */
+function useAppendOnlyOrder(markerByKey: Map<string, MapMarker>): [key: string, marker: MapMarker][] {
+  const [previousKeys, setPreviousKeys] = useState<string[]>([]);
+  const keys = [...new Set([...previousKeys.filter((key) => markerByKey.has(key)), ...markerByKey.keys()])];
+  if (keys.join() !== previousKeys.join()) setPreviousKeys(keys);
+  return [...markerByKey].sort(([firstKey], [secondKey]) => keys.indexOf(firstKey) - keys.indexOf(secondKey));
 }
 
 export function NativeMapView({
@@ -74,6 +83,12 @@ export function NativeMapView({
   const mapRef = useRef<GoogleMap>(null);
   const isReady = useRef(false);
   const pendingCamera = useRef<Camera>(null);
+  // Android crashes when the padding changes before the map is ready.
+  const [frozenPadding, setFrozenPadding] = useState(padding);
+  const appliedPadding = frozenPadding ?? padding;
+  const markerEntries = useAppendOnlyOrder(
+    new Map(markers.map((marker) => [`${marker.id}:${marker.contentKey}:${isDark}`, marker])),
+  );
 
   useImperativeHandle(ref, () => ({
     moveCamera(target) {
@@ -94,6 +109,7 @@ export function NativeMapView({
 
   function handleMapReady() {
     isReady.current = true;
+    setFrozenPadding(undefined);
     if (pendingCamera.current) mapRef.current?.setCamera(pendingCamera.current);
     pendingCamera.current = null;
     void reportViewport();
@@ -108,7 +124,7 @@ export function NativeMapView({
         provider={PROVIDER_GOOGLE}
         initialCamera={convertToGoogleCamera(initialCamera)}
         customMapStyle={buildMapStyle(colors)}
-        mapPadding={padding && { ...padding, left: 0, right: 0 }}
+        mapPadding={appliedPadding && { ...appliedPadding, left: 0, right: 0 }}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
@@ -126,8 +142,8 @@ export function NativeMapView({
             fillColor={applyOpacity(colors.brand, CIRCLE_FILL_OPACITY)}
           />
         )}
-        {markers.map((marker) => (
-          <BitmapMarker key={`${marker.id}:${marker.contentKey}:${isDark}`} {...marker} />
+        {markerEntries.map(([key, marker]) => (
+          <BitmapMarker key={key} {...marker} />
         ))}
       </GoogleMap>
     </View>
