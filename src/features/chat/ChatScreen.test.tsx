@@ -110,6 +110,12 @@ it("replaces the composer with the reason in a cancelled event's chat", async ()
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
 
+it('explains that a group chat is closed because its host was deleted', async () => {
+  await renderChat({ thread: buildEventThread({ sendRefusal: 'member_deleted', allowedActions: [] }) });
+
+  expect(screen.getByText("The host's account was deleted, so this chat is closed.")).toBeOnTheScreen();
+});
+
 it('leaves the screen after removing the chat with a deleted member', async () => {
   mockApi('unmatchPartner');
   const thread = buildThread({ partner: null, sendRefusal: 'member_deleted', allowedActions: ['unmatch'] });

@@ -8,7 +8,8 @@ import { useRemoveChat } from '../threadQueries';
 export function ClosedChatBar({ thread }: { thread: ThreadDetail }) {
   const navigation = useNavigation();
   const removal = useRemoveChat(thread.id, () => navigation.goBack());
-  const cause = thread.sendRefusal === 'event_cancelled' ? 'The event was cancelled' : 'This account was deleted';
+  const account = thread.kind === 'event' ? "The host's account" : 'This account';
+  const cause = thread.sendRefusal === 'event_cancelled' ? 'The event was cancelled' : `${account} was deleted`;
 
   return (
     <ActionBar note={`${cause}, so this chat is closed.`}>
