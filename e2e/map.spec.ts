@@ -86,6 +86,21 @@ test('the map follows a change of home city', async ({ server, openApp }) => {
   await expect(getButton(page, 'A Brasileira, Café')).toBeInViewport();
 });
 
+test('dragging the handle expands the sheet', async ({ server, openApp }) => {
+  await createTestPlan(server);
+  const page = await openApp({ member: await createTestProfile(server) });
+  const title = getButton(page, '1 person going nearby');
+  await title.hover();
+  const { x, y } = await title.boundingBox();
+
+  await page.mouse.move(x, y - 10);
+  await page.mouse.down();
+  await page.mouse.move(x, y - 400, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(page.getByText('Places in this area')).toBeInViewport();
+});
+
 test("Android's back button collapses the expanded sheet", async ({ server, openApp }) => {
   await createTestPlan(server);
   const page = await openApp({ member: await createTestProfile(server) });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { pickDateTime, pickPhotos } from '../harness/device.ts';
 import type { TestFixtures } from '../harness/fixtures.ts';
 
-export const NEW_MEMBER_EMAIL = 'newcomer@example.com';
+const NEW_MEMBER_EMAIL = 'newcomer@example.com';
 
 export async function requestCode(page: Page, email = NEW_MEMBER_EMAIL): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
