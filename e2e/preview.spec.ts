@@ -24,3 +24,13 @@ test('loads the account once a phone that started offline reconnects', async ({ 
 
   await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
 });
+
+test('shows a banner for a test notification from the panel', async ({ server, openApp }) => {
+  const page = await openApp({ member: await createTestProfile(server), viewport: { width: 1200, height: 900 } });
+  const phone = page.frameLocator('iframe');
+  await phone.getByRole('tab', { name: 'Chats' }).click();
+
+  await page.getByRole('button', { name: 'Send a test notification' }).click();
+
+  await expect(phone.getByRole('button', { name: 'Open notification' })).toBeVisible();
+});

@@ -24,6 +24,8 @@ export interface DeviceState {
   reminders: { id: string; title: string; body: string; firesAt: string; path: string }[];
   /** Setting it acts as a tap on the reminder with this path. */
   openedReminderPath: string | null;
+  /** Each increase pushes one test notification. */
+  testNotificationCount: number;
   log: DeviceLogEntry[];
 }
 

@@ -11,6 +11,7 @@ const DEFAULT_STATE: DeviceState = {
   reminderPermission: 'undetermined',
   reminders: [],
   openedReminderPath: null,
+  testNotificationCount: 0,
   log: [],
 };
 

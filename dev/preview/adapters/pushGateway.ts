@@ -1,4 +1,9 @@
 import { socketPushGateway } from '@/platform/socketPushGateway';
-import { FakePushGateway } from '../../fakes/FakePushGateway';
+import { buildTestNotification, FakePushGateway } from '../../fakes/FakePushGateway';
+import { useDeviceStore } from '../deviceStore';
 
 export const pushGateway = new FakePushGateway(socketPushGateway);
+
+useDeviceStore.subscribe(({ testNotificationCount }, previous) => {
+  if (testNotificationCount > previous.testNotificationCount) pushGateway.emitNotification(buildTestNotification());
+});

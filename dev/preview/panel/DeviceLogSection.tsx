@@ -1,9 +1,7 @@
-import { buildTestNotification } from '../../fakes/FakePushGateway';
-import { pushGateway } from '../adapters/pushGateway';
 import { updateDevice, useDeviceStore } from '../deviceStore';
 
 export function DeviceLogSection() {
-  const { log, reminders } = useDeviceStore();
+  const { log, reminders, testNotificationCount } = useDeviceStore();
   return (
     <section>
       <h2>Device log</h2>
@@ -18,7 +16,9 @@ export function DeviceLogSection() {
           {title} <small>Reminder for {new Date(firesAt).toLocaleString()}</small>
         </button>
       ))}
-      <button onClick={() => pushGateway.emitNotification(buildTestNotification())}>Send a test notification</button>
+      <button onClick={() => updateDevice({ testNotificationCount: testNotificationCount + 1 })}>
+        Send a test notification
+      </button>
     </section>
   );
 }
