@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/design/theme';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { Column } from './layout';
-import { Text } from './Text';
+import { Subtitle } from './Subtitle';
 
 /** Holds a screen's primary action. `note` gives the reason for a disabled one. */
 export function ActionBar({ note, children }: PropsWithChildren<{ note?: string }>) {
@@ -11,11 +11,7 @@ export function ActionBar({ note, children }: PropsWithChildren<{ note?: string 
   const insets = useSafeAreaInsets();
   return (
     <Column gap="xs" style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
-      {note ? (
-        <Text variant="small" color="textSecondary" align="center">
-          {note}
-        </Text>
-      ) : null}
+      <Subtitle align="center">{note}</Subtitle>
       {children}
     </Column>
   );

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
@@ -11,14 +11,39 @@ interface DialogProps {
   message?: ReactNode;
   /** An edge-to-edge picture above the title. */
   hero?: ReactNode;
-  /** Called by Android's back button. */
+  /** Content below the message, which scrolls with it. */
+  details?: ReactNode;
+  /** Called by Android's back button and by VoiceOver's escape gesture. */
   onClose: () => void;
 }
 
-/** A centred modal, shown while mounted. `children` are its controls. iOS presents only one at a time. */
-export function Dialog({ title, message, hero, onClose, children }: PropsWithChildren<DialogProps>) {
+/** Shrinks to the available height. A line below it then shows that its content continues. */
+function ScrollingContent({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.floor(contentHeight) > Math.ceil(viewportHeight);
+  return (
+    <ScrollView
+      bounces={false}
+      persistentScrollbar
+      tabIndex={isOverflowing ? 0 : undefined}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      style={[styles.scroller, isOverflowing && styles.overflowing]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A centred modal, shown while mounted. `children` are its controls, always in view. iOS presents one at a time. */
+export function Dialog({ title, message, hero, details, onClose, children }: PropsWithChildren<DialogProps>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // An open keyboard would cover the controls.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -29,20 +54,25 @@ export function Dialog({ title, message, hero, onClose, children }: PropsWithChi
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <ScrollView bounces={false} style={styles.panel}>
-          {hero}
-          <Column gap="xs" style={styles.content}>
-            <Text role="heading" variant="heading" align="center">
-              {title}
-            </Text>
-            {message ? (
-              <Text color="textSecondary" align="center" style={styles.message}>
-                {message}
+        <View onAccessibilityEscape={onClose} style={styles.panel}>
+          <ScrollingContent>
+            {hero}
+            <Column gap="xs" style={styles.content}>
+              <Text role="heading" variant="heading" align="center">
+                {title}
               </Text>
-            ) : null}
+              {message ? (
+                <Text color="textSecondary" align="center">
+                  {message}
+                </Text>
+              ) : null}
+              {details}
+            </Column>
+          </ScrollingContent>
+          <Column gap="xs" style={styles.controls}>
             {children}
           </Column>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -57,13 +87,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.scrim,
   },
   panel: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 380,
     marginVertical: spacing.lg,
     borderRadius: radii.xxl,
+    overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  content: { padding: spacing.xl, paddingBottom: spacing.md },
-  message: { marginBottom: spacing.sm },
+  scroller: { flexGrow: 0, borderBottomWidth: 1, borderColor: colors.transparent },
+  overflowing: { borderColor: colors.borderStrong },
+  content: { padding: spacing.xl, paddingBottom: spacing.xs },
+  controls: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { sizes } from '@/design/tokens';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,11 +28,7 @@ export function ListRow({ leading, title, subtitle, trailing, onPress, children 
         <Text variant="bodyBold" numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="small" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle>{subtitle}</Subtitle>
         {children}
       </Column>
       {trailing ?? (onPress && <Chevron />)}

@@ -1,12 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '@/design/theme';
 import { SCREEN_GUTTER, spacing, type SpacingName } from '@/design/tokens';
+import { loadNextPage, NextPageStatus } from './NextPageStatus';
 import { getVisibleData, QueryPlaceholder } from './QueryView';
-import { TextButton } from './TextButton';
 import { useRefreshControl } from './useRefreshControl';
 
 type ForwardedProp = 'keyExtractor' | 'numColumns' | 'getItemType' | 'renderScrollComponent' | 'onScroll';
@@ -22,14 +21,6 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, ForwardedProp>
   gap?: SpacingName;
   /** Refetches what `header` shows, on pull to refresh. */
   onRefresh?: () => Promise<unknown>;
-}
-
-/** Follows the last loaded page: a spinner, or a way to retry. */
-export function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
-  const { colors } = useTheme();
-  if (query.isFetchingNextPage) return <ActivityIndicator aria-label="Loading more" color={colors.brand} />;
-  if (!query.isFetchNextPageError) return null;
-  return <TextButton label="Couldn't load more. Retry" onPress={() => void query.fetchNextPage()} />;
 }
 
 /** The side padding of a cell: the gutter at the list's edges, and half the gap between columns. */
@@ -75,9 +66,7 @@ export function PagedList<Item>({
         </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={() => {
-        if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-      }}
+      onEndReached={() => loadNextPage(query)}
       // A new first item must come into view, not be scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}

@@ -6,6 +6,7 @@ import { MOTION_DURATION_MS, radii, sizes, spacing } from '@/design/tokens';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Chevron } from './ListRow';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,11 +28,7 @@ function RowContent({ icon, label, description, isDestructive, children }: Props
       <Row isFlexible gap="xs" style={styles.body}>
         <Column isFlexible>
           <Text color={color}>{label}</Text>
-          {description ? (
-            <Text variant="small" color="textSecondary">
-              {description}
-            </Text>
-          ) : null}
+          <Subtitle>{description}</Subtitle>
         </Column>
         {children}
       </Row>

@@ -11,6 +11,7 @@ import { MOTION_DURATION_MS, SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { SheetBackground, SheetHandle } from './SheetParts';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
 
@@ -85,11 +86,7 @@ function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="small" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle>{subtitle}</Subtitle>
       </Column>
       <IconButton icon="close" label="Close" onPress={onClose} />
     </Row>

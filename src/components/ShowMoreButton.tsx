@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { NextPageStatus } from './PagedList';
+import { NextPageStatus } from './NextPageStatus';
 import { TextButton } from './TextButton';
 
 /** Loads the next page of a list that is one section of a screen. */

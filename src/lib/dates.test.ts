@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { addDaysToDate, formatDateTime, formatDay, formatLocalTime, getToday } from './dates';
+import { addDaysToDate, formatDateTime, formatDay, formatLocalTime, formatShortDateTime, getToday } from './dates';
 
 it.each([
   ['2027-01-11', 'Mon 11 Jan'],
@@ -34,4 +34,11 @@ it("omits the name of a zone whose clock equals the phone's", () => {
 
 it("names a zone whose clock differs from the phone's", () => {
   expect(formatDateTime('2027-01-14T02:30:00Z', 'America/New_York')).toBe('Today, 21:30 (New York time)');
+});
+
+it.each([
+  ['2027-01-14', 'Thu 14, 17:30'],
+  ['2027-02-04', '4 Feb, 17:30'],
+])('shortens %s at 17:30 to "%s"', (date, expected) => {
+  expect(formatShortDateTime({ date, time: '17:30' })).toBe(expected);
 });

@@ -1,10 +1,10 @@
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { addDays, differenceInCalendarDays, format, isSameMonth, parseISO } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
-import { getLocalDateTime, type Instant } from './timeZones';
+import { getLocalDateTime, type Instant, type LocalDateTime } from './timeZones';
 
 /* A `date` parameter is `YYYY-MM-DD` and a `time` parameter is `HH:mm`. `timeZone` defaults to the phone's. */
 
-const DAYS_PER_WEEK = 7;
 const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export function getDeviceTimeZone(): string {
@@ -32,13 +32,19 @@ export function countDaysUntil(date: string, timeZone?: string): number {
 /** "Today", "Tomorrow", "Yesterday", a weekday within the coming week, otherwise "Sat 23 Jan". */
 export function formatDay(date: string, timeZone?: string): string {
   const dayCount = countDaysUntil(date, timeZone);
-  const isInComingWeek = dayCount > 0 && dayCount < DAYS_PER_WEEK;
+  const isInComingWeek = dayCount > 0 && dayCount < daysInWeek;
   return RELATIVE_DAY_NAMES[dayCount] ?? formatDate(date, isInComingWeek ? 'EEEE' : 'EEE d MMM');
 }
 
 /** "19:00" or "7:00 PM", following the phone's setting. */
 export function formatLocalTime(time: string): string {
   return formatDate(`2000-01-01T${time}`, getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm');
+}
+
+/** "Thu 14, 17:30" in the current month, otherwise "4 Feb, 17:30". */
+export function formatShortDateTime({ date, time }: LocalDateTime): string {
+  const isInCurrentMonth = isSameMonth(parseISO(date), parseISO(getToday()));
+  return `${formatDate(date, isInCurrentMonth ? 'EEE d' : 'd MMM')}, ${formatLocalTime(time)}`;
 }
 
 export function formatTime(instant: Instant, timeZone = getDeviceTimeZone()): string {

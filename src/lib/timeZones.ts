@@ -32,8 +32,18 @@ export function getLocalDateTime(instant: Instant, timeZone: string): LocalDateT
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
-function parseAsUtc({ date, time }: LocalDateTime): number {
-  return Date.parse(`${date}T${time}:00Z`);
+/** `YYYY-MM-DDTHH:mm`. */
+export function joinDateTime({ date, time }: LocalDateTime): string {
+  return `${date}T${time}`;
+}
+
+export function splitDateTime(value: string): LocalDateTime {
+  const [date = '', time = ''] = value.split('T');
+  return { date, time };
+}
+
+function parseAsUtc(localDateTime: LocalDateTime): number {
+  return Date.parse(`${joinDateTime(localDateTime)}:00Z`);
 }
 
 /** Returns the instant at which the clocks of `timeZone` show `localDateTime`. */

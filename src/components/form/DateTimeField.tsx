@@ -1,4 +1,5 @@
-import { formatDate, formatLocalTime } from '@/lib/dates';
+import { formatDate, formatLocalTime, formatShortDateTime } from '@/lib/dates';
+import { splitDateTime } from '@/lib/timeZones';
 import { useServices, type DateTimePickerProps } from '@/platform/services';
 import { useDisclosure } from '../useDisclosure';
 import type { FieldProps } from './Field';
@@ -11,10 +12,15 @@ const MODE_DEFAULTS = {
     format: (date: string) => formatDate(date, 'EEE d MMM yyyy'),
   },
   time: { icon: 'time-outline', placeholder: 'Choose a time', format: formatLocalTime },
+  datetime: {
+    icon: 'calendar-outline',
+    placeholder: 'Choose a time',
+    format: (value: string) => formatShortDateTime(splitDateTime(value)),
+  },
 } as const;
 
 interface DateTimeFieldProps extends FieldProps, Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
-  /** `YYYY-MM-DD`, `HH:mm`, or empty. */
+  /** `YYYY-MM-DD`, `HH:mm` or `YYYY-MM-DDTHH:mm`, by `mode`, or empty. */
   value: string;
   /** Where the picker opens while `value` is empty. */
   initialPickerValue?: string;

@@ -1,6 +1,5 @@
 import { createThemedStyles } from '@/design/theme';
 import { radii, sizes, spacing } from '@/design/tokens';
-import { typography } from '@/design/typography';
 
 export const useInputStyles = createThemedStyles((colors) => ({
   frame: {
@@ -16,6 +15,6 @@ export const useInputStyles = createThemedStyles((colors) => ({
   },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.dangerText },
-  input: { ...typography.input, flex: 1, minWidth: 0, alignSelf: 'stretch', padding: 0, color: colors.text },
+  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', padding: 0 },
   multiline: { minHeight: 100, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { MessagePage } from '@/api/generated';
 import { createErrorResponse, mockApi } from '@test/api';
 import { buildMessage, buildMessagePage, THREAD_ID } from '@test/builders/chat';
+import { advanceTime } from '@test/device';
 import { renderChat } from '@test/renderChat';
 import { emitServerEvent } from '@test/socket';
 
@@ -37,6 +38,19 @@ it('loads the previous page at the top of the history', async () => {
 
   await screen.findByText('Message 9997');
   expect(requests.at(-1)?.query).toEqual({ beforeSequence: '9999' });
+});
+
+it('does not repeat a failed request for the previous page by itself', async () => {
+  mockLongHistory();
+  await renderChat({ messages: null });
+  const requests = mockApi('listMessages', createErrorResponse('internal_error'));
+  await fireEventAsync(screen.getByTestId('timeline'), 'endReached');
+  await screen.findByText("Couldn't load more. Retry");
+
+  await fireEventAsync(screen.getByTestId('timeline'), 'endReached');
+  await advanceTime(1000);
+
+  expect(requests).toHaveLength(1);
 });
 
 it('catches up once and in order after a reconnect', async () => {

@@ -4,6 +4,7 @@ import type { MemberNotification } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/layout';
+import { Subtitle } from '@/components/Subtitle';
 import { Text } from '@/components/Text';
 import { spacing } from '@/design/tokens';
 import { describeNotification } from './describeNotification';
@@ -33,11 +34,7 @@ export function NotificationSummary({
         <Text variant={notification.isRead ? 'body' : 'bodyBold'} numberOfLines={4}>
           {title}
         </Text>
-        {detail ? (
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
-            {detail}
-          </Text>
-        ) : null}
+        <Subtitle numberOfLines={2}>{detail}</Subtitle>
       </Column>
       {children}
     </Row>

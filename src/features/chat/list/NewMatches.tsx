@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { ThreadSummary } from '@/api/generated';
 import { Column } from '@/components/layout';
 import { LoadFailureNotice } from '@/components/LoadFailureNotice';
-import { NextPageStatus } from '@/components/PagedList';
+import { loadNextPage, NextPageStatus } from '@/components/NextPageStatus';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -48,7 +48,7 @@ export function NewMatches({ query }: { query: UseInfiniteQueryResult<ThreadSumm
         horizontal
         data={query.data}
         renderItem={({ item }) => <NewMatchTile thread={item} />}
-        onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => loadNextPage(query)}
         ListFooterComponent={<NextPageStatus query={query} />}
         showsHorizontalScrollIndicator={false}
         style={styles.list}

@@ -1,12 +1,11 @@
-import { TextInput } from 'react-native';
 import type { ThreadDetail } from '@/api/generated';
 import { ActionBar } from '@/components/ActionBar';
+import { TextInput } from '@/components/form/TextInput';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { createThemedStyles, useTheme } from '@/design/theme';
+import { createThemedStyles } from '@/design/theme';
 import { radii, sizes, spacing } from '@/design/tokens';
-import { getMaxFontScale, typography } from '@/design/typography';
 import { useProposalFlowContext } from '@/features/proposals/useProposalFlow';
 import { joinDetails } from '@/lib/text';
 import { RoundButton } from './RoundButton';
@@ -29,7 +28,6 @@ function ProposalButton({ hasPendingProposal }: { hasPendingProposal: boolean })
 
 export function Composer({ thread }: { thread: ThreadDetail }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const { draft, counter, isTooLong, canSend, changeDraft, sendDraft } = useComposer(thread.id);
   const lengthError = isTooLong ? 'Too long to send' : undefined;
   useAnnouncement(lengthError);
@@ -49,11 +47,7 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
           placeholder="Message"
           value={draft}
           onChangeText={changeDraft}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.brand}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={getMaxFontScale('input')}
-          style={[styles.input, isTooLong && { borderColor: colors.dangerText }]}
+          style={[styles.input, isTooLong && styles.invalid]}
         />
         <RoundButton icon="arrow-up" label="Send" variant="primary" isDisabled={!canSend} onPress={sendDraft} />
       </Row>
@@ -63,7 +57,6 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
 
 const useStyles = createThemedStyles((colors) => ({
   input: {
-    ...typography.input,
     flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
@@ -72,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderRadius: radii.xl,
     borderColor: colors.border,
-    color: colors.text,
     backgroundColor: colors.surfaceMuted,
   },
+  invalid: { borderColor: colors.dangerText },
 }));

@@ -4,7 +4,7 @@ import { KeyboardChatScrollView, KeyboardStickyView } from 'react-native-keyboar
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Message, ThreadDetail } from '@/api/generated';
 import { Column } from '@/components/layout';
-import { NextPageStatus } from '@/components/PagedList';
+import { loadNextPage, NextPageStatus } from '@/components/NextPageStatus';
 import { TextButton } from '@/components/TextButton';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { useOwnProfile } from '@/features/account/ownAccountQueries';
@@ -61,7 +61,7 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
           </View>
         }
         ListFooterComponent={<NextPageStatus query={query} />}
-        onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={0.3}
         onScroll={trackScroll}
         // A new message must not move what the member is reading further up.

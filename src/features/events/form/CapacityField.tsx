@@ -1,13 +1,13 @@
 import { useController, type Control } from 'react-hook-form';
-import { AccessibilityInfo, TextInput } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useRules } from '@/api/rulesQuery';
 import { FieldError } from '@/components/form/FieldError';
+import { TextInput } from '@/components/form/TextInput';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { createThemedStyles, useTheme } from '@/design/theme';
 import { sizes } from '@/design/tokens';
-import { getMaxFontScale, typography } from '@/design/typography';
+import { typography } from '@/design/typography';
 import type { EventFormValues } from './eventFormValues';
 
 const LABEL = 'Group size';
@@ -20,8 +20,6 @@ interface CapacityFieldProps {
 /** A stepper whose number can also be typed. An empty input is a capacity of 0. */
 export function CapacityField({ control, attendeeCount }: CapacityFieldProps) {
   const { eventMinCapacity, eventMaxCapacity } = useRules().limits;
-  const styles = useStyles();
-  const { isDark } = useTheme();
   const {
     field: { value: capacity, onChange },
     fieldState: { error },
@@ -55,8 +53,6 @@ export function CapacityField({ control, attendeeCount }: CapacityFieldProps) {
           returnKeyType="done"
           maxLength={String(eventMaxCapacity).length}
           selectTextOnFocus
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={getMaxFontScale('section')}
           style={styles.input}
         />
         <IconButton
@@ -71,7 +67,7 @@ export function CapacityField({ control, attendeeCount }: CapacityFieldProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   input: {
     width: sizes.input,
     minHeight: sizes.touchTarget,
@@ -79,6 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: typography.section.fontFamily,
     fontSize: typography.section.fontSize,
     textAlign: 'center',
-    color: colors.text,
   },
-}));
+});

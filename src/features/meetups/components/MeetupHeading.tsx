@@ -1,5 +1,6 @@
 import type { MeetupDetail } from '@/api/generated';
 import { Column } from '@/components/layout';
+import { Subtitle } from '@/components/Subtitle';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
 import { formatCountdown } from '../meetupLabels';
@@ -18,11 +19,7 @@ export function MeetupHeading({ meetup }: { meetup: MeetupDetail }) {
       <Text role="heading" variant="title">
         {meetup.place.name}
       </Text>
-      {meetup.place.address ? (
-        <Text variant="small" color="textSecondary">
-          {meetup.place.address}
-        </Text>
-      ) : null}
+      <Subtitle>{meetup.place.address}</Subtitle>
     </Column>
   );
 }
