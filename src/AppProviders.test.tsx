@@ -89,8 +89,8 @@ describe('signing out', () => {
     expect((await signOut()).tokenStorage.writeToken).toHaveBeenLastCalledWith(null);
   });
 
-  it('cancels the reminders', async () => {
-    expect((await signOut()).reminders.replaceReminders).toHaveBeenCalledWith([]);
+  it('clears the reminders', async () => {
+    expect((await signOut()).reminders.clearReminders).toHaveBeenCalledTimes(1);
   });
 
   it('removes the account from the stored cache', async () => {

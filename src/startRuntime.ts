@@ -14,7 +14,7 @@ async function clearMemberData(
   queryClient.clear();
   resetMemberStores();
   deleteLocalFiles();
-  await Promise.all([reminders.replaceReminders([]), Image.clearDiskCache()]);
+  await Promise.all([reminders.clearReminders(), Image.clearDiskCache()]);
 }
 
 /** Connects the API client, the stores and the query cache to the device. `ready` resolves once they are restored. */

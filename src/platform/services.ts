@@ -27,14 +27,18 @@ export interface Position extends Coordinates {
   accuracyMeters: number;
 }
 
+export type PositionPrecision = 'approximate' | 'precise';
+/** Only a `precise` position can fail with `approximate_only`. */
 export type PositionFailure = 'permission_denied' | 'approximate_only' | 'unavailable' | 'timeout';
 export type PositionResult = { position: Position; failure?: never } | { position?: never; failure: PositionFailure };
 
 export interface LocationService {
   /** Never prompts. */
   getPermission: () => Promise<PermissionStatus>;
-  /** Prompts for permission if needed. Only a `precise` request can fail with `approximate_only`. */
-  requestPosition: (precision: 'approximate' | 'precise') => Promise<PositionResult>;
+  /** Never prompts. For a read that the member has not asked for. */
+  getPosition: (precision: PositionPrecision) => Promise<PositionResult>;
+  /** Prompts for permission if needed, and on Android to turn location services on. */
+  requestPosition: (precision: PositionPrecision) => Promise<PositionResult>;
 }
 
 export interface PhotoLibrary {
@@ -73,6 +77,8 @@ export interface ReminderService {
   requestPermission: () => Promise<PermissionStatus>;
   /** Makes `reminders` the only scheduled ones. */
   replaceReminders: (reminders: Reminder[]) => Promise<void>;
+  /** Removes every reminder, including those that have been delivered. */
+  clearReminders: () => Promise<void>;
   /** Reports the path of a tapped reminder, including the one that launched the app. */
   onOpen: (listener: (path: string) => void) => Unsubscribe;
 }

@@ -9,6 +9,7 @@ export const getPermissionsAsync = jest.fn(async () => ({ granted: true }));
 export const requestPermissionsAsync = jest.fn(async () => ({ granted: true }));
 export const scheduleNotificationAsync = jest.fn();
 export const cancelAllScheduledNotificationsAsync = jest.fn();
+export const dismissAllNotificationsAsync = jest.fn();
 export const getLastNotificationResponse = jest.fn(() => null);
 export const clearLastNotificationResponse = jest.fn();
 export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));

@@ -11,6 +11,8 @@ export type ServiceOverrides = Partial<Omit<PlatformServices, ServiceGroup>> & {
   [Group in ServiceGroup]?: Partial<PlatformServices[Group]>;
 };
 
+const POSITION = { ...HELSINKI_CENTER, accuracyMeters: 10 };
+
 export function createMemoryStorage(): KeyValueStorage {
   const valueByKey = new Map<string, string>();
   return {
@@ -53,7 +55,8 @@ export function createFakeServices(overrides: ServiceOverrides = {}): PlatformSe
     ...overrides,
     location: {
       getPermission: jest.fn(async () => 'granted'),
-      requestPosition: jest.fn(async () => ({ position: { ...HELSINKI_CENTER, accuracyMeters: 10 } })),
+      getPosition: jest.fn(async () => ({ position: POSITION })),
+      requestPosition: jest.fn(async () => ({ position: POSITION })),
       ...overrides.location,
     },
     photoLibrary: {
@@ -66,6 +69,7 @@ export function createFakeServices(overrides: ServiceOverrides = {}): PlatformSe
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),
       replaceReminders: jest.fn(async () => {}),
+      clearReminders: jest.fn(async () => {}),
       onOpen: jest.fn(() => () => {}),
       ...overrides.reminders,
     },

@@ -14,6 +14,7 @@ export const reminders: ReminderService = {
       reminders: scheduled.map((reminder) => ({ ...reminder, firesAt: reminder.firesAt.toISOString() })),
     });
   },
+  clearReminders: async () => updateDevice({ reminders: [] }),
   onOpen(listener) {
     function reportOpenedReminder() {
       const { openedReminderPath } = useDeviceStore.getState();

@@ -28,5 +28,5 @@ it.each([/Sign out/, /Download my data/, /Delete my account/])('offers %s', asyn
 it('removes the reminders of the cancelled meetups', async () => {
   const { services } = await renderSuspended();
 
-  expect(services.reminders.replaceReminders).toHaveBeenCalledWith([]);
+  expect(services.reminders.clearReminders).toHaveBeenCalledTimes(1);
 });

@@ -19,7 +19,7 @@ import { useSignOut } from './useSignOut';
 function useReminderRemoval(): void {
   const { reminders } = useServices();
   useEffect(() => {
-    void reminders.replaceReminders([]);
+    void reminders.clearReminders();
   }, [reminders]);
 }
 

@@ -3,13 +3,13 @@ import { setAppState } from '@test/appState';
 import { network } from './network';
 
 it.each([
-  { isConnected: true, expected: true },
-  { isConnected: null, expected: true },
-  { isConnected: false, expected: false },
-])('reports $expected when isConnected is $isConnected', ({ isConnected, expected }) => {
+  { type: 'wifi', isConnected: true, expected: true },
+  { type: 'unknown', isConnected: false, expected: true },
+  { type: 'none', isConnected: false, expected: false },
+])('reports $expected for the connection type $type', ({ expected, ...state }) => {
   const listener = jest.fn();
   network.subscribe(listener);
-  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
+  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0](state as NetInfoState);
   expect(listener).toHaveBeenLastCalledWith(expected);
 });
 

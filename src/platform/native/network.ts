@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { NetworkStatus } from '../services';
 
@@ -7,8 +7,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network: NetworkStatus = {
   subscribe(listener) {
-    // An unknown state counts as online, so that requests are attempted.
-    const unsubscribe = NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+    // `isConnected` is false on a working network of a type that NetInfo does not know, such as a satellite link.
+    const unsubscribe = NetInfo.addEventListener(({ type }) => listener(type !== NetInfoStateType.none));
     // iOS sends no network events to an app in the background.
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void NetInfo.refresh();

@@ -10,21 +10,22 @@ jest.mock('expo-image-manipulator', () => ({
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LANDSCAPE = { width: 4000, height: 3000 };
-let savedImageCount = 0;
+let cacheFileCount = 0;
 
-async function saveImageToCache() {
-  savedImageCount += 1;
-  const file = new File(Paths.cache, `${savedImageCount}.jpg`);
+function createCacheFile(): File {
+  cacheFileCount += 1;
+  const file = new File(Paths.cache, `${cacheFileCount}.jpg`);
   file.create();
-  return { uri: file.uri };
+  return file;
 }
 
-const mockImage = { saveAsync: jest.fn(saveImageToCache), release: jest.fn() };
-const mockContext = { resize: jest.fn(), renderAsync: async () => mockImage, release: jest.fn() };
+const mockImage = { saveAsync: jest.fn(async () => ({ uri: createCacheFile().uri })), release: jest.fn() };
+const mockContext = { resize: jest.fn(), renderAsync: jest.fn(), release: jest.fn() };
 
-function pickPhotos(sizes: { width: number; height: number }[], maxCount = 6) {
-  const assets = sizes.map((size) => ({ uri: 'file:///original.heic', ...size }));
+function pickPhotos({ files = [createCacheFile()], size = LANDSCAPE, maxCount = 6 } = {}) {
+  const assets = files.map(({ uri }) => ({ uri, width: 0, height: 0 }));
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+  mockContext.renderAsync.mockResolvedValue({ ...mockImage, ...size });
   return photoLibrary.pickPhotos(maxCount);
 }
 
@@ -37,33 +38,46 @@ it.each([
   [LANDSCAPE, { width: 1600 }],
   [{ width: 3000, height: 4000 }, { height: 1600 }],
 ])('resizes %j to %j', async (size, expected) => {
-  await pickPhotos([size]);
+  await pickPhotos({ size });
   expect(mockContext.resize).toHaveBeenCalledWith(expected);
 });
 
 it('saves a small photo as JPEG without enlarging it', async () => {
-  await pickPhotos([{ width: 800, height: 600 }]);
+  await pickPhotos({ size: { width: 800, height: 600 } });
   expect(mockContext.resize).not.toHaveBeenCalled();
   expect(mockImage.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
 });
 
 it('keeps a photo in the document directory', async () => {
-  const [uri = ''] = await pickPhotos([LANDSCAPE]);
+  const [uri = ''] = await pickPhotos();
   expect(uri).toContain(Paths.document.uri);
   expect(new File(uri).exists).toBe(true);
 });
 
+it("deletes the picker's copy of the original", async () => {
+  const copy = createCacheFile();
+  await pickPhotos({ files: [copy] });
+  expect(copy.exists).toBe(false);
+});
+
+it('keeps an original that the picker did not copy', async () => {
+  const original = new File(Paths.document, 'original.heic');
+  original.create();
+  await pickPhotos({ files: [original] });
+  expect(original.exists).toBe(true);
+});
+
 it('drops photos beyond maxCount', async () => {
-  expect(await pickPhotos([LANDSCAPE, LANDSCAPE, LANDSCAPE], 2)).toHaveLength(2);
+  expect(await pickPhotos({ files: Array.from({ length: 3 }, createCacheFile), maxCount: 2 })).toHaveLength(2);
 });
 
 it.each([
   { ageInDays: 29, isKept: true },
   { ageInDays: 31, isKept: false },
 ])('keeps a photo of $ageInDays days at the next pick: $isKept', async ({ ageInDays, isKept }) => {
-  const [uri = ''] = await pickPhotos([LANDSCAPE]);
+  const [uri = ''] = await pickPhotos();
   jest.setSystemTime(Number(new File(uri).lastModified) + ageInDays * DAY_MS);
-  await pickPhotos([LANDSCAPE]);
+  await pickPhotos();
   expect(new File(uri).exists).toBe(isKept);
 });
 

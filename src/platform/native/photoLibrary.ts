@@ -1,6 +1,6 @@
 import { File, Paths, type Directory } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { PhotoLibrary } from '../services';
 import { getPhotoDirectory } from './localFiles';
 
@@ -15,16 +15,28 @@ function deleteExpiredPhotos(directory: Directory): void {
   }
 }
 
-/** Always re-encodes: the server cannot decode HEIC, and the original's metadata can hold a position. */
-async function saveResizedJpeg({ uri, width, height }: ImagePickerAsset, directory: Directory): Promise<string> {
+/** Measures the decoded image, because the picker reports a size of 0 for a file whose header it cannot read. */
+async function renderResizedImage(uri: string): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(uri);
+  const fullImage = await context.renderAsync();
+  const { width, height } = fullImage;
+  fullImage.release();
+
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
-  const image = await context.renderAsync();
+  const resizedImage = await context.renderAsync();
+  context.release();
+  return resizedImage;
+}
+
+/** Always re-encodes: the server cannot decode HEIC, and the original's metadata can hold a position. */
+async function saveResizedJpeg(uri: string, directory: Directory): Promise<string> {
+  const image = await renderResizedImage(uri);
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();
-  context.release();
+  // The picker leaves a full-size copy in the cache. A URI outside it is the member's own file.
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 
   const file = new File(result.uri);
   await file.move(directory);
@@ -48,7 +60,7 @@ export const photoLibrary: PhotoLibrary = {
 
     const uris = [];
     // Older Android pickers ignore `selectionLimit`. Decoding one photo at a time bounds memory use.
-    for (const asset of assets.slice(0, maxCount)) uris.push(await saveResizedJpeg(asset, directory));
+    for (const asset of assets.slice(0, maxCount)) uris.push(await saveResizedJpeg(asset.uri, directory));
     return uris;
   },
 

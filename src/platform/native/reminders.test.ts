@@ -76,6 +76,17 @@ it('schedules nothing without permission', async () => {
   expect(scheduledIds.size).toBe(0);
 });
 
+it('clears scheduled reminders', async () => {
+  await reminders.replaceReminders([buildReminder('first')]);
+  await reminders.clearReminders();
+  expect(scheduledIds.size).toBe(0);
+});
+
+it('clears delivered reminders', async () => {
+  await reminders.clearReminders();
+  expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
 it('creates a channel for the permission request only on Android', async () => {
   expect(await reminders.requestPermission()).toBe('granted');
   expect(notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);

@@ -58,6 +58,11 @@ export const reminders: ReminderService = {
     return replacement;
   },
 
+  async clearReminders() {
+    await reminders.replaceReminders([]);
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
   onOpen(listener) {
     function handleResponse(response: Notifications.NotificationResponse | null) {
       const path = response?.notification.request.content.data?.path;
