@@ -16,13 +16,37 @@ const PERMISSION_PURPOSES = {
   calendar: 'Samespot adds a meetup or an event to your calendar when you ask it to.',
 };
 
-/** Added by the template or by a library, for features that the app does not use. */
+/** Added by the template, a library or one of its Gradle dependencies, for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
-  'READ_CALENDAR',
-  'WRITE_CALENDAR',
-  'READ_EXTERNAL_STORAGE',
-  'WRITE_EXTERNAL_STORAGE',
-  'SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_CALENDAR',
+  'android.permission.WRITE_CALENDAR',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // From NetInfo: the name and signal strength of a Wi-Fi network.
+  'android.permission.ACCESS_WIFI_STATE',
+  // From expo-secure-store: biometric prompts.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // From expo-notifications: remote push, the install referrer and launcher badges.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 function assertReleaseSettings(variantName: string, apiUrl: URL | undefined): void {
@@ -135,7 +159,7 @@ export default withoutPushEntitlement({
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: COLORS.brand,
     },
-    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((permission) => `android.permission.${permission}`),
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     intentFilters: linkHost
       ? [
           {

@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+import { dependencies } from '../../package.json';
 import { darkColors, lightColors } from '../../src/design/colors';
 
 interface NativeSettings {
@@ -20,6 +22,13 @@ function loadConfig(overrides: Partial<typeof PRODUCTION_ENVIRONMENT> = {}): Exp
   jest.replaceProperty(process, 'env', { ...process.env, ...PRODUCTION_ENVIRONMENT, ...overrides });
   jest.resetModules();
   return jest.requireActual('../../app.config').default;
+}
+
+/** The permissions that Gradle merges in from a package's own manifest. */
+function listPackagePermissions(packageName: string): string[] {
+  const manifestPath = `node_modules/${packageName}/android/src/main/AndroidManifest.xml`;
+  if (!existsSync(manifestPath)) return [];
+  return readFileSync(manifestPath, 'utf8').match(/(?<=<uses-permission\s+android:name=")[^"]+/g) ?? [];
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -79,10 +88,21 @@ describe('the generated native settings', () => {
   });
 
   it('request only the Android permissions in use', () => {
-    const permissions = settings.android.manifest.manifest['uses-permission']
-      ?.filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-    expect(permissions?.sort()).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'INTERNET', 'VIBRATE']);
+    const entries = settings.android.manifest.manifest['uses-permission']?.map(({ $ }) => $) ?? [];
+    const permissions = new Set(Object.keys(dependencies).flatMap(listPackagePermissions));
+    for (const entry of entries) {
+      if (entry['tools:node'] === 'remove') permissions.delete(entry['android:name']);
+      else permissions.add(entry['android:name']);
+    }
+    expect([...permissions].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+    ]);
   });
 
   it("have the API host's links as the only iOS entitlement", () => {
