@@ -1,15 +1,16 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { useTheme } from '@/design/theme';
 import { useAccountStatus } from '@/features/account/ownAccountQueries';
+import type { LaunchUrlReader } from './launchUrl';
 import { RootStack } from './RootStack';
 import { useDeepLinks } from './useDeepLinks';
 
 const Navigation = createStaticNavigation(RootStack);
 
-export function RootNavigator() {
+export function RootNavigator({ readLaunchUrl }: { readLaunchUrl: LaunchUrlReader }) {
   const { colors, isDark } = useTheme();
   const isMember = useAccountStatus() === 'member';
-  const deepLinkProps = useDeepLinks(isMember);
+  const deepLinkProps = useDeepLinks(isMember, readLaunchUrl);
   return (
     <Navigation
       key={isMember ? 'member' : 'visitor'}

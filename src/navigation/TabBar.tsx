@@ -45,6 +45,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { interestedCount, unreadMessageCount } = useBadgeCounts();
   const badgeCountByTab: Partial<Record<string, number>> = { Interested: interestedCount, Chats: unreadMessageCount };
 
+  function selectTab(key: string, name: string) {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
@@ -56,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={badgeCount > 0 ? `${name}, ${badgeCount} new` : name}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(key, name)}
             style={styles.tab}
           >
             <View style={styles.icon}>

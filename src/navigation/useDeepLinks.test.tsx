@@ -55,6 +55,16 @@ it.each([
   expect(await screen.findByRole('heading', { name: expectedId })).toBeVisible();
 });
 
+it('opens the link of a second launch in the same process', async () => {
+  const { unmount } = await launchApp(null);
+  await findMapTab();
+  await unmount();
+
+  await launchApp('samespot://place/place-1');
+
+  expect(await screen.findByRole('heading', { name: 'place-1' })).toBeVisible();
+});
+
 it('opens the map for a member who follows an invite link', async () => {
   await launchApp('samespot://invite/K7QM4XRD');
 

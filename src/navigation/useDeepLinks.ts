@@ -1,10 +1,9 @@
 import { getStateFromPath, type InitialState } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { Linking } from 'react-native';
-import { create } from 'zustand';
 import { useInviteLinkStore } from '@/features/onboarding/onboardingStores';
 import { createPersistedStore } from '@/platform/persistedStore';
 import { useServices } from '@/platform/services';
+import type { LaunchUrlReader } from './launchUrl';
 
 const INVITE_PATH_PATTERN = /^\/?invite\/(\w+)/;
 /** Only links that members share wait for a sign-in. Any other link belongs to one member, such as a chat's. */
@@ -16,16 +15,6 @@ const useDeferredLinkStore = createPersistedStore<{ state?: InitialState }>({
   scope: 'device',
   initialState: {},
 });
-
-const useLaunchUrlStore = create(() => ({ isConsumed: false }));
-
-/** The system reports the launch URL for as long as the app runs, and the navigator asks on each of its mounts. */
-async function consumeLaunchUrl(): Promise<string | null> {
-  const url = await Linking.getInitialURL();
-  if (useLaunchUrlStore.getState().isConsumed) return null;
-  useLaunchUrlStore.setState({ isConsumed: true });
-  return url;
-}
 
 const deferLink: typeof getStateFromPath = (path, config) => {
   const inviteCode = INVITE_PATH_PATTERN.exec(path)?.[1];
@@ -41,12 +30,12 @@ function clearDeferredLinks(): void {
 }
 
 /** The navigation container's props for links. The container must remount when `isMember` changes. */
-export function useDeepLinks(isMember: boolean) {
+export function useDeepLinks(isMember: boolean, readLaunchUrl: LaunchUrlReader) {
   const { apiUrl } = useServices();
   const linking = {
     prefixes: [createURL('/'), `${apiUrl}/link/`],
     config: { initialRouteName: 'Tabs' },
-    getInitialURL: consumeLaunchUrl,
+    getInitialURL: readLaunchUrl,
   };
   if (!isMember) return { linking: { ...linking, getStateFromPath: deferLink } };
 
