@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from '@/api/queryClient';
+import { useTokenRevocation } from '@/api/useTokenRevocation';
 import { ConfirmationHost } from '@/components/ConfirmationHost';
 import { showErrorToast, ToastHost } from '@/components/ToastHost';
 import { ThemeProvider } from '@/design/theme';
@@ -21,6 +22,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   const [isRestored, setIsRestored] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const { mode } = useAppearanceStore();
+  useTokenRevocation();
 
   useEffect(() => {
     const runtime = startRuntime(services, queryClient);

@@ -27,7 +27,9 @@ const wasSplashScreenHeld = jest.mocked(SplashScreen.preventAutoHideAsync).mock.
 async function launchApp(storedToken: Promise<string | null>) {
   await setUpDevice({});
   mockApi('registerPushToken', undefined);
-  jest.mocked(SecureStore.getItemAsync).mockReturnValue(storedToken);
+  jest
+    .mocked(SecureStore.getItemAsync)
+    .mockImplementation(async (key) => (key === 'sessionToken' ? storedToken : null));
   await renderAsync(createElement(RootComponent));
   await advanceTime(0);
 }

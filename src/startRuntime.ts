@@ -5,7 +5,7 @@ import { configureClient } from '@/api/client';
 import { useSessionStore } from '@/api/sessionStore';
 import { hydrateStores, resetMemberStores } from '@/platform/persistedStore';
 import { persistQueries } from '@/platform/queryPersistence';
-import type { PlatformServices } from '@/platform/services';
+import type { PlatformServices, Unsubscribe } from '@/platform/services';
 
 async function clearMemberData(
   { reminders, deleteLocalFiles }: PlatformServices,
@@ -17,6 +17,16 @@ async function clearMemberData(
   await Promise.all([reminders.clearReminders(), Image.clearDiskCache()]);
 }
 
+/** Stores each change of the session, and clears the member's data when it ends. */
+function persistSession(services: PlatformServices, queryClient: QueryClient): Unsubscribe {
+  return useSessionStore.subscribe(({ token, tokensToRevoke }, previous) => {
+    if (tokensToRevoke !== previous.tokensToRevoke) void services.tokenStorage.writeTokensToRevoke(tokensToRevoke);
+    if (token === previous.token) return;
+    void services.tokenStorage.writeToken(token);
+    if (token === null) void clearMemberData(services, queryClient);
+  });
+}
+
 /** Connects the API client, the stores and the query cache to the device. `ready` resolves once they are restored. */
 export function startRuntime(services: PlatformServices, queryClient: QueryClient) {
   configureClient(services.apiUrl);
@@ -25,17 +35,14 @@ export function startRuntime(services: PlatformServices, queryClient: QueryClien
     focusManager.setFocused(state === 'active');
   });
   const [stopPersistingQueries, queriesRestored] = persistQueries(services.keyValueStorage, queryClient);
-  const stopWatchingSession = useSessionStore.subscribe(({ token }, previous) => {
-    if (token === previous.token) return;
-    void services.tokenStorage.writeToken(token);
-    if (token === null) void clearMemberData(services, queryClient);
-  });
+  const stopPersistingSession = persistSession(services, queryClient);
 
   async function restoreState() {
     // An unreadable cache is discarded by the persister and must not stop the app.
     await Promise.allSettled([hydrateStores(services.keyValueStorage), queriesRestored]);
-    const token = await services.tokenStorage.readToken();
-    useSessionStore.setState({ token });
+    const { readToken, readTokensToRevoke } = services.tokenStorage;
+    const [token, tokensToRevoke] = await Promise.all([readToken(), readTokensToRevoke()]);
+    useSessionStore.setState({ token, tokensToRevoke });
     // A token can vanish without a sign-out, such as after restoring a backup.
     if (token === null) void clearMemberData(services, queryClient);
   }
@@ -45,7 +52,7 @@ export function startRuntime(services: PlatformServices, queryClient: QueryClien
     stop: () => {
       appStateSubscription.remove();
       stopPersistingQueries();
-      stopWatchingSession();
+      stopPersistingSession();
     },
   };
 }

@@ -1,7 +1,7 @@
 // The e2e tests import this file in Node, so it imports nothing.
 
 /** Keys in `sessionStorage`, which is separate for each tab and survives a reload. */
-export const STORAGE_KEYS = { device: 'device', token: 'token', appPrefix: 'app:' };
+export const STORAGE_KEYS = { device: 'device', token: 'token', tokensToRevoke: 'tokensToRevoke', appPrefix: 'app:' };
 
 /** `undetermined` becomes `precise` when the app prompts. `unavailable` and `timeout` have permission but no fix. */
 export type LocationAccess = 'precise' | 'approximate' | 'undetermined' | 'denied' | 'unavailable' | 'timeout';

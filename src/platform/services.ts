@@ -10,10 +10,13 @@ export interface KeyValueStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
+/** Encrypted by the system. No token is stored anywhere else. */
 export interface TokenStorage {
   readToken: () => Promise<string | null>;
   /** `null` deletes the token. */
   writeToken: (token: string | null) => Promise<void>;
+  readTokensToRevoke: () => Promise<string[]>;
+  writeTokensToRevoke: (tokens: string[]) => Promise<void>;
 }
 
 export interface NetworkStatus {

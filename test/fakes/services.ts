@@ -1,4 +1,4 @@
-import type { KeyValueStorage, PlatformServices } from '@/platform/services';
+import type { KeyValueStorage, PlatformServices, TokenStorage } from '@/platform/services';
 import { FakePushGateway } from '../../dev/fakes/FakePushGateway';
 import { API_URL } from '../api';
 import { HELSINKI_CENTER } from '../builders/place';
@@ -19,6 +19,18 @@ export function createMemoryStorage(): KeyValueStorage {
     getItem: async (key) => valueByKey.get(key) ?? null,
     setItem: async (key, value) => void valueByKey.set(key, value),
     removeItem: async (key) => void valueByKey.delete(key),
+  };
+}
+
+export function createFakeTokenStorage(): TokenStorage {
+  let tokensToRevoke: string[] = [];
+  return {
+    readToken: jest.fn(async () => null),
+    writeToken: jest.fn(async () => {}),
+    readTokensToRevoke: jest.fn(async () => tokensToRevoke),
+    writeTokensToRevoke: jest.fn(async (tokens) => {
+      tokensToRevoke = tokens;
+    }),
   };
 }
 
@@ -44,7 +56,7 @@ export function createFakeServices(overrides: ServiceOverrides = {}): PlatformSe
     apiUrl: API_URL,
     MapView: FakeMapView,
     DateTimePicker: FakeDateTimePicker,
-    tokenStorage: { readToken: jest.fn(async () => null), writeToken: jest.fn(async () => {}) },
+    tokenStorage: createFakeTokenStorage(),
     keyValueStorage: createMemoryStorage(),
     network: createFakeNetwork(true),
     pushGateway: new FakePushGateway(),

@@ -13,6 +13,8 @@ export const tokenStorage: TokenStorage = {
     if (token === null) sessionStorage.removeItem(STORAGE_KEYS.token);
     else sessionStorage.setItem(STORAGE_KEYS.token, token);
   },
+  readTokensToRevoke: async () => JSON.parse(sessionStorage.getItem(STORAGE_KEYS.tokensToRevoke) ?? '[]') as string[],
+  writeTokensToRevoke: async (tokens) => sessionStorage.setItem(STORAGE_KEYS.tokensToRevoke, JSON.stringify(tokens)),
 };
 
 export function clearKeyValueStorage(): void {

@@ -1,13 +1,13 @@
-import { SettingsRow } from '@/components/SettingsRow';
+import { ActionRow } from '@/components/SettingsRow';
 import { SettingsSection } from '@/features/settings/SettingsSection';
-import { useAccountDeletion, useDataExport } from './accountDataQueries';
+import { useAccountDeletion, useDataExport } from './accountMutations';
 
 export function AccountDataSection() {
   const dataExport = useDataExport();
   const deletion = useAccountDeletion();
   return (
     <SettingsSection title="Your data">
-      <SettingsRow
+      <ActionRow
         icon="download-outline"
         label="Download my data"
         description={dataExport.isPending ? 'Preparing your file…' : 'Your details, messages and photos in one file'}
@@ -15,7 +15,7 @@ export function AccountDataSection() {
           if (!dataExport.isPending) dataExport.mutate();
         }}
       />
-      <SettingsRow
+      <ActionRow
         isDestructive
         icon="trash-outline"
         label="Delete my account"

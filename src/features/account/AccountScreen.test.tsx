@@ -39,11 +39,10 @@ it.each([SIGN_OUT, ...SERVER_ACTIONS])('"$row" calls $operationId and ends the s
   await answerDialog(action.row, action.answer);
 
   await waitFor(() => expect(getToken()).toBeNull());
-  expect(requests).toHaveLength(1);
+  await waitFor(() => expect(requests).toHaveLength(1));
 });
 
 it('signs out without a connection', async () => {
-  mockApi('deleteSession', createErrorResponse('network_error'));
   const { answerDialog, setOnline } = await renderAccount();
   await setOnline(false);
 

@@ -5,17 +5,15 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollBody } from '@/components/ScrollBody';
-import { SettingsRow } from '@/components/SettingsRow';
+import { ActionRow } from '@/components/SettingsRow';
 import { SettingsSection } from '@/features/settings/SettingsSection';
 import { AccountDataSection } from './AccountDataSection';
+import { useSignOutEverywhere } from './accountMutations';
+import { confirmSignOut } from './confirmSignOut';
 import { useOwnAccount } from './ownAccountQueries';
-import { useSignOut, useSignOutEverywhere } from './useSignOut';
-
-const SIGNING_OUT_TEXT = 'Signing out…';
 
 export function AccountScreen() {
   const { email } = useOwnAccount();
-  const { signOut, isSigningOut } = useSignOut();
   const signOutEverywhere = useSignOutEverywhere();
   return (
     <Screen>
@@ -29,18 +27,16 @@ export function AccountScreen() {
           />
         </Card>
         <SettingsSection title="Signing out">
-          <SettingsRow
+          <ActionRow
             icon="log-out-outline"
             label="Sign out"
-            description={isSigningOut ? SIGNING_OUT_TEXT : 'On this phone only'}
-            onPress={signOut}
+            description="On this phone only"
+            onPress={confirmSignOut}
           />
-          <SettingsRow
+          <ActionRow
             icon="phone-portrait-outline"
             label="Sign out everywhere"
-            description={
-              signOutEverywhere.isPending ? SIGNING_OUT_TEXT : "If you've lost a phone or used someone else's"
-            }
+            description={signOutEverywhere.isPending ? 'Signing out…' : "If you've lost a phone or used someone else's"}
             onPress={signOutEverywhere.confirmAndMutate}
           />
         </SettingsSection>

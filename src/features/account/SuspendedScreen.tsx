@@ -12,8 +12,8 @@ import { Text } from '@/components/Text';
 import { useContactSupport } from '@/features/settings/useContactSupport';
 import { useServices } from '@/platform/services';
 import { AccountDataSection } from './AccountDataSection';
+import { confirmSignOut } from './confirmSignOut';
 import { useOwnAccount } from './ownAccountQueries';
-import { useSignOut } from './useSignOut';
 
 /** A suspension cancels every meetup, and stops the sync that would remove their reminders. */
 function useReminderRemoval(): void {
@@ -26,7 +26,6 @@ function useReminderRemoval(): void {
 export function SuspendedScreen() {
   const { email, suspensionReason } = useOwnAccount();
   const { supportEmail, contactSupport } = useContactSupport();
-  const { signOut, isSigningOut } = useSignOut();
   useReminderRemoval();
 
   return (
@@ -35,7 +34,7 @@ export function SuspendedScreen() {
         <Column isFlexible>
           <IconTile icon="lock-closed" tone="danger" />
         </Column>
-        <Button isCompact variant="secondary" label="Sign out" isLoading={isSigningOut} onPress={signOut} />
+        <Button isCompact variant="secondary" label="Sign out" onPress={confirmSignOut} />
       </HeaderBar>
       <ScrollBody>
         <PageTitle title="Your account is suspended">

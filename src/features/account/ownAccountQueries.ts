@@ -3,7 +3,7 @@ import { getData } from '@/api/client';
 import { getOwnAccount, updateProfile, type OwnAccount, type OwnProfile, type ProfileUpdate } from '@/api/generated';
 import { useIsSignedIn } from '@/api/sessionStore';
 
-export type AccountStatus = 'signedOut' | 'onboarding' | 'suspended' | 'member';
+type AccountStatus = 'signedOut' | 'onboarding' | 'suspended' | 'member';
 
 export const ownAccountQuery = queryOptions({
   queryKey: ['getOwnAccount'],

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useInputStyles } from '@/components/form/inputStyles';
+import { TextInput } from '@/components/form/TextInput';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { createThemedStyles, useTheme } from '@/design/theme';
+import { createThemedStyles } from '@/design/theme';
 import { CODE_LENGTH, parseCode } from './code';
 
 interface CodeInputProps {
@@ -16,7 +17,6 @@ interface CodeInputProps {
 export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
   const styles = useStyles();
   const inputStyles = useInputStyles();
-  const { isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -42,7 +42,6 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
         caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         value={code}
         onChangeText={(text) => onChange(parseCode(text, code))}
         onFocus={() => setIsFocused(true)}

@@ -1,3 +1,4 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, mockApi } from '@test/api';
 import { advanceTime } from '@test/device';
@@ -6,8 +7,9 @@ import { CodeScreen } from './CodeScreen';
 
 const EMAIL = 'maya@example.com';
 const SENT_CODE = { expiresInMinutes: 10, resendAfterSeconds: 30 };
+const PARAMS = { email: EMAIL, ...SENT_CODE };
 
-const renderCodeScreen = () => renderScreen(CodeScreen, { isSignedOut: true, params: { email: EMAIL, ...SENT_CODE } });
+const renderCodeScreen = () => renderScreen(CodeScreen, { isSignedOut: true, params: PARAMS });
 const getCodeInput = () => screen.getByLabelText('Six-digit code');
 
 it('verifies a pasted code and stores the token', async () => {
@@ -18,6 +20,23 @@ it('verifies a pasted code and stores the token', async () => {
 
   await waitFor(() => expect(services.tokenStorage.writeToken).toHaveBeenCalledWith('new-token'));
   expect(requests.map(({ body }) => body)).toEqual([{ email: EMAIL, code: '481072' }]);
+});
+
+it("discards what the previous member's requests cached after their sign-out", async () => {
+  mockApi('verifyCode', { token: 'new-token' });
+  const reportQueryClient = jest.fn<void, [QueryClient]>();
+  function CodeScreenWithCacheAccess() {
+    reportQueryClient(useQueryClient());
+    return <CodeScreen route={{ params: PARAMS }} />;
+  }
+  const { services } = await renderScreen(CodeScreenWithCacheAccess, { isSignedOut: true });
+  const [queryClient] = reportQueryClient.mock.lastCall ?? [];
+  queryClient?.setQueryData(['getEvent', 'event-1'], {});
+
+  await fireEventAsync.changeText(getCodeInput(), '481072');
+
+  await waitFor(() => expect(services.tokenStorage.writeToken).toHaveBeenCalled());
+  expect(queryClient?.getQueriesData({ queryKey: ['getEvent'] })).toEqual([]);
 });
 
 it('reports a refused code', async () => {

@@ -11,19 +11,18 @@ import { BackButton, HeaderBar } from '@/components/ScreenHeader';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { useSignOut } from '@/features/account/useSignOut';
+import { confirmSignOut } from '@/features/account/confirmSignOut';
 import { ONBOARDING_STEPS } from './steps/onboardingSteps';
 import { useOnboarding } from './useOnboarding';
 
 const STEP_COUNT = ONBOARDING_STEPS.length;
 
 function StepHeader({ stepIndex, onBack }: { stepIndex: number; onBack: () => void }) {
-  const { signOut } = useSignOut();
   const progressText = `${stepIndex + 1} of ${STEP_COUNT}`;
   return (
     <HeaderBar>
       {stepIndex === 0 ? (
-        <IconButton icon="close" label="Leave and sign out" onPress={signOut} />
+        <IconButton icon="close" label="Leave and sign out" onPress={confirmSignOut} />
       ) : (
         <BackButton onBack={onBack} />
       )}

@@ -4,8 +4,8 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SettingsRow } from '@/components/SettingsRow';
+import { confirmSignOut } from '@/features/account/confirmSignOut';
 import { useOwnProfile } from '@/features/account/ownAccountQueries';
-import { useSignOut } from '@/features/account/useSignOut';
 import { useOwnPlans } from '@/features/plans/planQueries';
 import { CoinPill } from '@/features/wallet/CoinPill';
 import { AppearanceRow } from './AppearanceRow';
@@ -67,7 +67,6 @@ function AppSection() {
 
 export function ProfileScreen() {
   const profile = useOwnProfile();
-  const { signOut, isSigningOut } = useSignOut();
   return (
     <Screen>
       <TabHeader title="Profile" subtitle={profile.homeCity?.name}>
@@ -81,8 +80,8 @@ export function ProfileScreen() {
           label="Sign out"
           icon="log-out-outline"
           variant="secondary"
-          isLoading={isSigningOut}
-          onPress={signOut}
+
+          onPress={confirmSignOut}
         />
       </ScrollBody>
     </Screen>

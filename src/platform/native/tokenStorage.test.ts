@@ -29,3 +29,15 @@ it('deletes the token for null', async () => {
   await tokenStorage.writeToken(null);
   expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('sessionToken');
 });
+
+it('reads back the tokens to revoke', async () => {
+  await tokenStorage.writeTokensToRevoke(['first', 'second']);
+  const [storedKey, storedValue = null] = jest.mocked(SecureStore.setItemAsync).mock.lastCall ?? [];
+  jest.mocked(SecureStore.getItemAsync).mockImplementation(async (key) => (key === storedKey ? storedValue : null));
+  expect(await tokenStorage.readTokensToRevoke()).toEqual(['first', 'second']);
+});
+
+it('deletes the entry when no token is left to revoke', async () => {
+  await tokenStorage.writeTokensToRevoke([]);
+  expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('tokensToRevoke');
+});

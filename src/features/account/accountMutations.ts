@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { getAuthorizationHeader } from '@/api/client';
-import { deleteOwnAccount, type ExportOwnDataData } from '@/api/generated';
+import { deleteAllSessions, deleteOwnAccount, type ExportOwnDataData } from '@/api/generated';
 import { endSession } from '@/api/sessionStore';
 import { showErrorToast, showToast } from '@/components/ToastHost';
 import { useConfirmedMutation } from '@/components/useConfirmedMutation';
@@ -21,6 +21,19 @@ export function useDataExport() {
     onError: () => showErrorToast("We couldn't download your data. Check your connection or try again later."),
     meta: { handlesError: true },
   });
+}
+
+/** A failure keeps this phone signed in, so that the member can try again. */
+export function useSignOutEverywhere() {
+  return useConfirmedMutation(
+    {
+      title: 'Sign out everywhere?',
+      message: "You'll be signed out on every phone, including this one.",
+      confirmLabel: 'Sign out everywhere',
+      isDestructive: true,
+    },
+    { mutationFn: () => deleteAllSessions(), onSuccess: endSession },
+  );
 }
 
 export function useAccountDeletion() {
