@@ -14,6 +14,22 @@ async function expandSheet(page: Page) {
   await pressButton(page, 'See all');
 }
 
+const pressMapKey = (page: Page, key: string) => page.locator('.leaflet-container').press(key);
+
+async function zoomOut(page: Page) {
+  await page.getByText('going nearby').waitFor();
+  await pressMapKey(page, 'Minus');
+}
+
+async function zoomBeyondCity(page: Page) {
+  await page.getByText('going nearby').waitFor();
+  // Shift makes it three levels. The map ignores a key while it is still zooming.
+  await expect(async () => {
+    await pressMapKey(page, 'Shift+Minus');
+    await expect(page.getByText('Find a city')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+}
+
 async function openPeople(page: Page) {
   await expandSheet(page);
   await page.getByRole('radio', { name: 'People' }).click();
@@ -21,6 +37,12 @@ async function openPeople(page: Page) {
 
 export const scenes: Scene[] = [
   { name: 'map', ready: (page) => page.getByText('going nearby'), loadsData: true, hasEmptyState: true },
+  {
+    name: 'zoomed-out',
+    steps: zoomOut,
+    ready: (page) => page.getByRole('button', { name: 'Tokoinranta beach' }),
+  },
+  { name: 'beyond-city', steps: zoomBeyondCity, ready: (page) => page.getByText('Find a city') },
   {
     name: 'category',
     steps: (page) => page.getByRole('checkbox', { name: 'Parks' }).click(),

@@ -1,6 +1,33 @@
-import type { ClusterMarker, MapContent, PlaceCard, PlaceMarker, PlaceSearchResult } from '@/api/generated';
-import { TIME_ZONE } from '../clock';
+import type {
+  ClusterMarker,
+  Coordinates,
+  EventMarker,
+  MapContent,
+  PlaceCard,
+  PlaceMarker,
+  PlaceSearchResult,
+} from '@/api/generated';
+import { projectToViewport, unprojectFromViewport } from '@/features/map/mapGeometry';
+import type { MapViewport } from '@/platform/mapView';
+import { addToNow, TIME_ZONE } from '../clock';
 import { buildPlaceSummary } from './place';
+
+/** 400 points wide and high. */
+export const VIEWPORT: MapViewport = {
+  center: { lat: 0.008583, lng: 0.008583 },
+  zoom: 15,
+  bounds: { west: 0, south: 0, east: 0.017166, north: 0.017166 },
+};
+
+/** `x` and `y` are points from the lower left corner of `VIEWPORT`. */
+export function getViewportPosition(x: number, y: number): Coordinates {
+  return unprojectFromViewport({ x, y }, VIEWPORT);
+}
+
+export function getViewportPoint(position: Coordinates): [x: number, y: number] {
+  const { x, y } = projectToViewport(position, VIEWPORT);
+  return [Math.round(x), Math.round(y)];
+}
 
 export function buildPlaceMarker(overrides: Partial<PlaceMarker> = {}): PlaceMarker {
   const { id, name, category, lat, lng } = buildPlaceSummary();
@@ -14,6 +41,12 @@ export function buildPlaceCard(overrides: Partial<PlaceCard> = {}): PlaceCard {
 export function buildClusterMarker(overrides: Partial<ClusterMarker> = {}): ClusterMarker {
   const bounds = { west: 24.95, south: 60.16, east: 24.952, north: 60.161 };
   return { id: 'cluster-1', lat: 60.16, lng: 24.95, placeCount: 18, bounds, zoomTarget: bounds, ...overrides };
+}
+
+export function buildEventMarker(overrides: Partial<EventMarker> = {}): EventMarker {
+  const { id: placeId, category, lat, lng, timeZone } = buildPlaceSummary();
+  const startsAt = addToNow({ days: 1 });
+  return { id: 'event-1', title: 'Quiz', startsAt, placeId, category, lat, lng, timeZone, ...overrides };
 }
 
 /** An area of Helsinki without places. */

@@ -18,7 +18,7 @@ export default function GoogleMap({ ref, ...props }: PropsWithChildren<{ ref: Re
 }
 
 export function Marker(props: PropsWithChildren) {
-  return <View {...props} />;
+  return <View testID="googleMapMarker" {...props} />;
 }
 
 export function Circle(props: object) {

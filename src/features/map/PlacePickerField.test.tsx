@@ -45,7 +45,7 @@ it("offers a retry when a marker's place fails to load", async () => {
 });
 
 it('cannot choose the previous place while the next one loads', async () => {
-  const previousPlace = buildPlaceSummary({ id: 'previous', name: 'Ekberg', lng: 24.945 });
+  const previousPlace = buildPlaceSummary({ id: 'previous', name: 'Ekberg', lng: 24.942 });
   mockApi('getPlace', Response.json(previousPlace));
   const { user } = await openPicker(previousPlace);
   await screen.findByRole('button', { name: 'Choose this place', disabled: false });

@@ -1,9 +1,18 @@
-import { getFittingCamera, projectPosition, unprojectPoint } from './mapGeometry';
+import { getFittingCamera, projectToViewport, unprojectFromViewport } from './mapGeometry';
 
-it('restores a projected position', () => {
-  const position = unprojectPoint(projectPosition({ lat: -33.87, lng: 151.21 }, 15), 15);
+describe('a viewport across the antimeridian', () => {
+  const bounds = { west: 135, south: -40, east: -135, north: 0 };
+  const viewport = { center: { lat: -20, lng: 180 }, zoom: 2, bounds };
 
-  expect(position).toEqual({ lat: expect.closeTo(-33.87, 6), lng: expect.closeTo(151.21, 6) });
+  it('measures x from its western edge', () => {
+    expect(projectToViewport({ lat: -20, lng: -135 }, viewport).x).toBeCloseTo(256);
+  });
+
+  it('restores a projected position', () => {
+    const position = unprojectFromViewport(projectToViewport({ lat: -21.14, lng: -175.2 }, viewport), viewport);
+
+    expect(position).toEqual({ lat: expect.closeTo(-21.14, 6), lng: expect.closeTo(-175.2, 6) });
+  });
 });
 
 it('fits a quarter of the world into 256 points at zoom 2', () => {

@@ -1,10 +1,12 @@
 import type { Coordinates } from '@/api/generated';
-import type { MapBounds, MapCamera } from '@/platform/mapView';
+import type { MapBounds, MapCamera, MapViewport } from '@/platform/mapView';
 
 export const CITY_ZOOM = 14;
 /** About a kilometre across a phone. */
 export const NEIGHBORHOOD_ZOOM = 15;
 export const STREET_ZOOM = 17;
+/** Of a button or a marker that zooms. */
+export const ZOOM_STEP = 2;
 
 const TILE_SIZE = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -15,7 +17,7 @@ export interface MapPoint {
   y: number;
 }
 
-export function projectPosition({ lat, lng }: Coordinates, zoom: number): MapPoint {
+function projectPosition({ lat, lng }: Coordinates, zoom: number): MapPoint {
   const pointsPerRadian = (TILE_SIZE * 2 ** zoom) / (2 * Math.PI);
   return {
     x: lng * RADIANS_PER_DEGREE * pointsPerRadian,
@@ -23,10 +25,22 @@ export function projectPosition({ lat, lng }: Coordinates, zoom: number): MapPoi
   };
 }
 
-export function unprojectPoint({ x, y }: MapPoint, zoom: number): Coordinates {
+function unprojectPoint({ x, y }: MapPoint, zoom: number): Coordinates {
   const radiansPerPoint = (2 * Math.PI) / (TILE_SIZE * 2 ** zoom);
   const lng = (x * radiansPerPoint) / RADIANS_PER_DEGREE;
   return { lat: Math.atan(Math.sinh(y * radiansPerPoint)) / RADIANS_PER_DEGREE, lng: lng > 180 ? lng - 360 : lng };
+}
+
+/** Measured from the south-west corner. `x` is never negative: it runs eastwards, across the antimeridian too. */
+export function projectToViewport({ lat, lng }: Coordinates, { bounds, zoom }: MapViewport): MapPoint {
+  const origin = projectPosition({ lat: bounds.south, lng: bounds.west }, zoom);
+  const point = projectPosition({ lat, lng: lng < bounds.west ? lng + 360 : lng }, zoom);
+  return { x: point.x - origin.x, y: point.y - origin.y };
+}
+
+export function unprojectFromViewport({ x, y }: MapPoint, { bounds, zoom }: MapViewport): Coordinates {
+  const origin = projectPosition({ lat: bounds.south, lng: bounds.west }, zoom);
+  return unprojectPoint({ x: origin.x + x, y: origin.y + y }, zoom);
 }
 
 /** The camera at which `bounds` span `width` points. */

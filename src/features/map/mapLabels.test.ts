@@ -1,6 +1,12 @@
-import { buildMapContent, buildPlaceMarker } from '@test/builders/map';
+import { buildEventMarker, buildMapContent, buildPlaceMarker } from '@test/builders/map';
 import { addToNow } from '@test/clock';
-import { formatAreaSubtitle, formatAreaTitle, formatCompactCount, formatSnapshotAge } from './mapLabels';
+import {
+  formatAreaSubtitle,
+  formatAreaTitle,
+  formatCompactCount,
+  formatEventStart,
+  formatSnapshotAge,
+} from './mapLabels';
 
 it.each([
   [999, '999'],
@@ -27,4 +33,12 @@ it.each([
 
 it('gives the date of a snapshot from an earlier day', () => {
   expect(formatSnapshotAge(addToNow({ hours: -48 }))).toBe('Showing pins from 11 Jan.');
+});
+
+it.each([
+  [0, 'Today 12:00'],
+  [6, 'Tue 12:00'],
+  [7, '20 Jan'],
+])('labels an event in %d days as "%s"', (days, expected) => {
+  expect(formatEventStart(buildEventMarker({ startsAt: addToNow({ days }) }))).toBe(expected);
 });

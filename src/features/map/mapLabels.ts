@@ -1,6 +1,7 @@
-import type { MapContent, MapPlace } from '@/api/generated';
+import { daysInWeek } from 'date-fns/constants';
+import type { EventMarker, MapContent, MapPlace } from '@/api/generated';
 import { CATEGORY_STYLES } from '@/design/categories';
-import { formatDate, formatDay, formatLocalTime, getDeviceTimeZone, getToday } from '@/lib/dates';
+import { countDaysUntil, formatDate, formatDay, formatLocalTime, getDeviceTimeZone, getToday } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { getLocalDateTime, type Instant } from '@/lib/timeZones';
 import type { MapFilters } from './mapFilters';
@@ -22,6 +23,14 @@ export function formatCompactCount(count: number): string {
 export function describePlace({ name, category, goingCount }: MapPlace): string {
   const description = `${name}, ${CATEGORY_STYLES[category].label}`;
   return goingCount > 0 ? `${description}, ${formatGoingCount(goingCount)}` : description;
+}
+
+/** "Today 19:00", "Sun 19:00" within the coming week, otherwise "23 Jan". */
+export function formatEventStart({ startsAt, timeZone }: EventMarker): string {
+  const { date, time } = getLocalDateTime(startsAt, timeZone);
+  const dayCount = countDaysUntil(date, timeZone);
+  if (dayCount >= daysInWeek) return formatDate(date, 'd MMM');
+  return `${dayCount === 0 ? 'Today' : formatDate(date, 'EEE')} ${formatLocalTime(time)}`;
 }
 
 export function formatDateFilter(date: string | undefined, timeZone: string | undefined): string {

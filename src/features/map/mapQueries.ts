@@ -3,6 +3,7 @@ import { getData } from '@/api/client';
 import {
   getMapContent,
   listAreaPlaces,
+  listEventMarkers,
   listPartners,
   searchLocations,
   type Coordinates,
@@ -24,6 +25,14 @@ export function useMapContent(query: AreaQuery | undefined) {
     queryKey: ['getMapContent', query],
     queryFn: query ? () => getData(getMapContent({ query })) : skipToken,
     placeholderData: keepPreviousData,
+    gcTime: TRANSIENT_GC_TIME_MS,
+  });
+}
+
+export function useEventMarkerList(query: AreaQuery | undefined) {
+  return useQuery({
+    queryKey: ['listEventMarkers', query],
+    queryFn: query ? () => getData(listEventMarkers({ query })) : skipToken,
     gcTime: TRANSIENT_GC_TIME_MS,
   });
 }

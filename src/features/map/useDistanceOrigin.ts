@@ -1,33 +1,47 @@
 import { useEffect } from 'react';
 import type { Coordinates } from '@/api/generated';
+import { useIsAppActive } from '@/api/useIsAppActive';
 import { createPersistedStore } from '@/platform/persistedStore';
 import { useServices, type LocationService } from '@/platform/services';
 import { roundCoordinates } from './mapGeometry';
 
 /** About 100 m, which is enough for distances in steps of 0.5 km. */
 const ORIGIN_DECIMAL_COUNT = 3;
-const ORIGIN_LIFETIME_MS = 5 * 60 * 1000;
+const POSITION_LIFETIME_MS = 5 * 60 * 1000;
 
-/** Persisted, so that a start without a connection finds the queries that were cached under this origin. */
-const useOriginStore = createPersistedStore<{ origin: Partial<Coordinates>; checkedAt: number }>({
-  storageKey: 'distanceOrigin',
-  scope: 'member',
-  initialState: { origin: {}, checkedAt: 0 },
-});
-
-export function setDistanceOrigin(position: Coordinates): void {
-  useOriginStore.setState({ origin: roundCoordinates(position, ORIGIN_DECIMAL_COUNT) });
+interface OriginState {
+  origin: Partial<Coordinates>;
+  /** Unrounded, so it is never sent. Absent when the last check failed. */
+  position?: Coordinates;
+  /** Epoch milliseconds. */
+  checkedAt: number;
 }
 
-async function refreshOrigin(location: LocationService): Promise<void> {
-  if (Date.now() - useOriginStore.getState().checkedAt < ORIGIN_LIFETIME_MS) return;
+const INITIAL_STATE: OriginState = { origin: {}, checkedAt: 0 };
+
+/** Persisted, so that a start without a connection finds the queries that were cached under this origin. */
+const useOriginStore = createPersistedStore({
+  storageKey: 'distanceOrigin',
+  scope: 'member',
+  initialState: INITIAL_STATE,
+});
+
+export function savePosition({ lat, lng }: Coordinates): void {
+  const position = { lat, lng };
+  useOriginStore.setState({ position, origin: roundCoordinates(position, ORIGIN_DECIMAL_COUNT) });
+}
+
+export function useLastPosition(): Coordinates | undefined {
+  return useOriginStore((state) => state.position);
+}
+
+async function refreshPosition(location: LocationService): Promise<void> {
+  if (Date.now() - useOriginStore.getState().checkedAt < POSITION_LIFETIME_MS) return;
   useOriginStore.setState({ checkedAt: Date.now() });
-  if ((await location.getPermission()) !== 'granted') {
-    useOriginStore.setState({ origin: {} });
-    return;
-  }
-  const { position } = await location.requestPosition('approximate');
-  if (position) setDistanceOrigin(position);
+  const { position, failure } = await location.getPosition('approximate');
+  if (position) savePosition(position);
+  else if (failure === 'permission_denied') useOriginStore.setState(INITIAL_STATE, true);
+  else useOriginStore.setState({ position: undefined });
 }
 
 /**
@@ -36,6 +50,9 @@ async function refreshOrigin(location: LocationService): Promise<void> {
  */
 export function useDistanceOrigin(): Partial<Coordinates> {
   const { location } = useServices();
-  useEffect(() => void refreshOrigin(location), [location]);
+  const isAppActive = useIsAppActive();
+  useEffect(() => {
+    if (isAppActive) void refreshPosition(location);
+  }, [location, isAppActive]);
   return useOriginStore((state) => state.origin);
 }

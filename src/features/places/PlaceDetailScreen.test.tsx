@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { PlaceDetail } from '@/api/generated';
+import type { PlaceDetail, SingleIntent } from '@/api/generated';
 import { API_URL, createErrorResponse, mockApi } from '@test/api';
 import { buildPage } from '@test/builders/page';
 import { buildGoingDay, buildGoingMember, buildOwnPlan, buildPlaceDetail, TODAY, TOMORROW } from '@test/builders/plan';
@@ -138,6 +138,8 @@ describe('Going list', () => {
     ],
     ['ignores the intent param for a friends-only member', { intent: 'dating' }, 'friends', {}],
     ['ignores a malformed date param', { date: 'tomorrow' }, 'both', {}],
+    ['ignores a date param without a day', { date: '2027-01' }, 'both', {}],
+    ['ignores an unknown intent param', { intent: 'work' as SingleIntent }, 'both', {}],
   ] as const)('%s', async (_title, filters, ownIntent, expectedQuery) => {
     const requests = mockGoingMembers();
 

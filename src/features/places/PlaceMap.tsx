@@ -2,7 +2,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Coordinates, PlaceSummary } from '@/api/generated';
 import { CategoryPin } from '@/components/CategoryPin';
 import { HERO_OVERLAP } from '@/components/HeroPanel';
-import { buildPositionMarker } from '@/features/map/markers/markerBuilders';
+import { buildPositionMarker } from '@/features/map/markers/markerVariants';
 import { useServices } from '@/platform/services';
 
 const PLACE_ZOOM = 16.5;

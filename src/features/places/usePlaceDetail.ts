@@ -1,10 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { isValid, parseISO } from 'date-fns';
+import { isMatch } from 'date-fns';
 import { useState } from 'react';
 import type { SingleIntent } from '@/api/generated';
 import { invalidateOperations } from '@/api/queryClient';
-import { useOwnProfile } from '@/features/account/ownAccountQueries';
+import { useHasIntentFilter } from '@/features/map/mapFilters';
 import { useGoingMembers, usePlace } from './placeQueries';
+
+const DATE_PATTERN = 'yyyy-MM-dd';
 
 export type GoingFilters = {
   date?: string;
@@ -16,11 +18,11 @@ export type PlaceDetailParams = GoingFilters & { placeId: string };
 
 export function usePlaceDetail({ placeId, date, intent }: PlaceDetailParams) {
   const queryClient = useQueryClient();
-  const canFilterByIntent = useOwnProfile().intent === 'both';
+  const hasIntentFilter = useHasIntentFilter();
   // A deep link can carry any value.
   const [filters, setFilters] = useState<GoingFilters>({
-    date: date && isValid(parseISO(date)) ? date : undefined,
-    intent: canFilterByIntent ? intent : undefined,
+    date: date?.length === DATE_PATTERN.length && isMatch(date, DATE_PATTERN) ? date : undefined,
+    intent: hasIntentFilter && (intent === 'friends' || intent === 'dating') ? intent : undefined,
   });
 
   return {

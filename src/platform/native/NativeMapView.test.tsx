@@ -1,6 +1,6 @@
-import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, render, renderAsync, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { darkColors, lightColors } from '@/design/colors';
 import { ThemeProvider } from '@/design/theme';
 import { mapCommands } from '@test/fakes/googleMaps';
@@ -25,7 +25,7 @@ function TestMap(props: Partial<MapViewProps>) {
 }
 
 const getMap = () => screen.getByTestId('googleMap');
-const getMarker = () => screen.getByLabelText('Café Regatta');
+const getMarker = () => screen.getByTestId('googleMapMarker');
 
 beforeEach(() => {
   mapCommands.getCamera.mockResolvedValue(GOOGLE_CAMERA);
@@ -115,9 +115,20 @@ it('tracks a marker again when its contentKey changes', () => {
 
 it('mounts a new marker after the existing ones', () => {
   render(<TestMap />);
-  screen.rerender(<TestMap markers={[{ ...MARKER, id: 'place-2', accessibilityLabel: 'Café Aalto' }, MARKER]} />);
-  const labels = screen.getAllByLabelText(/^Café/).map(({ props }) => String(props.accessibilityLabel));
-  expect(labels).toEqual(['Café Regatta', 'Café Aalto']);
+  screen.rerender(<TestMap markers={[{ ...MARKER, id: 'place-2' }, MARKER]} />);
+  const ids = screen.getAllByTestId('googleMapMarker').map(({ props }) => String(props.identifier));
+  expect(ids).toEqual(['place-1', 'place-2']);
+});
+
+it("passes a marker's label as its title while a screen reader is on", async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await renderAsync(<TestMap />);
+  expect(getMarker()).toHaveProp('title', 'Café Regatta');
+});
+
+it('passes no title without a screen reader', async () => {
+  await renderAsync(<TestMap />);
+  expect(getMarker().props.title).toBeUndefined();
 });
 
 it("passes a marker's zIndex on iOS only", () => {

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import GoogleMap, { Circle, Marker, PROVIDER_GOOGLE, type Camera, type LatLng } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Coordinates } from '@/api/generated';
@@ -37,7 +37,7 @@ async function readViewport(map: GoogleMap): Promise<MapViewport> {
 }
 
 /** A tracked marker is redrawn to a bitmap continuously, so tracking stops once its content has had time to draw. */
-function BitmapMarker({ position, accessibilityLabel, content, zIndex, onPress }: MapMarker) {
+function BitmapMarker({ id, position, content, zIndex, onPress, title }: MapMarker & { title?: string }) {
   const [isTracking, setIsTracking] = useState(true);
 
   useEffect(() => {
@@ -47,12 +47,13 @@ function BitmapMarker({ position, accessibilityLabel, content, zIndex, onPress }
 
   return (
     <Marker
+      identifier={id}
       coordinate={convertToLatLng(position)}
       anchor={CENTER_ANCHOR}
       // React Native mounts siblings in `zIndex` order, which would defeat `useAppendOnlyOrder`.
       zIndex={Platform.OS === 'android' ? undefined : zIndex}
       tracksViewChanges={isTracking}
-      accessibilityLabel={accessibilityLabel}
+      title={title}
       onPress={() => onPress?.()}
     >
       {/* The bitmap takes its size from the first native child, which view flattening would remove. */}
@@ -69,6 +70,16 @@ function useAppendOnlyOrder(markerByKey: Map<string, MapMarker>): [key: string, 
   return [...markerByKey].sort(([firstKey], [secondKey]) => keys.indexOf(firstKey) - keys.indexOf(secondKey));
 }
 
+function useHasScreenReader(): boolean {
+  const [hasScreenReader, setHasScreenReader] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) => isEnabled && setHasScreenReader(true));
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setHasScreenReader);
+    return () => subscription.remove();
+  }, []);
+  return hasScreenReader;
+}
+
 export function NativeMapView({
   ref,
   initialCamera,
@@ -80,6 +91,7 @@ export function NativeMapView({
 }: MapViewProps) {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const hasScreenReader = useHasScreenReader();
   const mapRef = useRef<GoogleMap>(null);
   const isReady = useRef(false);
   const pendingCamera = useRef<Camera>(null);
@@ -143,7 +155,8 @@ export function NativeMapView({
           />
         )}
         {markerEntries.map(([key, marker]) => (
-          <BitmapMarker key={key} {...marker} />
+          // Google's markers ignore `accessibilityLabel`. Screen readers speak `title`, which a tap also shows in a callout.
+          <BitmapMarker key={key} {...marker} title={hasScreenReader ? marker.accessibilityLabel : undefined} />
         ))}
       </GoogleMap>
     </View>

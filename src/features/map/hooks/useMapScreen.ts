@@ -1,19 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { BoundingBox } from '@/api/generated';
 import { useDisclosure } from '@/components/useDisclosure';
-import { useEventMarkers } from '@/features/events/useEventMarkers';
 import { useCameraRequests } from '../cameraRequests';
 import { formatBbox } from '../mapGeometry';
 import { formatGoingCount } from '../mapLabels';
 import { useLastMapCamera } from '../mapSnapshot';
 import { buildMarkers } from '../markers/markerBuilders';
+import type { MapOverlays } from '../markers/markerLayout';
 import { useFirstVisitCentering } from './useFirstVisitCentering';
 import { useMapArea } from './useMapArea';
+import { useMapEvents } from './useMapEvents';
 import { useMapViewport } from './useMapViewport';
 import { useOpenPlace } from './useOpenPlace';
 import { useOwnPosition } from './useOwnPosition';
 
-export function useMapScreen() {
+export function useMapScreen(overlays: MapOverlays) {
+  const navigation = useNavigation();
   const initialCamera = useLastMapCamera();
   const { mapRef, viewport, onViewportChange, moveCamera, fitBounds } = useMapViewport();
   const { area, contentQuery } = useMapArea(viewport);
@@ -26,17 +29,19 @@ export function useMapScreen() {
   useFirstVisitCentering(moveCamera);
 
   const content = contentQuery.data;
-  const eventMarkers = useEventMarkers(content?.isBeyondCity ? undefined : area);
+  const events = useMapEvents(content?.isBeyondCity ? undefined : area);
   const highlightedPlace = content?.busiestPlaces.find(({ id }) => id === highlightedId) ?? content?.busiestPlaces[0];
 
   const markers = buildMarkers({
     content,
-    camera: viewport ?? initialCamera,
-    bounds: viewport?.bounds,
+    viewport,
+    overlays,
     highlight: highlightedPlace && { place: highlightedPlace, label: formatGoingCount(highlightedPlace.goingCount) },
-    eventMarkers: content?.isBeyondCity ? [] : eventMarkers,
+    events,
     ownPosition,
     onPlacePress: openPlace,
+    onEventPress: ({ id }) => navigation.navigate('EventDetail', { eventId: id }),
+    onDotPress: moveCamera,
     onClusterPress({ zoomTarget, bounds }) {
       if (zoomTarget) return fitBounds(zoomTarget);
       setClusterBounds(bounds);
@@ -47,9 +52,11 @@ export function useMapScreen() {
   return {
     mapProps: { ref: mapRef, initialCamera, markers, onViewportChange },
     sheetProps: { area, contentQuery, highlightedId: highlightedPlace?.id, onHighlight: setHighlightedId },
-    contentQuery,
-    clusterSheet,
-    clusterArea: clusterBounds && { ...area, bbox: formatBbox(clusterBounds) },
+    clusterSheetProps: {
+      isOpen: clusterSheet.isOpen,
+      onClose: clusterSheet.close,
+      area: clusterBounds && { ...area, bbox: formatBbox(clusterBounds) },
+    },
     isLocating,
     showOwnPosition,
   };

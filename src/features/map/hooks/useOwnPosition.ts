@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import type { Coordinates } from '@/api/generated';
 import { confirmAction } from '@/components/ConfirmationHost';
 import { showErrorToast } from '@/components/ToastHost';
 import type { MapCamera } from '@/platform/mapView';
 import { useServices } from '@/platform/services';
 import { NEIGHBORHOOD_ZOOM } from '../mapGeometry';
-import { setDistanceOrigin } from '../useDistanceOrigin';
+import { savePosition, useLastPosition } from '../useDistanceOrigin';
 
 export function useOwnPosition(moveCamera: (camera: MapCamera) => void) {
   const { location, openSettings } = useServices();
-  const [ownPosition, setOwnPosition] = useState<Coordinates>();
+  const ownPosition = useLastPosition();
   const [isLocating, setIsLocating] = useState(false);
 
   async function offerSettings() {
@@ -30,8 +29,7 @@ export function useOwnPosition(moveCamera: (camera: MapCamera) => void) {
     if (!position) return showErrorToast("We couldn't find you. Check that location is on and try again.");
 
     const center = { lat: position.lat, lng: position.lng };
-    setOwnPosition(center);
-    setDistanceOrigin(center);
+    savePosition(center);
     moveCamera({ center, zoom: NEIGHBORHOOD_ZOOM });
   }
 

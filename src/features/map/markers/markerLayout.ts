@@ -1,82 +1,93 @@
-import type { MapBounds, MapCamera, MapMarker } from '@/platform/mapView';
-import { projectPosition, unprojectPoint } from '../mapGeometry';
+import type { MapMarker, MapViewport } from '@/platform/mapView';
+import { projectToViewport, unprojectFromViewport, type MapPoint } from '../mapGeometry';
 
-/*
- * The server keeps its markers apart at the zoom that they were loaded for. These functions do the same for the
- * markers that the app adds, and for any other zoom, as while offline.
- */
+/* All lengths are in screen points, measured from the viewport's lower left corner. */
 
-const MARKER_HEIGHT = 36;
-const MAX_EVENT_COUNT = 6;
-const EVENT_OFFSET = 41;
 const EDGE_MARGIN = 8;
+const MARKER_GAP = 3;
+/** The map's own logo or credit, in the lower left corner. */
+const ATTRIBUTION_SIZE = { width: 150, height: 26 };
+const OFFSET_STEPS = [0, 10, -10, 20, -20, 30, -30, 40, -40, 50, -50];
+/** Shortest first. */
+const OFFSETS = OFFSET_STEPS.flatMap((x) => OFFSET_STEPS.map((y) => ({ x, y, length: Math.hypot(x, y) }))).sort(
+  (first, second) => first.length - second.length,
+);
 
-export interface SizedMarker extends MapMarker {
-  /** Of the visible shape, in points. */
+interface Size {
   width: number;
-  /** An event marker never replaces it. */
-  isEssential: boolean;
+  height: number;
 }
 
-function listOverlaps(marker: SizedMarker, others: SizedMarker[], zoom: number): SizedMarker[] {
-  const point = projectPosition(marker.position, zoom);
-  return others.filter((other) => {
-    const { x, y } = projectPosition(other.position, zoom);
-    return Math.abs(point.x - x) < (marker.width + other.width) / 2 && Math.abs(point.y - y) < MARKER_HEIGHT;
-  });
+/** Centred on its point. */
+type Frame = MapPoint & Size;
+
+/** One way to draw a marker. The size is that of its visible shape. */
+export interface MarkerVariant extends MapMarker, Size {
+  /** How far it may move to avoid other markers. */
+  maxOffset: number;
 }
 
-/** Of two markers that overlap, keeps the earlier one. */
-export function removeOverlaps(markers: SizedMarker[], zoom: number): SizedMarker[] {
-  const keptMarkers: SizedMarker[] = [];
-  for (const marker of markers) {
-    if (listOverlaps(marker, keptMarkers, zoom).length === 0) keptMarkers.push(marker);
-  }
-  return keptMarkers;
+/** What covers parts of the viewport. */
+export interface MapOverlays {
+  /** Along the top edge. */
+  bannerHeight: number;
+  /** In the lower right corner, with its margins. */
+  buttonSize: number;
 }
 
-/** Moves a marker that an edge of `bounds` would cut off. A marker whose position is outside them stays there. */
-export function moveIntoBounds(
-  marker: SizedMarker,
-  { west, south, east, north }: MapBounds,
-  zoom: number,
-): SizedMarker {
-  const { x, y } = projectPosition(marker.position, zoom);
-  const min = projectPosition({ lat: south, lng: west }, zoom);
-  const max = projectPosition({ lat: north, lng: east }, zoom);
-  if (x < min.x || x > max.x || y < min.y || y > max.y) return marker;
-
-  const insetX = marker.width / 2 + EDGE_MARGIN;
-  const insetY = MARKER_HEIGHT / 2 + EDGE_MARGIN;
-  const point = {
-    x: Math.min(Math.max(x, min.x + insetX), max.x - insetX),
-    y: Math.min(Math.max(y, min.y + insetY), max.y - insetY),
-  };
-  return { ...marker, position: unprojectPoint(point, zoom) };
+interface LayoutOptions {
+  viewport: MapViewport;
+  overlays?: MapOverlays;
+  /** They keep their exact position. */
+  fixedMarkers?: (MapMarker & Size)[];
 }
 
-function positionEvent(
-  event: SizedMarker,
-  markers: SizedMarker[],
-  { center, zoom }: MapCamera,
-): SizedMarker | undefined {
-  const { x, y } = projectPosition(event.position, zoom);
-  // Towards the middle of the map, where neither the filters nor the sheet cover it.
-  const inwardOffset = event.position.lat > center.lat ? -EVENT_OFFSET : EVENT_OFFSET;
-  const candidates = [event, { ...event, position: unprojectPoint({ x, y: y + inwardOffset }, zoom) }];
-  return (
-    candidates.find((candidate) => listOverlaps(candidate, markers, zoom).length === 0) ??
-    candidates.find((candidate) => !listOverlaps(candidate, markers, zoom).some(({ isEssential }) => isEssential))
+function hasOverlap(frame: Frame, others: Frame[]): boolean {
+  return others.some(
+    (other) =>
+      Math.abs(frame.x - other.x) < (frame.width + other.width) / 2 + MARKER_GAP &&
+      Math.abs(frame.y - other.y) < (frame.height + other.height) / 2 + MARKER_GAP,
   );
 }
 
-/** Adds the events that there is room for. The others appear on zooming in. */
-export function insertEventMarkers(markers: SizedMarker[], events: SizedMarker[], camera: MapCamera): SizedMarker[] {
-  const eventMarkers: SizedMarker[] = [];
-  for (const event of events) {
-    const marker = positionEvent(event, [...eventMarkers, ...markers], camera);
-    if (marker) eventMarkers.push(marker);
-    if (eventMarkers.length === MAX_EVENT_COUNT) break;
+function moveIntoView({ x, y, width, height }: Frame, view: Size & MapOverlays): Frame {
+  const left = Math.min(Math.max(x - width / 2, EDGE_MARGIN), view.width - EDGE_MARGIN - width);
+  const minBottom = Math.max(
+    EDGE_MARGIN,
+    left < ATTRIBUTION_SIZE.width ? ATTRIBUTION_SIZE.height : 0,
+    left + width > view.width - view.buttonSize ? view.buttonSize : 0,
+  );
+  const bottom = Math.min(Math.max(y - height / 2, minBottom), view.height - view.bannerHeight - height);
+  return { x: left + width / 2, y: bottom + height / 2, width, height };
+}
+
+function findFreeFrame(variants: (MarkerVariant & Frame)[], occupiedFrames: Frame[], view: Size & MapOverlays) {
+  for (const variant of variants) {
+    const origin = moveIntoView(variant, view);
+    for (const { x, y } of OFFSETS.filter(({ length }) => length <= variant.maxOffset)) {
+      const frame = moveIntoView({ ...origin, x: origin.x + x, y: origin.y + y }, view);
+      if (!hasOverlap(frame, occupiedFrames)) return { ...variant, ...frame };
+    }
   }
-  return removeOverlaps([...eventMarkers, ...markers], camera.zoom);
+  return undefined;
+}
+
+/**
+ * Draws each of `candidates`, most important first, as the first of its variants that has room near its position.
+ * No marker is then cut off or covered. A candidate outside the viewport, or without any room, is left out.
+ */
+export function layOutMarkers(candidates: MarkerVariant[][], options: LayoutOptions): MapMarker[] {
+  const { viewport, overlays = { bannerHeight: 0, buttonSize: 0 }, fixedMarkers = [] } = options;
+  const corner = projectToViewport({ lat: viewport.bounds.north, lng: viewport.bounds.east }, viewport);
+  const view = { width: corner.x, height: corner.y, ...overlays };
+  const frames = fixedMarkers.map((marker) => ({ ...marker, ...projectToViewport(marker.position, viewport) }));
+
+  for (const variants of candidates) {
+    const variantsInView = variants
+      .map((variant) => ({ ...variant, ...projectToViewport(variant.position, viewport) }))
+      .filter(({ x, y }) => x <= view.width && y >= 0 && y <= view.height);
+    const frame = findFreeFrame(variantsInView, frames, view);
+    if (frame) frames.push({ ...frame, position: unprojectFromViewport(frame, viewport) });
+  }
+  return frames;
 }

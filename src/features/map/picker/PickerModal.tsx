@@ -3,7 +3,6 @@ import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { IsInSheetContext } from '@/components/Sheet';
 
 /** A full-screen modal, shown while mounted. A stacked screen would open underneath an open `Sheet`. */
 export function PickerModal({ title, onClose, children }: PropsWithChildren<{ title: string; onClose: () => void }>) {
@@ -17,12 +16,10 @@ export function PickerModal({ title, onClose, children }: PropsWithChildren<{ ti
     >
       {/* On Android, a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <IsInSheetContext value={false}>
-          <Screen>
-            <ScreenHeader title={title} backIcon="close" onBack={onClose} />
-            {children}
-          </Screen>
-        </IsInSheetContext>
+        <Screen>
+          <ScreenHeader title={title} backIcon="close" onBack={onClose} />
+          {children}
+        </Screen>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -10,7 +10,7 @@ import { buildMarkers } from '../markers/markerBuilders';
 
 export function usePlacePicker(initialPlace: PlaceSummary | null) {
   const { center } = useExploredArea();
-  const { mapRef, viewport, onViewportChange, fitBounds } = useMapViewport();
+  const { mapRef, viewport, onViewportChange, moveCamera, fitBounds } = useMapViewport();
   const { lat, lng } = initialPlace ?? center;
   // Search results replace the map, which then mounts again at this camera.
   const [camera, setCamera] = useState<MapCamera>({ center: { lat, lng }, zoom: STREET_ZOOM });
@@ -24,10 +24,10 @@ export function usePlacePicker(initialPlace: PlaceSummary | null) {
   const selectPlace = (place: MapPlace) => setSelection({ place });
   const markers = buildMarkers({
     content: contentQuery.data,
-    camera,
-    bounds: viewport?.bounds,
+    viewport,
     highlight: selection.place && { place: selection.place, label: selection.place.name },
     onPlacePress: selectPlace,
+    onDotPress: moveCamera,
     onClusterPress: (cluster) => (cluster.zoomTarget ? fitBounds(cluster.zoomTarget) : setSelection({ cluster })),
   });
 

@@ -29,7 +29,7 @@ export function useOverviewPrompt(): EmptyStateProps {
   const navigation = useNavigation();
   return {
     icon: 'earth',
-    title: "Zoom in to see who's going",
+    title: 'Zoom in for people and events',
     message: 'Tap a number, or jump to a city.',
     action: { label: 'Find a city', icon: 'search', onPress: () => navigation.navigate('Search') },
   };
