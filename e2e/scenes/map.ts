@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
   {
     name: 'people',
     steps: openPeople,
-    ready: (page) => page.getByText(/ at .* km/),
+    ready: (page) => page.getByText(/ at .*\skm/),
     loadsData: /^\/partners/,
     hasEmptyState: true,
   },

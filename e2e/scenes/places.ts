@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
     name: 'plan-sheet',
     path,
     async steps(page) {
-      await page.getByRole('button', { name: "I'm going" }).click();
+      await page.getByRole('button', { name: /I'm going|Add a day/ }).click();
       await page.getByRole('radio', { name: 'Thursday 14 January' }).click();
     },
     ready: (page) => page.getByRole('button', { name: 'Add my plan' }),

@@ -21,7 +21,7 @@ interface LikeIntentSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 export function LikeIntentSheet({ firstName, receivedLikeIntent, onChoose, ...sheet }: LikeIntentSheetProps) {
   const subtitle = receivedLikeIntent
     ? describeReceivedLike(firstName, receivedLikeIntent)
-    : "You're both open to friends and dating.";
+    : `You and ${firstName} are both open to either.`;
 
   function chooseIntent(intent: SingleIntent) {
     sheet.onClose();
@@ -29,7 +29,7 @@ export function LikeIntentSheet({ firstName, receivedLikeIntent, onChoose, ...sh
   }
 
   return (
-    <Sheet {...sheet} title={`Like ${firstName}`} subtitle={subtitle}>
+    <Sheet {...sheet} title="Friend or date?" subtitle={subtitle}>
       <Column gap="sm">
         {OPTIONS.map(({ intent, description }) => (
           <Card key={intent} onPress={() => chooseIntent(intent)}>

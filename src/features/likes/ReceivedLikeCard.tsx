@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/layout';
 import { RemotePhoto } from '@/components/RemotePhoto';
+import { Subtitle } from '@/components/Subtitle';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { createThemedStyles } from '@/design/theme';
@@ -29,13 +30,13 @@ export function ReceivedLikeCard({ like: { profile, intent, place, allowedLikeIn
           <IntentTag intent={intent} />
         </Row>
         <Column style={styles.caption}>
-          <Text variant="bodyBold">{formatNameAndAge(profile)}</Text>
+          <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle">
+            {formatNameAndAge(profile)}
+          </Text>
           {place && (
             <Row gap="xxs">
               <Icon name="location" size={13} color="textSecondary" />
-              <Text variant="small" color="textSecondary" numberOfLines={1}>
-                {place.name}
-              </Text>
+              <Subtitle numberOfLines={1}>{place.name}</Subtitle>
             </Row>
           )}
         </Column>

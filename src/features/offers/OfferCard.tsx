@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { CategoryTile } from '@/components/IconTile';
 import { Row } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
+import { Subtitle } from '@/components/Subtitle';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/design/theme';
@@ -34,11 +35,7 @@ export function OfferCard({ offer, hasDistance }: { offer: NearbyOffer; hasDista
           <Text variant="smallBold" numberOfLines={1}>
             {place.name}
           </Text>
-          {hasDistance && (
-            <Text variant="small" color="textSecondary" style={styles.distance}>
-              {formatDistance(distanceKm)}
-            </Text>
-          )}
+          {hasDistance && <Subtitle style={styles.distance}>{formatDistance(distanceKm)}</Subtitle>}
         </Row>
         <Tag label={formatOfferEnd(offer)} tone={isEndingSoon(offer) ? 'accent' : 'muted'} />
       </Row>

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/layout';
 import { Chevron } from '@/components/ListRow';
+import { Subtitle } from '@/components/Subtitle';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/design/colors';
@@ -53,11 +54,7 @@ export function GoingMemberCard({ member, place, detail }: GoingMemberCardProps)
           <Text variant={isSamePeriod ? 'smallBold' : 'small'} color={isSamePeriod ? 'brandText' : 'textSecondary'}>
             {isSamePeriod ? `${timeText}, like you` : timeText}
           </Text>
-          {detail ? (
-            <Text variant="small" color="textSecondary" numberOfLines={2}>
-              {detail}
-            </Text>
-          ) : null}
+          <Subtitle numberOfLines={2}>{detail}</Subtitle>
         </Column>
         <ProfileTags profile={profile} />
       </Column>

@@ -42,8 +42,8 @@ describe('place', () => {
     const { unmount } = await renderPlace();
     await advanceTime(10 * 60_000);
     await unmount();
-    const requestPosition = async () => ({ position: { lat: 60.18, lng: 24.91, accuracyMeters: 10 } });
-    const options = { params: PARAMS, isOffline: true, services: { location: { requestPosition } } };
+    const getPosition = async () => ({ position: { lat: 60.18, lng: 24.91, accuracyMeters: 10 } });
+    const options = { params: PARAMS, isOffline: true, services: { location: { getPosition } } };
     await (await renderScreen(PlaceDetailScreen, options)).unmount();
 
     await renderScreen(PlaceDetailScreen, options);
@@ -81,6 +81,12 @@ describe('place', () => {
     await renderPlace({ ownPlans: [buildOwnPlan()] });
 
     expect(screen.getByRole('button', { name: /You're going tomorrow/ })).toHaveTextContent(/10:00–12:00 · Coffee/);
+  });
+
+  it('offers another day once the member has a plan', async () => {
+    await renderPlace({ ownPlans: [buildOwnPlan()] });
+
+    expect(screen.getByRole('button', { name: 'Add a day' })).toBeOnTheScreen();
   });
 
   it('offers My plans instead of a new plan at the plan limit', async () => {

@@ -84,6 +84,12 @@ it('counts the members going in the same day period', async () => {
   expect(screen.getByText('2 people are going that morning too')).toBeOnTheScreen();
 });
 
+it('marks the days on which members are going', async () => {
+  await renderSheet({ goingDays: [buildGoingDay('2027-01-15', 3)] });
+
+  expect(getRadio('Friday 15 January, 3 going')).toBeOnTheScreen();
+});
+
 it('warns that a second plan for the same day replaces the first', async () => {
   const { user } = await renderSheet({ ownPlans: [buildOwnPlan()] });
 

@@ -6,8 +6,8 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
+import { Subtitle } from '@/components/Subtitle';
 import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
 import type { IconName } from '@/design/icons';
 import { formatInstantDay } from '@/lib/dates';
 import { CoinBadge } from './CoinBadge';
@@ -85,9 +85,7 @@ function InProgressRow({ activity, onNavigate }: ActivityRowProps) {
           <Column aria-hidden isFlexible style={{ maxWidth: 120 }}>
             <ProgressBar fraction={progressCount / targetCount} label={title} />
           </Column>
-          <Text variant="small" color="textSecondary">
-            {`${progressCount} of ${targetCount}`}
-          </Text>
+          <Subtitle>{`${progressCount} of ${targetCount}`}</Subtitle>
         </Row>
       )}
     </ListRow>

@@ -18,7 +18,7 @@ import { useOwnPosition } from './useOwnPosition';
 export function useMapScreen(overlays: MapOverlays) {
   const navigation = useNavigation();
   const initialCamera = useLastMapCamera();
-  const { mapRef, viewport, onViewportChange, moveCamera, fitBounds } = useMapViewport();
+  const { mapRef, viewport, onViewportChange, moveCamera, fitBounds, zoomOut } = useMapViewport();
   const { area, contentQuery } = useMapArea(viewport);
   const { ownPosition, isLocating, showOwnPosition } = useOwnPosition(moveCamera);
   const openPlace = useOpenPlace();
@@ -51,7 +51,13 @@ export function useMapScreen(overlays: MapOverlays) {
 
   return {
     mapProps: { ref: mapRef, initialCamera, markers, onViewportChange },
-    sheetProps: { area, contentQuery, highlightedId: highlightedPlace?.id, onHighlight: setHighlightedId },
+    sheetProps: {
+      area,
+      contentQuery,
+      highlightedId: highlightedPlace?.id,
+      onHighlight: setHighlightedId,
+      onZoomOut: zoomOut,
+    },
     clusterSheetProps: {
       isOpen: clusterSheet.isOpen,
       onClose: clusterSheet.close,

@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import type { MapBounds, MapCamera, MapViewHandle, MapViewport } from '@/platform/mapView';
-import { getFittingCamera } from '../mapGeometry';
+import { getFittingCamera, ZOOM_STEP } from '../mapGeometry';
 
 const VIEWPORT_DEBOUNCE_MS = 250;
 
@@ -20,5 +20,6 @@ export function useMapViewport() {
     onViewportChange: viewport ? setViewportDebounced : setViewport,
     moveCamera,
     fitBounds: (bounds: MapBounds) => moveCamera(getFittingCamera(bounds, width)),
+    zoomOut: () => viewport && moveCamera({ center: viewport.center, zoom: viewport.zoom - ZOOM_STEP }),
   };
 }

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { getErrorMessage } from '@/api/errorMessages';
 import type { MapContent } from '@/api/generated';
 import { useIsOnline } from '@/api/useIsOnline';
-import { Button } from '@/components/Button';
+import { ButtonPair } from '@/components/ButtonPair';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
@@ -14,31 +14,45 @@ import { hasPlaces } from '../mapLabels';
 import { useEmptyAreaPrompt, useOverviewPrompt } from './areaPrompts';
 
 /** An empty state low enough for the collapsed sheet. It scrolls at large text sizes. */
-function Prompt({ icon, title, message, action }: EmptyStateProps) {
+function Prompt({ icon, title, message, action, onZoomOut }: EmptyStateProps & { onZoomOut?: () => void }) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={{ flexGrow: 1, justifyContent: 'space-around', gap: spacing.xs }}
     >
       <ListRow leading={<IconTile icon={icon} tone="brand" />} title={title} subtitle={message} />
-      {action && <Button isCompact variant="soft" {...action} />}
+      <ButtonPair
+        secondary={onZoomOut && { label: 'Zoom out', isCompact: true, onPress: onZoomOut }}
+        primary={action && { ...action, variant: 'soft', isCompact: true }}
+      />
     </ScrollView>
   );
 }
 
+interface AreaPromptProps {
+  contentQuery: QueryState<MapContent>;
+  onBrowse: () => void;
+  onZoomOut: () => void;
+}
+
 /** Takes the carousel's position while there are no busy places to show. */
-export function AreaPrompt({ contentQuery, onBrowse }: { contentQuery: QueryState<MapContent>; onBrowse: () => void }) {
+export function AreaPrompt({ contentQuery, onBrowse, onZoomOut }: AreaPromptProps) {
   const { data: content, error, refetch } = contentQuery;
   const isOnline = useIsOnline();
   const emptyAreaPrompt = useEmptyAreaPrompt();
   const overviewPrompt = useOverviewPrompt();
 
   if (content?.isBeyondCity) return <Prompt {...overviewPrompt} />;
+  if (content && !hasPlaces(content)) return <Prompt {...emptyAreaPrompt} onZoomOut={onZoomOut} />;
   if (content) {
-    if (!hasPlaces(content)) return <Prompt {...emptyAreaPrompt} />;
-    const action = { label: 'Browse places', onPress: onBrowse };
     return (
-      <Prompt icon="flag" title="Get things started" message="People find you through your plans." action={action} />
+      <Prompt
+        icon="flag"
+        title="Get things started"
+        message="People find you through your plans."
+        action={{ label: 'Browse places', onPress: onBrowse }}
+        onZoomOut={onZoomOut}
+      />
     );
   }
   if (!isOnline) {

@@ -4,6 +4,7 @@ import { AvatarStack } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { CategoryTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/layout';
+import { Subtitle } from '@/components/Subtitle';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { CATEGORY_STYLES } from '@/design/categories';
@@ -22,9 +23,9 @@ export function BusyPlaceCard({ place, width }: { place: PlaceCard; width?: numb
           <Text variant="bodyBold" numberOfLines={1}>
             {place.name}
           </Text>
-          <Text variant="small" color="textSecondary" numberOfLines={1}>
+          <Subtitle numberOfLines={1}>
             {joinDetails(CATEGORY_STYLES[place.category].label, formatDistance(place.distanceKm))}
-          </Text>
+          </Subtitle>
         </Column>
       </Row>
       <Row gap="xs" justify="space-between">

@@ -5,6 +5,7 @@ import { buildMapContent, buildPlaceCard, buildPlaceMarker } from '@test/builder
 import { buildPage } from '@test/builders/page';
 import { buildPlaceSummary } from '@test/builders/place';
 import { buildProfileSummary } from '@test/builders/profile';
+import { getMapState } from '@test/fakes/FakeMapView';
 import { renderScreen } from '@test/renderScreen';
 import { updateMapFilters } from '../mapFilters';
 import { MapScreen } from '../MapScreen';
@@ -65,6 +66,18 @@ describe('collapsed', () => {
     await user.press(await screen.findByRole('button', { name: 'Suggest a place' }));
 
     expect(onNavigate).toHaveBeenCalledWith('SuggestPlace');
+  });
+
+  it.each([
+    ['No places here yet', []],
+    ['No one to meet yet', [buildPlaceMarker()]],
+  ])('zooms out from "%s"', async (title, places) => {
+    const { user } = await renderMap({ places });
+    await screen.findByText(title);
+
+    await user.press(screen.getByRole('button', { name: 'Zoom out' }));
+
+    expect(getMapState().camera.zoom).toBe(13);
   });
 
   it('offers to clear a category that matches nothing', async () => {

@@ -23,9 +23,10 @@ interface MapSheetProps extends HighlightProps {
   contentQuery: QueryState<MapContent>;
   /** The expanded sheet ends here, which leaves the filters in reach. */
   topInset: number;
+  onZoomOut: () => void;
 }
 
-export function MapSheet({ area, contentQuery, topInset, ...highlight }: MapSheetProps) {
+export function MapSheet({ area, contentQuery, topInset, onZoomOut, ...highlight }: MapSheetProps) {
   const collapsedHeight = useCollapsedSheetHeight();
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   const { sheetRef, animatedIndex, isExpanded, snapSheet } = useSheetExpansion();
@@ -37,7 +38,7 @@ export function MapSheet({ area, contentQuery, topInset, ...highlight }: MapShee
       <PlaceCarousel places={busiestPlaces} {...highlight} />
     ) : (
       <Column isFlexible style={styles.prompt}>
-        <AreaPrompt contentQuery={contentQuery} onBrowse={() => snapSheet(true)} />
+        <AreaPrompt contentQuery={contentQuery} onBrowse={() => snapSheet(true)} onZoomOut={onZoomOut} />
       </Column>
     );
 

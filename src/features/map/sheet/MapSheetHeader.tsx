@@ -5,6 +5,7 @@ import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/layout';
+import { Subtitle } from '@/components/Subtitle';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SCREEN_GUTTER, sizes, spacing } from '@/design/tokens';
@@ -31,9 +32,7 @@ export function MapSheetHeader({ content, isExpanded, onToggle }: MapSheetHeader
           {formatAreaTitle(content)}
         </Text>
         <Row gap="xs">
-          <Text variant="small" color="textSecondary" numberOfLines={1}>
-            {formatAreaSubtitle(content, filters)}
-          </Text>
+          <Subtitle numberOfLines={1}>{formatAreaSubtitle(content, filters)}</Subtitle>
           <Row style={styles.toggleLabel}>
             <Text variant="smallBold" color="brandText">
               {isExpanded ? 'Show map' : 'See all'}

@@ -16,7 +16,7 @@ export function PlaceActions({ place, onAddPlan }: { place: PlaceDetail; onAddPl
         secondary={{ label: 'Host here', onPress: () => navigation.navigate('CreateEvent', { placeId: place.id }) }}
         primary={
           place.canCreatePlan
-            ? { label: "I'm going", icon: 'add-circle', onPress: onAddPlan }
+            ? { label: place.ownPlans.length > 0 ? 'Add a day' : "I'm going", icon: 'add-circle', onPress: onAddPlan }
             : { label: 'My plans', icon: 'calendar', onPress: () => navigation.navigate('MyPlans') }
         }
       />

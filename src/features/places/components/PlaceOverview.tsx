@@ -1,6 +1,7 @@
 import type { OwnPlan, PlaceDetail } from '@/api/generated';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/layout';
+import { Subtitle } from '@/components/Subtitle';
 import { Text } from '@/components/Text';
 import { CATEGORY_STYLES } from '@/design/categories';
 import { PlaceEvents } from '@/features/events/PlaceEvents';
@@ -22,9 +23,9 @@ export function PlaceOverview({ place, onEditPlan }: { place: PlaceDetail; onEdi
           <Text role="heading" variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
             {name}
           </Text>
-          <Text variant="small" color="textSecondary">
+          <Subtitle>
             {joinDetails(CATEGORY_STYLES[category].label, address || cityName, formatDistance(distanceKm))}
-          </Text>
+          </Subtitle>
         </Column>
         <DirectionsButton place={place} />
       </Row>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
+import type { GoingDay } from '@/api/generated';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -18,18 +19,21 @@ interface DayPickerProps {
   firstDate: string;
   lastDate: string;
   today: string;
+  goingDays: GoingDay[];
   value: string;
   onChange: (date: string) => void;
 }
 
-function DayTile({ date, width, today, value, onChange }: DayPickerProps & { date: string; width: number }) {
+function DayTile({ date, width, today, goingDays, value, onChange }: DayPickerProps & { date: string; width: number }) {
   const styles = useStyles();
   const isSelected = date === value;
   const color = isSelected ? 'textOnFill' : 'text';
+  const dayName = formatDate(date, date === today ? "'Today', d MMMM" : 'EEEE d MMMM');
+  const goingDay = goingDays.find((day) => day.date === date);
   return (
     <Touchable
       role="radio"
-      aria-label={formatDate(date, date === today ? "'Today', d MMMM" : 'EEEE d MMMM')}
+      aria-label={goingDay ? `${dayName}, ${goingDay.goingCount} going` : dayName}
       aria-checked={isSelected}
       onPress={() => onChange(date)}
       style={[styles.tile, isSelected && styles.selectedTile, { width }]}
@@ -43,11 +47,12 @@ function DayTile({ date, width, today, value, onChange }: DayPickerProps & { dat
       <Text variant="caption" color={isSelected ? color : 'textSecondary'}>
         {formatDate(date, 'MMM')}
       </Text>
+      {goingDay && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
     </Touchable>
   );
 }
 
-/** One scrolling line of the days from `firstDate` to `lastDate`. */
+/** One scrolling line of the days from `firstDate` to `lastDate`. A dot marks a day on which someone is going. */
 export function DayPicker(props: DayPickerProps) {
   const styles = useStyles();
   const tileWidth = BASE_TILE_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
@@ -83,4 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   selectedTile: { borderColor: colors.brand, backgroundColor: colors.brand },
+  dot: { position: 'absolute', top: 6, right: 6, padding: 3, borderRadius: radii.pill, backgroundColor: colors.brand },
+  selectedDot: { backgroundColor: colors.textOnFill },
 }));

@@ -38,6 +38,7 @@ export function PlanForm({ header, ...options }: PlanFormOptions & { header: She
           firstDate={firstDate}
           lastDate={place.lastPlanDate}
           today={place.today}
+          goingDays={place.goingDays}
           value={values.date}
           onChange={(date) => changeValues({ date })}
         />
