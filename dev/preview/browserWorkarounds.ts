@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler } from 'react-native';
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
@@ -18,6 +18,4 @@ function bindBackHandlerToEscape(): void {
 /** Supplies the parts of React Native's API that the app uses and react-native-web lacks. */
 export function applyBrowserWorkarounds(): void {
   bindBackHandlerToEscape();
-  // BottomSheetTextInput calls this on blur.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
 }

@@ -1,7 +1,7 @@
 import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
-import type { TextStyle } from 'react-native';
+import { PixelRatio, type TextStyle } from 'react-native';
 
 export const FONT_ASSETS = { Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold };
 
@@ -30,4 +30,13 @@ export type TextVariant = keyof typeof typography;
 /** Body text scales to 200%. Titles are large already and scale less, as the platforms' own do. */
 export function getMaxFontScale(variant: TextVariant): number {
   return typography[variant].fontSize >= typography.heading.fontSize ? 1.4 : 2;
+}
+
+/** For text in a bar or a row of controls, which at 200% would leave a small phone no room for its content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
+/** Enlarges a length or a line count by as much as the phone's text size enlarges `variant`. */
+export function scaleWithText(value: number, variant: TextVariant = 'body'): number {
+  const fontScale = Math.min(PixelRatio.getFontScale(), getMaxFontScale(variant));
+  return Math.round(value * Math.max(fontScale, 1));
 }

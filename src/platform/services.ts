@@ -91,9 +91,9 @@ export interface PushGateway {
   onReceive: (listener: (notification: MemberNotification) => void) => Unsubscribe;
 }
 
-/** Shown while mounted. Values are `YYYY-MM-DD` in date mode and `HH:mm` in time mode, so no time zone applies. */
+/** Shown while mounted. By `mode`, values are `YYYY-MM-DD`, `HH:mm` or `YYYY-MM-DDTHH:mm`, so no time zone applies. */
 export interface DateTimePickerProps {
-  mode: 'date' | 'time';
+  mode: 'date' | 'time' | 'datetime';
   title: string;
   initialValue: string;
   minimumDate?: string;

@@ -20,8 +20,8 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
       <input
         ref={inputRef}
         required
-        type={mode}
-        aria-label={`Selected ${mode}`}
+        type={mode === 'datetime' ? 'datetime-local' : mode}
+        aria-label={mode === 'date' ? 'Selected date' : 'Selected time'}
         defaultValue={initialValue}
         min={minimumDate}
         max={maximumDate}

@@ -13,7 +13,7 @@ const MODE_DEFAULTS = {
   },
   time: { icon: 'time-outline', placeholder: 'Choose a time', format: formatLocalTime },
   datetime: {
-    icon: 'calendar-outline',
+    icon: 'time-outline',
     placeholder: 'Choose a time',
     format: (value: string) => formatShortDateTime(splitDateTime(value)),
   },

@@ -46,6 +46,14 @@ describe('publishing', () => {
     expect(await screen.findByText('Start at least 60 minutes from now')).toBeOnTheScreen();
   });
 
+  it('refuses a start more than 90 days ahead', async () => {
+    const { pressButton } = await renderDraft({ date: '2027-04-14' });
+
+    await pressButton(PUBLISH_LABEL);
+
+    expect(await screen.findByText('Choose a day within the next 90 days')).toBeOnTheScreen();
+  });
+
   it('opens the published event and deletes the draft', async () => {
     mockApi('getWallet', buildWallet());
     mockApi('createEvent', event);
@@ -113,10 +121,21 @@ describe('fields', () => {
   it('keeps the duration when the start moves', async () => {
     const { pressButton } = await renderForm();
 
-    await pressButton('Starts: 18:00');
-    await confirmPicker('23:00');
+    await pressButton('Starts: Thu 14, 18:00');
+    await confirmPicker('2027-01-22T23:00');
 
-    expect(screen.getByRole('button', { name: 'Ends: 01:00' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Ends: Sat 23, 01:00' })).toBeOnTheScreen();
+  });
+
+  it('clears the error of the start when only its day changes', async () => {
+    const { pressButton } = await renderDraft({ date: '2027-01-13', startTime: '12:30' });
+    await pressButton(PUBLISH_LABEL);
+    const error = await screen.findByRole('alert');
+
+    await pressButton(/^Starts/);
+    await confirmPicker('2027-01-14T12:30');
+
+    await waitFor(() => expect(error).not.toBeOnTheScreen());
   });
 
   it('takes a typed group size', async () => {
@@ -165,7 +184,7 @@ describe('fields', () => {
     mockApi('getEvent', buildHostedEvent({ status: 'finished', startsAt: addToNow({ days: -9 }) }));
     await renderForm({ params: { sourceEventId: event.id } });
 
-    expect(await screen.findByRole('button', { name: 'Day: Mon 18 Jan 2027' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Starts: Mon 18, 12:00' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue(event.title);
   });
 });

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, mockApi } from '@test/api';
 import { buildEvent, buildHostedEvent } from '@test/builders/event';
 import { addToNow } from '@test/clock';
+import { confirmPicker } from '@test/fakes/FakeDateTimePicker';
 import { renderScreen } from '@test/renderScreen';
 import { EditEventScreen } from './EditEventScreen';
 
@@ -33,12 +34,20 @@ it('accepts an unchanged start that is less than 60 minutes ahead', async () => 
   expect(await screen.findByText('Event updated')).toBeOnTheScreen();
 });
 
-it('hides the day, intent and bill without canChangeTerms', async () => {
+it('hides the intent and the bill without canChangeTerms', async () => {
   await renderForm(buildHostedEvent({ actions: { canEdit: true, canReschedule: true } }));
 
-  expect(await screen.findByRole('button', { name: 'Starts: 18:00' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Day/ })).toBeNull();
+  await screen.findByText('People have joined');
   expect(screen.queryAllByRole('radio')).toEqual([]);
+});
+
+it('moves the start only within its day without canChangeTerms', async () => {
+  const { pressButton } = await renderForm(buildHostedEvent({ actions: { canEdit: true, canReschedule: true } }));
+
+  await pressButton('Starts: Thu 14, 18:00');
+  await confirmPicker('19:30');
+
+  expect(screen.getByRole('button', { name: 'Starts: Thu 14, 19:30' })).toBeOnTheScreen();
 });
 
 it('keeps an edited bill on the form when a join locks the terms', async () => {

@@ -20,7 +20,7 @@ export function ProposalActions({ proposal }: { proposal: Proposal }) {
   const mutation = useAnswerProposal(proposal.id, (answered) => {
     if (answered.status === 'accepted') openStep('accepted', answered);
   });
-  const isBlocked = !isOnline || mutation.isPending;
+  const areAnswersDisabled = !isOnline || mutation.isPending;
   const { allowedActions } = proposal;
 
   async function submitAnswer(answer: ProposalAnswer) {
@@ -35,7 +35,7 @@ export function ProposalActions({ proposal }: { proposal: Proposal }) {
     return {
       isCompact: true,
       isLoading,
-      isDisabled: isBlocked && !isLoading,
+      isDisabled: areAnswersDisabled && !isLoading,
       onPress: () => void submitAnswer(answer),
     };
   }
@@ -49,7 +49,7 @@ export function ProposalActions({ proposal }: { proposal: Proposal }) {
             label="Counter"
             variant="secondary"
             isCompact
-            isDisabled={isBlocked}
+            isDisabled={areAnswersDisabled}
             onPress={() => openStep('form', proposal)}
             style={{ flexGrow: 1 }}
           />

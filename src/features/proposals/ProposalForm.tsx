@@ -1,12 +1,11 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useIsOnline } from '@/api/useIsOnline';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { ControlledDateTimeField } from '@/components/form/ControlledDateTimeField';
 import { FieldError } from '@/components/form/FieldError';
+import { FieldPair } from '@/components/form/FieldPair';
 import { TimeZoneHint } from '@/components/form/TimeZoneHint';
-import { Column, Row } from '@/components/layout';
 import { SheetBody, type SheetHeaderProps } from '@/components/Sheet';
 import { PlacePickerField } from '@/features/map/PlacePickerField';
 import { formatDay } from '@/lib/dates';
@@ -39,36 +38,29 @@ export function ProposalForm({ header, partnerName, ...options }: ProposalFormPr
         onChange={place.field.onChange}
         error={place.fieldState.error?.message}
       />
-      <Row gap="sm" align="flex-start" isWrapping>
-        <Column style={styles.startField}>
-          <ControlledDateTimeField
-            mode="date"
-            label="Date"
-            control={control}
-            name="date"
-            dependentNames={['time']}
-            formatValue={(value) => formatDay(value, timeZone)}
-            initialPickerValue={minimumDate}
-            minimumDate={minimumDate}
-            maximumDate={maximumDate}
-          />
-        </Column>
-        <Column style={styles.startField}>
-          <ControlledDateTimeField
-            mode="time"
-            label="Time"
-            control={control}
-            name="time"
-            dependentNames={['date']}
-            initialPickerValue={INITIAL_PICKER_TIME}
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <ControlledDateTimeField
+          mode="date"
+          label="Date"
+          control={control}
+          name="date"
+          dependentNames={['time']}
+          formatValue={(value) => formatDay(value, timeZone)}
+          initialPickerValue={minimumDate}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+        />
+        <ControlledDateTimeField
+          mode="time"
+          label="Time"
+          control={control}
+          name="time"
+          dependentNames={['date']}
+          initialPickerValue={INITIAL_PICKER_TIME}
+        />
+      </FieldPair>
       <TimeZoneHint timeZone={timeZone} />
       <BillField control={control} partnerName={partnerName} />
     </SheetBody>
   );
 }
-
-// The date and the time share a line, unless large text or an error needs more width.
-const styles = StyleSheet.create({ startField: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import type { DateTimePickerProps } from '../services';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
@@ -28,6 +28,14 @@ it.each([
   const date = new Date(2027, 1, 3, 0, 30);
   getDialogOptions()?.onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 120 } }, date);
   expect(onConfirm).toHaveBeenCalledWith(expected);
+});
+
+it('asks for the date and then for the time in datetime mode', () => {
+  render(<TestPicker mode="datetime" initialValue="2027-01-20T18:00" minimumDate="2027-01-13" />);
+  for (const date of [new Date(2027, 1, 3), new Date(2000, 0, 1, 19, 30)]) {
+    act(() => getDialogOptions()?.onValueChange?.({ nativeEvent: { timestamp: 0, utcOffset: 120 } }, date));
+  }
+  expect(onConfirm.mock.calls).toEqual([['2027-02-03T19:30']]);
 });
 
 it('allows the whole of the first and the last day', () => {

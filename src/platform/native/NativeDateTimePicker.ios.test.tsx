@@ -17,6 +17,7 @@ function renderPicker(props: Partial<DateTimePickerProps> = {}) {
 it.each([
   { mode: 'date', initialValue: '2027-01-20', expected: '2027-02-03' },
   { mode: 'time', initialValue: '12:00', expected: '00:30' },
+  { mode: 'datetime', initialValue: '2027-01-20T12:00', expected: '2027-02-03T00:30' },
 ] as const)('confirms the selected $mode on Done', async ({ expected, ...props }) => {
   const { onConfirm } = renderPicker(props);
   fireEvent(screen.UNSAFE_getByType(SystemPicker), 'valueChange', {}, new Date(2027, 1, 3, 0, 30));

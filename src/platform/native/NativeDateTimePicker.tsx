@@ -7,13 +7,15 @@ import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { useTheme } from '@/design/theme';
+import { joinDateTime, splitDateTime } from '@/lib/timeZones';
 import type { DateTimePickerProps } from '../services';
 
-const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm', datetime: "yyyy-MM-dd'T'HH:mm" };
 
 /** The system pickers take `Date`s in the phone's zone. Noon and a fixed day avoid daylight-saving gaps. */
 function getPickerOptions({ mode, initialValue, ...limits }: DateTimePickerProps) {
-  const date = parseISO(mode === 'date' ? `${initialValue}T12:00` : `2000-01-01T${initialValue}`);
+  const dateTimeByMode = { date: `${initialValue}T12:00`, time: `2000-01-01T${initialValue}`, datetime: initialValue };
+  const date = parseISO(dateTimeByMode[mode]);
   const minimumDate = limits.minimumDate ? parseISO(`${limits.minimumDate}T00:00`) : undefined;
   const maximumDate = limits.maximumDate ? parseISO(`${limits.maximumDate}T23:59`) : undefined;
   // iOS shows an out-of-range value as the nearest limit without reporting a change.
@@ -44,7 +46,7 @@ function IosPicker(props: DateTimePickerProps) {
 }
 
 /** Uses the imperative API: the library's component resets the member's selection whenever a callback changes. */
-function AndroidPicker(props: DateTimePickerProps) {
+function AndroidDialog(props: DateTimePickerProps & { mode: 'date' | 'time' }) {
   const { mode, onConfirm, onCancel } = props;
   const handleConfirm = useEffectEvent((date: Date) => onConfirm(format(date, VALUE_PATTERNS[mode])));
   const handleCancel = useEffectEvent(onCancel);
@@ -53,6 +55,7 @@ function AndroidPicker(props: DateTimePickerProps) {
     const options = getPickerOptions(props);
     DateTimePickerAndroid.open({
       ...options,
+      mode,
       is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
       // A date years ago, such as a birth date, is too far to reach month by month.
       startOnYearSelection: mode === 'date' && differenceInYears(Date.now(), options.value) > 0,
@@ -68,6 +71,24 @@ function AndroidPicker(props: DateTimePickerProps) {
   }, [mode]);
 
   return null;
+}
+
+/** Android has no combined dialog, so `datetime` asks for the date and then for the time. */
+function AndroidPicker({ mode, ...props }: DateTimePickerProps) {
+  const [date, setDate] = useState<string>();
+  if (mode !== 'datetime') return <AndroidDialog {...props} mode={mode} />;
+
+  const initial = splitDateTime(props.initialValue);
+  if (!date) return <AndroidDialog {...props} mode="date" initialValue={initial.date} onConfirm={setDate} />;
+  return (
+    <AndroidDialog
+      mode="time"
+      title={props.title}
+      initialValue={initial.time}
+      onConfirm={(time) => props.onConfirm(joinDateTime({ date, time }))}
+      onCancel={props.onCancel}
+    />
+  );
 }
 
 export const NativeDateTimePicker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;

@@ -1,31 +1,65 @@
 import { useController, type Control } from 'react-hook-form';
 import { useRules } from '@/api/rulesQuery';
-import { ControlledDateTimeField } from '@/components/form/ControlledDateTimeField';
 import { DateTimeField } from '@/components/form/DateTimeField';
+import { FieldPair } from '@/components/form/FieldPair';
 import { TimeZoneHint } from '@/components/form/TimeZoneHint';
-import { Column, Row } from '@/components/layout';
 import { PlacePickerField } from '@/features/map/PlacePickerField';
-import { addDaysToDate, getDeviceTimeZone, getToday } from '@/lib/dates';
-import { endsNextDay, shiftEndTime, type EventFormValues } from './eventFormValues';
+import { addDaysToDate, formatShortDateTime, getDeviceTimeZone, getToday } from '@/lib/dates';
+import { joinDateTime, splitDateTime, type LocalDateTime } from '@/lib/timeZones';
+import { getEndDate, shiftEndTime, type EventFormValues } from './eventFormValues';
 
-interface ScheduleFieldsProps {
-  control: Control<EventFormValues>;
+interface StartFieldProps {
+  start: LocalDateTime;
+  timeZone: string;
   canChangeDay: boolean;
+  error: string | undefined;
+  onChange: (start: LocalDateTime) => void;
 }
 
-/** The place, the day and the times. */
-export function ScheduleFields({ control, canChangeDay }: ScheduleFieldsProps) {
-  const { limits } = useRules();
-  const place = useController({ control, name: 'place', rules: { deps: ['date', 'startTime'] } });
-  const start = useController({ control, name: 'startTime', rules: { deps: ['date'] } });
-  const end = useController({ control, name: 'endTime' });
-  const timeZone = place.field.value?.timeZone ?? getDeviceTimeZone();
+function StartField({ start, timeZone, canChangeDay, error, onChange }: StartFieldProps) {
+  const { eventMaxDaysAhead } = useRules().limits;
   const today = getToday(timeZone);
-  const timeRange = { startTime: start.field.value, endTime: end.field.value };
+  return canChangeDay ? (
+    <DateTimeField
+      mode="datetime"
+      label="Starts"
+      error={error}
+      value={joinDateTime(start)}
+      minimumDate={today}
+      maximumDate={addDaysToDate(today, eventMaxDaysAhead)}
+      onChange={(value) => onChange(splitDateTime(value))}
+    />
+  ) : (
+    <DateTimeField
+      mode="time"
+      label="Starts"
+      error={error}
+      value={start.time}
+      formatValue={() => formatShortDateTime(start)}
+      onChange={(time) => onChange({ date: start.date, time })}
+    />
+  );
+}
 
-  function changeStartTime(startTime: string) {
-    end.field.onChange(shiftEndTime(timeRange, startTime));
-    start.field.onChange(startTime);
+/** The place, the start and the end. An event lasts at most a day, so the end's day follows from its time. */
+export function ScheduleFields({
+  control,
+  canChangeDay,
+}: {
+  control: Control<EventFormValues>;
+  canChangeDay: boolean;
+}) {
+  const place = useController({ control, name: 'place', rules: { deps: ['date', 'startTime'] } });
+  const date = useController({ control, name: 'date' });
+  const startTime = useController({ control, name: 'startTime', rules: { deps: ['date'] } });
+  const endTime = useController({ control, name: 'endTime' });
+  const timeZone = place.field.value?.timeZone ?? getDeviceTimeZone();
+  const schedule = { date: date.field.value, startTime: startTime.field.value, endTime: endTime.field.value };
+
+  function changeStart(start: LocalDateTime) {
+    date.field.onChange(start.date);
+    endTime.field.onChange(shiftEndTime(schedule, start.time));
+    startTime.field.onChange(start.time);
   }
 
   return (
@@ -35,38 +69,23 @@ export function ScheduleFields({ control, canChangeDay }: ScheduleFieldsProps) {
         onChange={place.field.onChange}
         error={place.fieldState.error?.message}
       />
-      {canChangeDay && (
-        <ControlledDateTimeField
-          mode="date"
-          label="Day"
-          control={control}
-          name="date"
-          dependentNames={['startTime']}
-          minimumDate={today}
-          maximumDate={addDaysToDate(today, limits.eventMaxDaysAhead)}
+      <FieldPair>
+        <StartField
+          start={{ date: schedule.date, time: schedule.startTime }}
+          timeZone={timeZone}
+          canChangeDay={canChangeDay}
+          error={(date.fieldState.error ?? startTime.fieldState.error)?.message}
+          onChange={changeStart}
         />
-      )}
-      <Row gap="sm" align="flex-start">
-        <Column isFlexible>
-          <DateTimeField
-            mode="time"
-            label="Starts"
-            value={timeRange.startTime}
-            onChange={changeStartTime}
-            error={start.fieldState.error?.message}
-          />
-        </Column>
-        <Column isFlexible>
-          <DateTimeField
-            mode="time"
-            label="Ends"
-            note={endsNextDay(timeRange) ? 'Next day' : undefined}
-            value={timeRange.endTime}
-            onChange={end.field.onChange}
-            error={end.fieldState.error?.message}
-          />
-        </Column>
-      </Row>
+        <DateTimeField
+          mode="time"
+          label="Ends"
+          error={endTime.fieldState.error?.message}
+          value={schedule.endTime}
+          formatValue={(time) => formatShortDateTime({ date: getEndDate(schedule), time })}
+          onChange={endTime.field.onChange}
+        />
+      </FieldPair>
       <TimeZoneHint timeZone={timeZone} />
     </>
   );

@@ -61,8 +61,8 @@ export function buildRepeatValues(event: EventDetail): EventFormValues {
   return { ...values, date: addDaysToDate(values.date, weekCount * daysInWeek) };
 }
 
-export function endsNextDay({ startTime, endTime }: TimeRange): boolean {
-  return endTime <= startTime;
+export function getEndDate({ date, startTime, endTime }: Omit<EventSchedule, 'place'>): string {
+  return endTime <= startTime ? addDaysToDate(date, 1) : date;
 }
 
 /** The end time that keeps the duration of `range` when it starts at `newStartTime`. */
@@ -75,10 +75,9 @@ export function shiftEndTime(range: TimeRange, newStartTime: string): string {
 export function getEventInterval(schedule: EventSchedule): { startsAt: Date; endsAt: Date } {
   const { place, date, startTime, endTime } = schedule;
   const timeZone = place?.timeZone ?? getDeviceTimeZone();
-  const endDate = endsNextDay(schedule) ? addDaysToDate(date, 1) : date;
   return {
     startsAt: parseLocalDateTime({ date, time: startTime }, timeZone),
-    endsAt: parseLocalDateTime({ date: endDate, time: endTime }, timeZone),
+    endsAt: parseLocalDateTime({ date: getEndDate(schedule), time: endTime }, timeZone),
   };
 }
 
