@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/design/theme';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 import { Column } from './layout';
 import { Subtitle } from './Subtitle';
 
@@ -11,7 +12,9 @@ export function ActionBar({ note, children }: PropsWithChildren<{ note?: string 
   const insets = useSafeAreaInsets();
   return (
     <Column gap="xs" style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
-      <Subtitle align="center">{note}</Subtitle>
+      <Subtitle align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {note}
+      </Subtitle>
       {children}
     </Column>
   );

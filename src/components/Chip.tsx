@@ -65,7 +65,7 @@ export function ChipScroller({ children }: PropsWithChildren) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: sizes.chip,
     gap: 6,

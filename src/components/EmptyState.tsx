@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/design/icons';
 import { createThemedStyles } from '@/design/theme';
@@ -27,8 +27,15 @@ export interface EmptyStateProps {
   isCompact?: boolean;
 }
 
-function Illustration({ icon }: { icon: IconName }) {
+interface IllustratedProps extends Omit<EmptyStateProps, 'icon'> {
+  /** The icon of the standard illustration, or an illustration that replaces it. */
+  icon: IconName | ReactElement;
+}
+
+function Illustration({ icon, isCompact }: Pick<IllustratedProps, 'icon' | 'isCompact'>) {
   const styles = useStyles();
+  if (typeof icon !== 'string') return icon;
+  if (isCompact) return <IconTile icon={icon} tone="brand" size={52} />;
   return (
     <Halo>
       <Column align="center" justify="center" style={styles.tile}>
@@ -43,12 +50,12 @@ function Illustration({ icon }: { icon: IconName }) {
   );
 }
 
-export function EmptyState({ icon, title, message, action, isCompact, children }: PropsWithChildren<EmptyStateProps>) {
+export function EmptyState({ icon, title, message, action, isCompact, children }: PropsWithChildren<IllustratedProps>) {
   const styles = useStyles();
   return (
-    <Column gap={isCompact ? 'sm' : 'lg'} justify="center" style={styles.container}>
+    <Column gap={isCompact ? 'md' : 'lg'} justify="center" style={styles.container}>
       <Column align="center">
-        {isCompact ? <IconTile icon={icon} tone="brand" size={52} /> : <Illustration icon={icon} />}
+        <Illustration icon={icon} isCompact={isCompact} />
       </Column>
       <Column gap={isCompact ? 'xxs' : 'xs'}>
         <Text role="heading" variant={isCompact ? 'section' : 'heading'} align="center">
@@ -58,7 +65,7 @@ export function EmptyState({ icon, title, message, action, isCompact, children }
           {message}
         </Text>
       </Column>
-      {action && <Button isCompact={isCompact} {...action} />}
+      {action && <Button isCompact={isCompact} style={isCompact && styles.compactAction} {...action} />}
       {children}
     </Column>
   );
@@ -67,5 +74,6 @@ export function EmptyState({ icon, title, message, action, isCompact, children }
 const useStyles = createThemedStyles((colors) => ({
   container: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 346, padding: spacing.lg },
   tile: { width: 80, height: 80, borderRadius: radii.xxl, backgroundColor: colors.surface },
+  compactAction: { alignSelf: 'center', minWidth: 160, maxWidth: '100%' },
   pin: { position: 'absolute' },
 }));

@@ -1,10 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { sizes } from '@/design/tokens';
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '@/design/tokens';
+import { scaleWithText } from '@/design/typography';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** `trailing` moves to a line of its own rather than make the text narrower than this. */
+const MIN_TEXT_WIDTH = 72;
 
 interface ListRowProps {
   leading: ReactNode;
@@ -22,9 +27,9 @@ export function Chevron() {
 /** An avatar or tile beside a title and subtitle. `children` go below the subtitle. */
 export function ListRow({ leading, title, subtitle, trailing, onPress, children }: PropsWithChildren<ListRowProps>) {
   const content = (
-    <Row style={{ gap: 12, minHeight: sizes.touchTarget }}>
+    <Row isWrapping justify="flex-end" style={styles.row}>
       {leading}
-      <Column isFlexible style={{ gap: 1 }}>
+      <Column isFlexible style={{ gap: 1, minWidth: scaleWithText(MIN_TEXT_WIDTH) }}>
         <Text variant="bodyBold" numberOfLines={2}>
           {title}
         </Text>
@@ -36,3 +41,7 @@ export function ListRow({ leading, title, subtitle, trailing, onPress, children 
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, alignContent: 'center', columnGap: 12, rowGap: spacing.xxs },
+});

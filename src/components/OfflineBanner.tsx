@@ -1,6 +1,7 @@
 import { useIsOnline } from '@/api/useIsOnline';
 import { createThemedStyles } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -11,7 +12,7 @@ export function OfflineBanner({ detail = 'Some things may be out of date.' }: { 
   return (
     <Row accessible role="status" gap="xs" style={styles.banner}>
       <Icon name="cloud-offline" size={17} color="accentText" />
-      <Text variant="smallBold" color="accentText">
+      <Text variant="smallBold" color="accentText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {`You're offline. ${detail}`}
       </Text>
     </Row>

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER, spacing, type SpacingName } from '@/design/tokens';
@@ -11,6 +11,7 @@ import { useRefreshControl } from './useRefreshControl';
 type ForwardedProp = 'keyExtractor' | 'numColumns' | 'getItemType' | 'renderScrollComponent' | 'onScroll';
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, ForwardedProp> {
+  ref?: Ref<FlashListRef<Item>>;
   /** From `usePagedQuery`. */
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;

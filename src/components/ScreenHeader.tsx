@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './OfflineBanner';
@@ -60,7 +61,7 @@ export function TabHeader({ title, subtitle, children }: PropsWithChildren<{ tit
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text variant="small" color="textSecondary">
+        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {subtitle}
         </Text>
       </Column>

@@ -1,6 +1,10 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  useReanimatedKeyboardAnimation,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
@@ -23,12 +27,18 @@ function KeyboardInsetClip({ children }: PropsWithChildren) {
   );
 }
 
+interface ScrollBodyProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  onRefresh?: () => Promise<unknown>;
+}
+
 /** The scrolling content of a screen, inside the gutter and with even gaps. */
-export function ScrollBody({ onRefresh, children }: PropsWithChildren<{ onRefresh?: () => Promise<unknown> }>) {
+export function ScrollBody({ ref, onRefresh, children }: PropsWithChildren<ScrollBodyProps>) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardInsetClip>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={FOCUSED_INPUT_OFFSET}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}

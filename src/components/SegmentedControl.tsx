@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '@/design/theme';
 import { radii, sizes, spacing } from '@/design/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 import { Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,7 +38,7 @@ export function SegmentedControl<Value extends string>({
                 variant="smallBold"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {option.label}
               </Text>

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
@@ -50,6 +51,20 @@ it('dismisses the keyboard, which would cover it', async () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   await openSheet();
   expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+it('does not cover a screen that opens above its own', async () => {
+  function LinkButton() {
+    const navigation = useNavigation();
+    return <Button label="Follow link" onPress={() => navigation.dispatch(StackActions.push('Previous'))} />;
+  }
+  const user = await openSheet((props) => (
+    <Sheet {...props}>
+      <LinkButton />
+    </Sheet>
+  ));
+  await user.press(screen.getByRole('button', { name: 'Follow link' }));
+  expect(screen.queryByText('Options', { includeHiddenElements: true })).toBeNull();
 });
 
 it('runs a menu item and closes', async () => {

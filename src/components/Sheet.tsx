@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +31,15 @@ export interface SheetProps {
 export type SheetHeaderProps = Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>;
 
 function Backdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Dismiss" />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+      accessibilityHint="Returns to the screen"
+    />
+  );
 }
 
 /** The modal of a `Sheet`, for content that renders its own `SheetBody`. Android's back button closes it. */
@@ -38,17 +47,19 @@ export function SheetModal({ isOpen, onClose, children }: PropsWithChildren<Pick
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  // A sheet renders above the navigator, where it would cover a screen that a link or a reminder opens.
+  const isVisible = useIsFocused() && isOpen;
 
   useEffect(() => {
     // Dismissing a modal that is not presented would make it ignore the next `present`.
-    if (isOpen === isPresented.current) return;
-    isPresented.current = isOpen;
+    if (isVisible === isPresented.current) return;
+    isPresented.current = isVisible;
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
+    if (isVisible) modalRef.current?.present();
     else modalRef.current?.dismiss();
-  }, [isOpen]);
+  }, [isVisible]);
 
-  useHardwareBack(isOpen, onClose);
+  useHardwareBack(isVisible, onClose);
 
   function handleDismiss() {
     if (!isPresented.current) return;
@@ -65,16 +76,12 @@ export function SheetModal({ isOpen, onClose, children }: PropsWithChildren<Pick
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
       animationConfigs={{ duration: MOTION_DURATION_MS }}
-      // An edge-to-edge window does not resize for the keyboard, so the sheet has to move itself.
-      android_keyboardInputMode="adjustPan"
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <IsInSheetContext value>{children}</IsInSheetContext>
+      {children}
     </BottomSheetModal>
   );
 }
@@ -121,7 +128,7 @@ export function SheetBody({ hasCustomHeader, footer, children, ...header }: Prop
   );
 }
 
-/** A modal bottom sheet that fits its content. */
+/** A modal bottom sheet that fits its content. It does not avoid the keyboard: text inputs belong on a screen. */
 export function Sheet({ isOpen, ...body }: PropsWithChildren<SheetProps>) {
   return (
     <SheetModal isOpen={isOpen} onClose={body.onClose}>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/design/icons';
 import { spacing } from '@/design/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,7 +11,7 @@ export function ShortcutTile({ icon, label, onPress }: { icon: IconName; label: 
   return (
     <Card aria-label={label} onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={22} />
-      <Text variant="caption" align="center" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </Text>
     </Card>

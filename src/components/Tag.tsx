@@ -3,6 +3,7 @@ import { TONES, type Tone } from '@/design/colors';
 import type { IconName } from '@/design/icons';
 import { useTheme } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
+import { scaleWithText } from '@/design/typography';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -13,7 +14,7 @@ export function Tag({ label, icon, tone = 'muted' }: { label: string; icon?: Ico
   return (
     <Row gap="xxs" style={[styles.tag, { backgroundColor: colors[surface] }]}>
       {icon && <Icon name={icon} size={12} color={text} />}
-      <Text variant="caption" color={text} numberOfLines={1}>
+      <Text variant="caption" color={text} numberOfLines={scaleWithText(1)}>
         {label}
       </Text>
     </Row>
@@ -21,5 +22,5 @@ export function Tag({ label, icon, tone = 'muted' }: { label: string; icon?: Ico
 }
 
 const styles = StyleSheet.create({
-  tag: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs, borderRadius: radii.pill },
+  tag: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs, borderRadius: radii.xl },
 });

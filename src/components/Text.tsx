@@ -1,7 +1,7 @@
-import { Text as NativeText, PixelRatio, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/design/colors';
 import { useTheme } from '@/design/theme';
-import { getMaxFontScale, typography, type TextVariant } from '@/design/typography';
+import { getMaxFontScale, scaleWithText, typography, type TextVariant } from '@/design/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -9,19 +9,14 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-/** A limit of several lines grows with the text size, so that large text loses no words. One line stays one line. */
-function scaleLineLimit(lineLimit: number | undefined, maxFontScale: number): number | undefined {
-  if (lineLimit === undefined || lineLimit === 1) return lineLimit;
-  return Math.max(lineLimit, Math.round(lineLimit * Math.min(PixelRatio.getFontScale(), maxFontScale)));
-}
-
 export function Text({ variant = 'body', color = 'text', align = 'left', numberOfLines, style, ...props }: TextProps) {
   const { colors } = useTheme();
-  const maxFontScale = getMaxFontScale(variant);
+  // A limit of several lines grows with the text, so that large text loses no words. One line stays one line.
+  const lineLimit = numberOfLines && numberOfLines > 1 ? scaleWithText(numberOfLines, variant) : numberOfLines;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
-      numberOfLines={scaleLineLimit(numberOfLines, maxFontScale)}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      numberOfLines={lineLimit}
       style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />

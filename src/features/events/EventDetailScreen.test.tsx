@@ -9,9 +9,9 @@ import { advanceTime } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { emitServerEvent } from '@test/socket';
 import { EventDetailScreen } from './EventDetailScreen';
-import { EVENT_REFETCH_INTERVAL_MS } from './eventQueries';
 import { EventSync } from './EventSync';
 
+const EVENT_REFETCH_INTERVAL_MS = 60_000;
 const JOIN_LABEL = 'Join for 5 coins';
 const fullEvent = buildEvent({ joinRefusal: 'full', actions: { canJoinWaitlist: true } });
 const waitlistedEvent = buildEvent({ role: 'waitlisted', joinRefusal: 'full', actions: { canLeaveWaitlist: true } });

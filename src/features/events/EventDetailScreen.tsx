@@ -27,7 +27,7 @@ export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string
   return (
     <Screen>
       {query.data ? (
-        <EventDetailView key={eventId} event={query.data} isJustPublished={isJustPublished} onRefresh={query.refetch} />
+        <EventDetailView event={query.data} isJustPublished={isJustPublished} onRefresh={query.refetch} />
       ) : (
         <>
           <QueryPlaceholder query={query} skeleton={<EventDetailSkeleton />} />

@@ -15,7 +15,7 @@ import { useNearbyOrigin } from '@/features/map/useNearbyOrigin';
 import { hasEventEnded } from './eventLabels';
 
 /** No socket event announces the start or the end of an event. */
-export const EVENT_REFETCH_INTERVAL_MS = 60_000;
+const EVENT_REFETCH_INTERVAL_MS = 60_000;
 
 export type OwnEventFilter = Required<Pick<ListOwnEventsData['query'], 'role' | 'period'>>;
 

@@ -26,9 +26,9 @@ export function BlockDialog({ target, onClose, onBlocked }: BlockDialogProps) {
     <Dialog
       title={`Block ${target.firstName ?? 'this person'}?`}
       message="You won't see each other anywhere on Samespot, and any match or meetup between you ends. We won't tell them."
+      details={<SharedEventList events={events} memberId={target.targetId} />}
       onClose={onClose}
     >
-      <SharedEventList events={events} memberId={target.targetId} />
       {block.error && <FieldError message={getErrorMessage(block.error)} />}
       <Button
         label={canLeaveEvents ? 'Block and leave' : 'Block'}

@@ -7,6 +7,7 @@ import { PagedList } from '@/components/PagedList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ShowMoreButton } from '@/components/ShowMoreButton';
 import { Skeleton } from '@/components/Skeleton';
+import { useTabScrollRef } from '@/components/useTabScrollRef';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { formatDayHeading, getStartDate } from '../eventLabels';
 import { useOwnEvents } from '../eventQueries';
@@ -67,9 +68,11 @@ interface EventListProps {
 
 /** Events grouped by day. */
 export function EventList({ query, emptyState, showsInvitations, showsDistance }: EventListProps) {
+  const listRef = useTabScrollRef();
   const invitations = useOwnEvents({ role: 'invited', period: 'upcoming' });
   return (
     <PagedList
+      ref={listRef}
       query={query}
       keyExtractor={({ id }) => id}
       renderItem={(event, previousEvent) => (

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { scaleWithText } from '@/design/typography';
 import { formatAttendeeCount } from '../eventLabels';
 import { useOpenAttendee } from '../hooks/useOpenAttendee';
 
@@ -29,8 +30,14 @@ export function AttendeePreview({ event }: { event: EventDetail }) {
         contentContainerStyle={styles.content}
       >
         {event.attendees.slice(0, MAX_AVATAR_COUNT).map(({ id, firstName, photo }) => (
-          <Touchable key={id} onPress={() => openAttendee(id)} style={styles.attendee}>
-            <Avatar photo={photo} size={AVATAR_SIZE} />
+          <Touchable
+            key={id}
+            onPress={() => openAttendee(id)}
+            style={{ gap: spacing.xxs, maxWidth: scaleWithText(AVATAR_SIZE) }}
+          >
+            <Column align="center">
+              <Avatar photo={photo} size={AVATAR_SIZE} />
+            </Column>
             <Text variant="caption" align="center" numberOfLines={1}>
               {firstName}
             </Text>
@@ -44,5 +51,4 @@ export function AttendeePreview({ event }: { event: EventDetail }) {
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SCREEN_GUTTER },
   content: { gap: 12, paddingHorizontal: SCREEN_GUTTER },
-  attendee: { width: AVATAR_SIZE, gap: spacing.xxs },
 });

@@ -6,6 +6,7 @@ import { ActionBar } from '@/components/ActionBar';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 import { formatSpotsLeft } from '../eventLabels';
 import { useJoinWaitlist } from '../eventMutations';
 
@@ -16,19 +17,16 @@ const REFUSAL_NOTES: Partial<Record<EventJoinRefusal, string>> = {
   event_ends_after_adult_age: "You turn 18 before this event ends, so you can't join it",
 };
 
-/** The captions have half the bar's width, and at 200% would make it a quarter of the screen high. */
-const MAX_CAPTION_SCALE = 1.3;
-
 function CaptionedAction({ title, caption, ...button }: ButtonProps & { title: string; caption: string }) {
   const isOnline = useIsOnline();
   return (
     <ActionBar>
       <Row gap="sm">
         <Column isFlexible>
-          <Text variant="bodyBold" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+          <Text variant="bodyBold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
-          <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+          <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {isOnline ? caption : 'Go online to join'}
           </Text>
         </Column>

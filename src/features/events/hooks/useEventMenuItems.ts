@@ -24,6 +24,7 @@ export function useEventMenuItems(event: EventDetail): MenuItem[] {
     actions.canReport && {
       icon: 'flag-outline',
       label: 'Report event',
+      isDestructive: true,
       onPress: () => navigation.navigate('Report', { targetType: 'event', targetId: eventId, person }),
     },
     actions.canLeave && {
