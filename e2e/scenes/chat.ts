@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
   {
     name: 'group',
     path: (demo) => `/chat/${demo.events.joined.id}`,
-    ready: (page) => page.getByTestId('timeline'),
+    ready: (page) => page.getByText('How easy is easy?'),
     loadsData: /\/messages$/,
   },
   {

@@ -2,7 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { hasErrorCode } from '@/api/apiError';
 import { Column } from '@/components/layout';
-import { getVisibleData, QueryView } from '@/components/QueryView';
+import { getVisibleData, QueryPlaceholder } from '@/components/QueryView';
+import { ScrollBody } from '@/components/ScrollBody';
 import { useTheme } from '@/design/theme';
 import { ChatHeader } from './thread/ChatHeader';
 import { Conversation } from './thread/Conversation';
@@ -20,22 +21,23 @@ export function ChatScreen({ route }: StaticScreenProps<{ threadId: string; shou
   const { colors } = useTheme();
   const query = useQuery(getThreadQuery(threadId));
 
+  const thread = getVisibleData(query);
+
+  function renderBody() {
+    if (thread?.isLocked) return <LockedChat thread={thread} />;
+    if (thread) return <Conversation thread={thread} shouldPropose={shouldPropose} />;
+    if (hasErrorCode(query.error, 'not_found')) return <EndedChat />;
+    return (
+      <ScrollBody>
+        <QueryPlaceholder query={query} skeleton={<TimelineSkeleton />} />
+      </ScrollBody>
+    );
+  }
+
   return (
-    <Column key={threadId} isFlexible style={{ backgroundColor: colors.background }}>
-      <ChatHeader thread={getVisibleData(query)} />
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EndedChat />
-      ) : (
-        <QueryView query={query} skeleton={<TimelineSkeleton />}>
-          {(thread) =>
-            thread.isLocked ? (
-              <LockedChat thread={thread} />
-            ) : (
-              <Conversation thread={thread} shouldPropose={shouldPropose} />
-            )
-          }
-        </QueryView>
-      )}
+    <Column isFlexible style={{ backgroundColor: colors.background }}>
+      <ChatHeader thread={thread} />
+      {renderBody()}
     </Column>
   );
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SkeletonRows } from '@/components/Skeleton';
+import { useTabScrollRef } from '@/components/useTabScrollRef';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { NextMeetupCard } from '@/features/meetups/NextMeetupCard';
 import { CoinPill } from '@/features/wallet/CoinPill';
@@ -24,6 +25,7 @@ const FILTER_OPTIONS = [
 
 export function ChatsScreen() {
   const queryClient = useQueryClient();
+  const listRef = useTabScrollRef();
   const [filter, setFilter] = useState<ThreadFilter>('all');
   const threads = useThreads({ lockState: 'unlocked', kind: filter === 'all' ? undefined : filter });
   const newMatches = useThreads({ lockState: 'locked' });
@@ -35,6 +37,7 @@ export function ChatsScreen() {
         <CoinPill />
       </TabHeader>
       <PagedList
+        ref={listRef}
         query={threads}
         keyExtractor={({ id }) => id}
         renderItem={(thread) => <ThreadRow thread={thread} />}

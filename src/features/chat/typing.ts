@@ -6,7 +6,7 @@ import { emitSocketEvent } from '@/api/socket';
 type Typist = ServerEventPayloads['chat:typing'];
 
 const TYPING_SIGNAL_INTERVAL_MS = 3000;
-export const TYPING_TIMEOUT_MS = 5000;
+const TYPING_TIMEOUT_MS = 5000;
 
 const useTypingStore = create<{ typists: Typist[] }>(() => ({ typists: [] }));
 

@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { scaleWithText } from '@/design/typography';
 import { getThreadTitle } from '../chatLabels';
 import { LockBadge } from '../LockBadge';
 import { ThreadAvatar } from '../ThreadAvatar';
@@ -22,9 +23,9 @@ function NewMatchTile({ thread }: { thread: ThreadSummary }) {
     <Touchable
       aria-label={`${name}, new match, chat locked`}
       onPress={() => navigation.navigate('Chat', { threadId: thread.id })}
-      style={styles.tile}
+      style={[styles.tile, { maxWidth: scaleWithText(AVATAR_SIZE) }]}
     >
-      <View>
+      <View style={styles.avatar}>
         <ThreadAvatar thread={thread} size={AVATAR_SIZE} />
         <View style={styles.lock}>
           <LockBadge size={24} />
@@ -61,6 +62,7 @@ export function NewMatches({ query }: { query: UseInfiniteQueryResult<ThreadSumm
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SCREEN_GUTTER },
   listContent: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
-  tile: { width: AVATAR_SIZE, gap: 6 },
+  tile: { gap: 6 },
+  avatar: { alignSelf: 'center' },
   lock: { position: 'absolute', right: -spacing.xxs, bottom: -spacing.xxs },
 });

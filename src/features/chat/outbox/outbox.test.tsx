@@ -5,8 +5,8 @@ import { buildOwnMessage } from '@test/builders/chat';
 import { advanceTime } from '@test/device';
 import { renderChat } from '@test/renderChat';
 import { emitServerEvent, mockClientEvent } from '@test/socket';
-import { RESEND_DELAY_MS } from './useOutboxDelivery';
 
+const RESEND_DELAY_MS = 2000;
 const CACHE_WRITE_DELAY_MS = 2000;
 
 function acknowledgeMessages() {

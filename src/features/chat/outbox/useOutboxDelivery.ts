@@ -5,7 +5,7 @@ import type { Message, MessageCreation } from '@/api/generated';
 import { emitSocketEvent, useIsSocketConnected } from '@/api/socket';
 import { markMessageFailed, useNextPendingMessage } from './outboxStore';
 
-export const RESEND_DELAY_MS = 2000;
+const RESEND_DELAY_MS = 2000;
 
 const SEND_ERROR_MESSAGES: ErrorMessages = {
   chat_locked: 'This chat is locked.',

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useDisclosure } from '@/components/useDisclosure';
 import { createThemedStyles } from '@/design/theme';
 import { sizes } from '@/design/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 import { SafetyMenu } from '@/features/moderation/SafetyMenu';
 import { INTENT_STYLES } from '@/features/profiles/profileLabels';
 import { formatCount, joinDetails } from '@/lib/text';
@@ -25,10 +26,10 @@ function ThreadIdentity({ thread }: { thread: ThreadDetail }) {
     <Row gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>
       <ThreadAvatar thread={thread} size={sizes.touchTarget} />
       <Column isFlexible>
-        <Text variant="bodyBold" numberOfLines={1}>
+        <Text variant="bodyBold" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {getThreadTitle(thread)}
         </Text>
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
+        <Text variant="small" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {formatSubtitle(thread)}
         </Text>
       </Column>

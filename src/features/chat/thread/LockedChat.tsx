@@ -2,18 +2,17 @@ import type { ThreadDetail } from '@/api/generated';
 import { useRules } from '@/api/rulesQuery';
 import { useIsOnline } from '@/api/useIsOnline';
 import { ActionBar } from '@/components/ActionBar';
-import { AvatarPair } from '@/components/AvatarPair';
 import { Button } from '@/components/Button';
 import { CoinAmount } from '@/components/CoinAmount';
-import { Halo } from '@/components/Halo';
-import { Column, Row } from '@/components/layout';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/layout';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
-import { useOwnProfile } from '@/features/account/ownAccountQueries';
 import { InsufficientCoinsSheet } from '@/features/wallet/InsufficientCoinsSheet';
 import { useWallet } from '@/features/wallet/walletQueries';
 import { getThreadTitle } from '../chatLabels';
 import { LockBadge } from '../LockBadge';
+import { MATCH_BADGE_SIZE, MatchIllustration } from '../MatchIllustration';
 import { useUnlockChat } from '../threadQueries';
 
 function Balance() {
@@ -31,29 +30,17 @@ function Balance() {
 
 export function LockedChat({ thread }: { thread: ThreadDetail }) {
   const { rewards } = useRules();
-  const { photo } = useOwnProfile();
   const isOnline = useIsOnline();
   const unlock = useUnlockChat(thread.id);
 
   return (
     <>
       <ScrollBody>
-        <Column gap="xs" justify="center" style={{ flexGrow: 1, alignSelf: 'center', maxWidth: 320 }}>
-          <Halo>
-            <AvatarPair
-              ownPhoto={photo}
-              otherPhoto={thread.partner?.photo ?? null}
-              size={72}
-              badge={<LockBadge size={38} />}
-            />
-          </Halo>
-          <Text role="heading" variant="heading" align="center">
-            {`Start planning with ${getThreadTitle(thread)}`}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {`One of you unlocks the chat, once, and it opens for both. You each earn ${rewards.checkin} coins when you meet and check in.`}
-          </Text>
-        </Column>
+        <EmptyState
+          icon={<MatchIllustration partner={thread.partner} badge={<LockBadge size={MATCH_BADGE_SIZE} />} />}
+          title={`Start planning with ${getThreadTitle(thread)}`}
+          message={`One of you unlocks the chat, once, and it opens for both. You each earn ${rewards.checkin} coins when you meet and check in.`}
+        />
       </ScrollBody>
       <ActionBar note={isOnline ? undefined : 'You need a connection to spend coins.'}>
         {isOnline && <Balance />}

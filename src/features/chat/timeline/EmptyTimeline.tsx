@@ -1,46 +1,36 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import type { Message, ThreadDetail } from '@/api/generated';
+import type { ThreadDetail } from '@/api/generated';
+import { CategoryPin } from '@/components/CategoryPin';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryView, type QueryState } from '@/components/QueryView';
-import { SCREEN_GUTTER } from '@/design/tokens';
+import { Logo } from '@/components/Logo';
 import { useProposalFlowContext } from '@/features/proposals/useProposalFlow';
-import { formatMessage } from '../chatLabels';
-import { CenteredNote } from './CenteredNote';
-import { TimelineSkeleton } from './TimelineSkeleton';
-import { TypingIndicator } from './TypingIndicator';
+import { getThreadTitle } from '../chatLabels';
+import { MATCH_BADGE_SIZE, MatchIllustration } from '../MatchIllustration';
 
-const FIRST_MESSAGE_HINTS = {
-  match: 'Write a message, or suggest a time and a place.',
-  event: 'Everyone who joins the event can read this chat.',
-};
-
-interface EmptyTimelineProps {
-  thread: ThreadDetail;
-  query: QueryState<Message[]>;
-  viewerId: string;
-}
-
-/** Replaces the timeline while its history is loading, unavailable, or holds nothing but the unlock. */
-export function EmptyTimeline({ thread, query, viewerId }: EmptyTimelineProps) {
+/** Invites the first message. */
+export function EmptyTimeline({ thread }: { thread: ThreadDetail }) {
   const { openStep } = useProposalFlowContext();
+  const { kind, place, allowedActions } = thread;
+  if (!allowedActions.includes('send')) {
+    return <EmptyState icon="chatbubbles" title="No messages" message="Nobody wrote here before the chat closed." />;
+  }
+  if (kind === 'event') {
+    return (
+      <EmptyState icon="chatbubbles" title="Say hello" message="Everyone who joins the event can read this chat." />
+    );
+  }
+
+  const badge = place ? (
+    <CategoryPin category={place.category} size={MATCH_BADGE_SIZE} />
+  ) : (
+    <Logo size={MATCH_BADGE_SIZE} />
+  );
   const proposalAction = { label: 'Plan a meetup', icon: 'calendar', onPress: () => openStep('form') } as const;
   return (
-    <QueryView query={query} skeleton={<TimelineSkeleton />} isCompact>
-      {([unlockMessage]) => (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {unlockMessage && <CenteredNote text={formatMessage(unlockMessage, viewerId)} />}
-          <EmptyState
-            isCompact
-            icon="chatbubble-ellipses"
-            title="Say hello"
-            message={FIRST_MESSAGE_HINTS[thread.kind]}
-            action={thread.allowedActions.includes('propose') ? proposalAction : undefined}
-          />
-          <TypingIndicator threadId={thread.id} />
-        </ScrollView>
-      )}
-    </QueryView>
+    <EmptyState
+      icon={<MatchIllustration partner={thread.partner} badge={badge} />}
+      title={`Say hello to ${getThreadTitle(thread)}`}
+      message="Write a message, or go straight to suggesting a time and a place."
+      action={allowedActions.includes('propose') ? proposalAction : undefined}
+    />
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SCREEN_GUTTER } });

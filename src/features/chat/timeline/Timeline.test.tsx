@@ -6,7 +6,8 @@ import { addToNow, NOW } from '@test/clock';
 import { advanceTime } from '@test/device';
 import { renderChat } from '@test/renderChat';
 import { emitServerEvent } from '@test/socket';
-import { TYPING_TIMEOUT_MS } from '../typing';
+
+const TYPING_TIMEOUT_MS = 5000;
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

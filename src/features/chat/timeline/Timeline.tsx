@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Message, ThreadDetail } from '@/api/generated';
 import { Column } from '@/components/layout';
 import { loadNextPage, NextPageStatus } from '@/components/NextPageStatus';
+import { QueryView } from '@/components/QueryView';
 import { TextButton } from '@/components/TextButton';
 import { SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { useOwnProfile } from '@/features/account/ownAccountQueries';
@@ -14,6 +15,7 @@ import { RoundButton } from '../thread/RoundButton';
 import { EmptyTimeline } from './EmptyTimeline';
 import { buildTimelineItems } from './timelineItems';
 import { TimelineRow } from './TimelineRow';
+import { TimelineSkeleton } from './TimelineSkeleton';
 import { TypingIndicator } from './TypingIndicator';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
 import { useReadReceipt } from './useReadReceipt';
@@ -21,7 +23,10 @@ import { useTimelineScroll } from './useTimelineScroll';
 
 const NO_MESSAGES: Message[] = [];
 
-/** A thread's messages, with the newest at the bottom. */
+/**
+ * A thread's messages, with the newest at the bottom. The list also holds the loading and empty states, because its
+ * scroll view makes no room for a keyboard that opened before it was mounted.
+ */
 export function Timeline({ thread }: { thread: ThreadDetail }) {
   const insets = useSafeAreaInsets();
   const viewerId = useOwnProfile().id;
@@ -38,7 +43,6 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
   useMessageAnnouncements(thread, viewerId);
 
   const isEmpty = outbox.length === 0 && history.every(({ systemCode }) => systemCode === 'chat_unlocked');
-  if (isEmpty) return <EmptyTimeline thread={thread} query={query} viewerId={viewerId} />;
 
   return (
     <Column isFlexible>
@@ -55,12 +59,16 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
         ListHeaderComponent={
           <View>
             <TypingIndicator threadId={thread.id} />
-            {query.isError && !query.isFetchNextPageError && (
+            {query.isRefetchError && (
               <TextButton label="Couldn't load new messages. Retry" onPress={() => void query.refetch()} />
             )}
           </View>
         }
-        ListFooterComponent={<NextPageStatus query={query} />}
+        ListFooterComponent={
+          <QueryView query={query} skeleton={<TimelineSkeleton />}>
+            {() => (isEmpty ? <EmptyTimeline thread={thread} /> : <NextPageStatus query={query} />)}
+          </QueryView>
+        }
         onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={0.3}
         onScroll={trackScroll}

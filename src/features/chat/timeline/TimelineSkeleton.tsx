@@ -1,6 +1,6 @@
 import { Column, Row } from '@/components/layout';
 import { Skeleton } from '@/components/Skeleton';
-import { radii, SCREEN_GUTTER } from '@/design/tokens';
+import { radii } from '@/design/tokens';
 
 const BUBBLE_SIZES = [
   { width: '70%', height: 62 },
@@ -12,7 +12,7 @@ const BUBBLE_SIZES = [
 
 export function TimelineSkeleton() {
   return (
-    <Column isFlexible gap="sm" style={{ padding: SCREEN_GUTTER, overflow: 'hidden' }}>
+    <Column gap="sm" justify="flex-end" style={{ flexGrow: 1 }}>
       {BUBBLE_SIZES.map((size, index) => (
         <Row key={index} justify={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
           <Skeleton {...size} radius={radii.xl} />
