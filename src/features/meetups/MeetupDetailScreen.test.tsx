@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import type { MeetupDetail } from '@/api/generated';
 import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
+import { setAppState } from '@test/appState';
 import { buildMeetup } from '@test/builders/meetup';
 import { buildProfileSummary } from '@test/builders/profile';
 import { addToNow } from '@test/clock';
 import { advanceTime, type DeviceOptions } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { MeetupDetailScreen } from './MeetupDetailScreen';
-import { POSITION_INTERVAL_MS } from './usePrecisePosition';
 
+const POSITION_INTERVAL_MS = 15_000;
 const CHECKED_IN_AT = '2027-01-13T10:00:00.000Z';
 const EVENT_FIELDS = { partner: null, event: { id: 'event-1', title: 'Jazz night', endsAt: addToNow({ hours: 2 }) } };
 
@@ -105,20 +106,26 @@ describe("the member's own position", () => {
 
     await advanceTime(POSITION_INTERVAL_MS);
 
-    expect(services.location.requestPosition).toHaveBeenCalledTimes(2);
+    expect(services.location.getPosition).toHaveBeenCalledTimes(2);
   });
 
   it('is not read before check-in opens', async () => {
     const { services } = await renderMeetup({ allowedActions: ['open_chat', 'cancel'] });
 
-    expect(services.location.requestPosition).not.toHaveBeenCalled();
+    expect(services.location.getPosition).not.toHaveBeenCalled();
+  });
+
+  it('is not read in the background', async () => {
+    const { services } = await renderMeetup();
+
+    await setAppState('background');
+    await advanceTime(POSITION_INTERVAL_MS);
+
+    expect(services.location.getPosition).toHaveBeenCalledTimes(1);
   });
 
   it('causes no permission prompt', async () => {
-    const { services } = await renderMeetup(
-      {},
-      { services: { location: { getPermission: async () => 'undetermined' } } },
-    );
+    const { services } = await renderMeetup();
 
     expect(services.location.requestPosition).not.toHaveBeenCalled();
   });

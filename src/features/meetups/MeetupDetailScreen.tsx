@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import type { MeetupDetail } from '@/api/generated';
 import { HeroHeader, useHeroScroll } from '@/components/HeroHeader';
@@ -15,7 +16,7 @@ import { MeetupShortcuts } from './components/MeetupShortcuts';
 import { MeetupStatusNotice } from './components/MeetupStatusNotice';
 import { MeetupTerms } from './components/MeetupTerms';
 import { SafetyShareNotice } from './components/SafetyShareNotice';
-import { useMeetup } from './meetupQueries';
+import { getMeetupQuery } from './meetupQueries';
 
 const HERO_HEIGHT = 216;
 
@@ -48,7 +49,7 @@ function MeetupSkeleton() {
 }
 
 export function MeetupDetailScreen({ route }: StaticScreenProps<{ meetupId: string }>) {
-  const query = useMeetup(route.params.meetupId);
+  const query = useQuery(getMeetupQuery(route.params.meetupId));
   const visibleMeetup = getVisibleData(query);
   const { isHeroHidden, onScroll } = useHeroScroll(HERO_HEIGHT);
   return (

@@ -1,12 +1,14 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { MeetupDetail } from '@/api/generated';
 import type { ReminderService } from '@/platform/services';
 import { mockApi } from '@test/api';
 import { setAppState } from '@test/appState';
 import { buildMeetup } from '@test/builders/meetup';
 import { buildPage } from '@test/builders/page';
+import { advanceTime } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { emitServerEvent } from '@test/socket';
+import { MeetupDetailScreen } from './MeetupDetailScreen';
 import { MeetupSync } from './MeetupSync';
 
 const startsAt = '2027-01-14T17:00:00.000Z';
@@ -61,4 +63,18 @@ it.each([
   await emitServerEvent('meetup:update', { meetupId: 'meetup-1', threadId: 'thread-1', status: 'cancelled', startsAt });
 
   await waitFor(() => expect(reminders.replaceReminders).toHaveBeenLastCalledWith([]));
+});
+
+it('keeps a meetup that was never opened for a restart offline', async () => {
+  const meetup = buildMeetup({ startsAt });
+  mockApi('listUpcomingMeetups', buildPage([meetup]));
+  const requests = mockApi('getMeetup', meetup);
+  const { unmount } = await renderScreen(MeetupSync);
+  await waitFor(() => expect(requests).not.toEqual([]));
+  await advanceTime(5000);
+  await unmount();
+
+  await renderScreen(MeetupDetailScreen, { params: { meetupId: meetup.id }, isOffline: true });
+
+  expect(await screen.findByRole('heading', { name: meetup.place.name })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { useSocketInvalidation } from '@/api/useSocketInvalidation';
 import { MEETUP_OPERATIONS } from './meetupQueries';
+import { useMeetupPrefetch } from './useMeetupPrefetch';
 import { useMeetupReminders } from './useMeetupReminders';
 
 export function MeetupSync() {
@@ -7,5 +8,6 @@ export function MeetupSync() {
   // Joining or leaving an event adds or removes its meetup.
   useSocketInvalidation('event:update', MEETUP_OPERATIONS);
   useMeetupReminders();
+  useMeetupPrefetch();
   return null;
 }

@@ -25,7 +25,7 @@ export function NextMeetupCard() {
         <Text variant="overline" color="brandTextOnInverse">
           Next up
         </Text>
-        <Text variant="bodyBold" color="textOnFill" numberOfLines={1}>
+        <Text variant="bodyBold" color="textOnFill" numberOfLines={2}>
           {formatMeetupTitle(meetup)}
         </Text>
         <Text variant="small" color="textSecondaryOnInverse">

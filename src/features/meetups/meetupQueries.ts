@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { getData } from '@/api/client';
 import { cancelMeetup, getMeetup, listUpcomingMeetups } from '@/api/generated';
 import { usePagedQuery } from '@/api/pagination';
@@ -19,8 +19,8 @@ export function useUpcomingMeetups() {
   });
 }
 
-export function useMeetup(id: string) {
-  return useQuery({
+export function getMeetupQuery(id: string) {
+  return queryOptions({
     queryKey: ['getMeetup', id],
     queryFn: () => getData(getMeetup({ path: { id } })),
     refetchInterval: ({ state: { data } }) => (data && isMeetupOpen(data) ? MEETUP_REFETCH_INTERVAL_MS : false),

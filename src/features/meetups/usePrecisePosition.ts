@@ -1,14 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Coordinates } from '@/api/generated';
+import { useIsAppActive } from '@/api/useIsAppActive';
 import { useServices } from '@/platform/services';
 
-export const POSITION_INTERVAL_MS = 15_000;
+const POSITION_INTERVAL_MS = 15_000;
 
-/** Polls the phone's position while the screen is on top. It reads nothing without an earlier permission. */
+/** Polls the phone's position while the screen is in view. It never prompts for a permission. */
 export function usePrecisePosition(isEnabled: boolean): Coordinates | undefined {
   const { location } = useServices();
-  const isPolling = useIsFocused() && isEnabled;
+  const isAppActive = useIsAppActive();
+  const isPolling = useIsFocused() && isAppActive && isEnabled;
   const [position, setPosition] = useState<Coordinates>();
 
   useEffect(() => {
@@ -17,12 +19,10 @@ export function usePrecisePosition(isEnabled: boolean): Coordinates | undefined 
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     async function updatePosition() {
-      if ((await location.getPermission()) !== 'granted') return;
-      const result = await location.requestPosition('precise');
+      const result = await location.getPosition('precise');
       if (isCancelled) return;
       setPosition(result.position);
-      // Each further request would make Android ask for precise location.
-      if (result.failure !== 'approximate_only') timer = setTimeout(() => void updatePosition(), POSITION_INTERVAL_MS);
+      timer = setTimeout(() => void updatePosition(), POSITION_INTERVAL_MS);
     }
 
     void updatePosition();
