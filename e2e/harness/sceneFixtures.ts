@@ -1,4 +1,4 @@
-import { cp } from 'node:fs/promises';
+import { cpSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { createTestAccount } from '../../server/test/factories/profiles.ts';
 import { createDemoTemplate, type DemoTemplate } from './demoTemplate.ts';
@@ -30,7 +30,7 @@ export const test = base.extend<SceneFixtures, { demoTemplate: DemoTemplate }>({
 
   async server({ demoTemplate, previewUrl, inbox }, provide) {
     const server = await startApiServer(previewUrl, inbox.url, demoTemplate.databaseUrl);
-    await cp(demoTemplate.mediaDirectory, server.context.config.MEDIA_DIRECTORY, { recursive: true });
+    cpSync(demoTemplate.mediaDirectory, server.context.config.MEDIA_DIRECTORY, { recursive: true });
     await provide(server);
     await server.close();
   },
