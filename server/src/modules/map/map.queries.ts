@@ -47,7 +47,7 @@ function buildMapBindings(context: Context, viewerId: string, filters: MapFilter
 
 function buildCountedPlaceColumns(filters: MapFilters): string {
   return `${MAP_PLACE_COLUMNS}, (
-    SELECT count(DISTINCT plan.profile_id)::integer FROM ${buildGoingSource(filters)} WHERE plan.place_id = place.id
+    SELECT count(DISTINCT plan.profile_id)::integer FROM ${buildGoingSource('ARRAY[place.id]', filters)}
   ) AS "goingCount"`;
 }
 
@@ -63,8 +63,8 @@ export async function selectCityContent(context: Context, viewerId: string, filt
        ) busiest WINDOW busiest_first AS (ORDER BY plan_count DESC, place_id)
      ),
      going AS (
-       SELECT DISTINCT plan.place_id, member.id AS member_id FROM ${buildGoingSource(filters)}
-       WHERE plan.place_id = ANY (ARRAY(SELECT place_id FROM candidate WHERE is_counted))
+       SELECT DISTINCT plan.place_id, plan.profile_id AS member_id
+       FROM ${buildGoingSource('ARRAY(SELECT place_id FROM candidate WHERE is_counted)', filters)}
      ),
      going_place AS (
        SELECT ${MAP_PLACE_COLUMNS}, counted.going_count AS "goingCount",

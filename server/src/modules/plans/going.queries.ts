@@ -27,39 +27,41 @@ export interface GoingRow extends Omit<GoingMember, 'profile'> {
 }
 
 interface GoingScope {
-  /** SQL that selects the ids of the places to list. */
-  placeIdQuery: string;
+  /** SQL for an array with the ids of the places to list. */
+  placeIds: string;
   bindings: Bindings;
   ranksSharedInterests: boolean;
 }
 
-function buildDescribedPlanQuery(placeIdQuery: string, filters: GoingFilters): string {
-  return `
-    SELECT plan.profile_id, plan.place_id, plan.date, plan.day_period, plan.activity_type,
-      coalesce((
-        SELECT CASE WHEN own.day_period = plan.day_period THEN 'same_period' ELSE 'same_day' END FROM own_plan own
-        WHERE own.place_id = plan.place_id AND own.date = plan.date
-      ), 'none') AS overlap,
-      ARRAY(SELECT code FROM unnest(member.interests) code WHERE code = ANY (viewer.interests)) AS shared_interests,
-      (SELECT kind FROM likes WHERE from_id = viewer.id AND to_id = member.id) AS like_kind
-    FROM ${buildGoingSource(filters)}
-    WHERE plan.place_id = ANY (ARRAY(${placeIdQuery}))`;
+/** SQL for the interests that the `profiles` rows at `viewer` and `member` have in common. */
+const SHARED_INTERESTS = 'ARRAY(SELECT code FROM unnest(member.interests) code WHERE code = ANY (viewer.interests))';
+
+/** SQL for the `PlanOverlap` of the row at `plan`. PostgreSQL hashes each subquery once. */
+const OVERLAP = `CASE
+  WHEN (plan.place_id, plan.date, plan.day_period) IN (SELECT * FROM own_plan) THEN 'same_period'
+  WHEN (plan.place_id, plan.date) IN (SELECT place_id, date FROM own_plan) THEN 'same_day'
+  ELSE 'none'
+END`;
+
+/** The key holds nothing that the viewer cannot see. */
+function buildSortKey({ ranksSharedInterests }: GoingScope): string {
+  const interestRank = `(SELECT -cardinality(${SHARED_INTERESTS}) FROM profiles member WHERE id = plan.profile_id)`;
+  return `ARRAY[
+    (plan.profile_id IN (SELECT to_id FROM likes WHERE from_id = $viewerId AND kind = 'pass'))::integer,
+    array_position($overlapOrder::text[], ${OVERLAP}),
+    ${ranksSharedInterests ? `${interestRank},` : ''}
+    plan.date - DATE '2000-01-01',
+    array_position($dayPeriodOrder::text[], plan.day_period)
+  ]`;
 }
 
-/** One row a member, for their plan with the lowest sort key. The key holds nothing that the viewer cannot see. */
+/** One row a member, for their plan with the lowest sort key. */
 function selectGoingRows(context: Context, viewerId: string, query: GoingQuery, scope: GoingScope) {
   return context.database.selectPreparedRows<GoingRow>(
     `WITH own_plan AS MATERIALIZED ${buildActivePlansSubquery('$viewerId')},
-     described_plan AS MATERIALIZED (${buildDescribedPlanQuery(scope.placeIdQuery, query)}),
      best_plan AS (
-       SELECT DISTINCT ON (profile_id) *, ARRAY[
-         (like_kind IS NOT DISTINCT FROM 'pass')::integer,
-         array_position($overlapOrder::text[], overlap),
-         ${scope.ranksSharedInterests ? '-cardinality(shared_interests),' : ''}
-         date - DATE '2000-01-01',
-         array_position($dayPeriodOrder::text[], day_period)
-       ] AS sort_key
-       FROM described_plan ORDER BY profile_id, sort_key, place_id
+       SELECT DISTINCT ON (profile_id) plan.*, ${buildSortKey(scope)} AS sort_key
+       FROM ${buildGoingSource(scope.placeIds, query)} ORDER BY profile_id, sort_key, place_id
      ),
      page AS (
        SELECT * FROM best_plan
@@ -67,19 +69,20 @@ function selectGoingRows(context: Context, viewerId: string, query: GoingQuery, 
        ORDER BY sort_key, profile_id LIMIT ${PAGE_SIZE + 1}
      )
      SELECT ${buildProfileSummaryJson('member')} AS profile, ${buildPlaceSummaryJson('place')} AS place,
-       page.date, page.day_period AS "dayPeriod", page.activity_type AS "activityType", page.overlap,
-       page.shared_interests AS "sharedInterests", page.sort_key AS "sortKey",
+       plan.date, plan.day_period AS "dayPeriod", plan.activity_type AS "activityType", ${OVERLAP} AS overlap,
+       ${SHARED_INTERESTS} AS "sharedInterests", plan.sort_key AS "sortKey",
        CASE
          WHEN EXISTS (
            SELECT FROM matches WHERE status = 'active'
              AND a_id = least(member.id, $viewerId) AND b_id = greatest(member.id, $viewerId)
          ) THEN 'matched'
-         WHEN page.like_kind = 'like' THEN 'liked'
-         WHEN page.like_kind = 'pass' THEN 'passed'
-         ELSE 'none'
+         ELSE CASE (SELECT kind FROM likes WHERE from_id = $viewerId AND to_id = member.id)
+           WHEN 'like' THEN 'liked' WHEN 'pass' THEN 'passed' ELSE 'none'
+         END
        END AS relation
-     FROM page JOIN profiles member ON member.id = page.profile_id JOIN places place ON place.id = page.place_id
-     ORDER BY page.sort_key, page.profile_id`,
+     FROM page plan JOIN profiles member ON member.id = plan.profile_id JOIN places place ON place.id = plan.place_id
+     JOIN profiles viewer ON viewer.id = $viewerId
+     ORDER BY plan.sort_key, plan.profile_id`,
     {
       ...scope.bindings,
       ...buildGoingBindings(context, viewerId, query),
@@ -92,7 +95,7 @@ function selectGoingRows(context: Context, viewerId: string, query: GoingQuery, 
 }
 
 export function selectPlaceGoingRows(context: Context, viewerId: string, placeId: string, query: GoingQuery) {
-  const scope = { placeIdQuery: 'SELECT $placeId::uuid', bindings: { placeId }, ranksSharedInterests: false };
+  const scope = { placeIds: 'ARRAY[$placeId::uuid]', bindings: { placeId }, ranksSharedInterests: false };
   return selectGoingRows(context, viewerId, query, scope);
 }
 
@@ -100,10 +103,11 @@ export function selectPlaceGoingRows(context: Context, viewerId: string, placeId
 export function selectPartnerRows(context: Context, viewerId: string, query: PartnerQuery) {
   const plannedPlaceIds = `SELECT place_id FROM planned_places planned WHERE ${buildPlannedPlaceCondition('planned', query)}`;
   return selectGoingRows(context, viewerId, query, {
-    placeIdQuery: `
+    placeIds: `ARRAY(
       (${plannedPlaceIds} ORDER BY point(lng, lat) <-> point($lng, $lat) LIMIT ${PARTNER_PLACE_COUNT})
       UNION ALL
-      SELECT own_place.place_id FROM own_plan own, LATERAL (${plannedPlaceIds} AND place_id = own.place_id LIMIT 1) own_place`,
+      SELECT own_place.place_id FROM own_plan own, LATERAL (${plannedPlaceIds} AND place_id = own.place_id LIMIT 1) own_place
+    )`,
     bindings: { ...buildAreaBindings(query), ...getBoundingBoxCenter(query.bbox) },
     ranksSharedInterests: true,
   });
@@ -120,7 +124,7 @@ export async function selectGoingCounts(
   );
   const days = await context.database.selectPreparedRows<GoingCounts['goingDays'][number] & { memberCount: number }>(
     `WITH going AS (
-       SELECT plan.profile_id, plan.date, plan.day_period FROM ${buildGoingSource(filters)} WHERE plan.place_id = $placeId
+       SELECT plan.profile_id, plan.date, plan.day_period FROM ${buildGoingSource('ARRAY[$placeId::uuid]', filters)}
      )
      SELECT date, count(*)::integer AS "goingCount", json_build_object(${periodCounts.join(', ')}) AS "countByDayPeriod",
        (SELECT count(DISTINCT profile_id)::integer FROM going) AS "memberCount"

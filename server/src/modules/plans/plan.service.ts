@@ -78,6 +78,11 @@ export async function recomputePlanExpiries(
   }
 }
 
-export async function archiveExpiredPlans({ clock }: Context): Promise<void> {
-  await PlacePlan.update({ isArchived: true }, { where: { isArchived: false, expiresAt: { [Op.lte]: clock.now() } } });
+/** A locked plan is left to the next run: waiting could deadlock with a profile update, which locks all of its plans. */
+export function archiveExpiredPlans({ database, clock }: Context): Promise<void> {
+  return database.runInTransaction(async () => {
+    const where = { isArchived: false, expiresAt: { [Op.lte]: clock.now() } };
+    const plans = await PlacePlan.findAll({ where, attributes: ['id'], lock: true, skipLocked: true });
+    await PlacePlan.update({ isArchived: true }, { where: { id: plans.map(({ id }) => id) } });
+  });
 }

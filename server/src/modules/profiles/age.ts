@@ -3,16 +3,19 @@ import { LIMITS } from '../rules/rules.constants.ts';
 import { profileErrors } from './profile.errors.ts';
 import { intentSchema, type Intent } from './profile.schemas.ts';
 
-/** Age in whole years. A birthday starts at midnight UTC, as in `buildAgeExpression`. */
+/** With an offset, because PostgreSQL would look up a zone's name for each row. */
+const UTC_NOW = "($now::timestamptz AT TIME ZONE INTERVAL '0')";
+
+/** Age in whole years. A birthday starts at midnight UTC, as in `buildMinimumAgeCondition`. */
 export function getAge(birthDate: string, now: Date): number {
   const today = getUtcDate(now);
   const hasHadBirthday = today.slice(5) >= birthDate.slice(5);
   return parseInt(today) - parseInt(birthDate) - (hasHadBirthday ? 0 : 1);
 }
 
-/** SQL for the age of the `profiles` row at `alias`. The statement must bind `$now`. */
-export function buildAgeExpression(alias: string): string {
-  return `date_part('year', age($now::timestamptz AT TIME ZONE 'UTC', ${alias}.birth_date::timestamp))`;
+/** The `profiles` row at `alias` is at least `age`, an SQL expression, years old. The statement must bind `$now`. */
+export function buildMinimumAgeCondition(alias: string, age: string | number): string {
+  return `(${alias}.birth_date <= ${UTC_NOW} - make_interval(years => ${age}))`;
 }
 
 export function listAllowedIntents(age: number): Intent[] {

@@ -52,6 +52,24 @@ describe('discovery', () => {
     expect(await countMembers(first)).toEqual(isDiscovered ? DISCOVERED : HIDDEN);
   });
 
+  it.each([
+    ['2026-02-28T23:59Z', HIDDEN],
+    ['2026-03-01T00:00Z', DISCOVERED],
+  ])('at %s gives an adult %j for a member born on 29 February 2008', async (time, expectedCounts) => {
+    server.clock.setTime(time);
+
+    await expectBothDirections(await createGoingPair({ birthDate: '2008-02-29', intent: 'friends' }), expectedCounts);
+  });
+
+  it.each([
+    [{ years: 31, days: -1 }, DISCOVERED],
+    [{ years: 31 }, HIDDEN],
+  ])('with maxAge 30 gives a member aged %j the counts %j', async (age, expectedCounts) => {
+    const pair = await createGoingPair({ maxAge: 30 }, { birthDate: getBirthDate(server, age) });
+
+    await expectBothDirections(pair, expectedCounts);
+  });
+
   it('separates a member who turns 18 tomorrow from one who turns 18 today', async () => {
     const minor = { birthDate: getBirthDate(server, { years: 18, days: -1 }), intent: 'friends' };
 
