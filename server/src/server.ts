@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.ts';
 import type { Context } from './context.ts';
 import { connectDatabase } from './db/database.ts';
 import { createLibraryPool } from './db/libraryPool.ts';
+import { createHttpServer } from './http/httpServer.ts';
 import { RateLimiter } from './http/rateLimiter.ts';
 import { runWorker } from './jobs/worker.ts';
 import { createMetrics } from './metrics.ts';
@@ -17,8 +17,6 @@ import { acceptConnections, createSocketServer } from './realtime/socketServer.t
 import { FileStorage } from './storage/fileStorage.ts';
 
 export const SESSION_CHECK_INTERVAL_MS = 15_000;
-/** Longer than the 60 seconds for which proxies commonly reuse an idle connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_INTERVAL_MS = 50;
 
 export type ServerDependencies = Pick<Context, 'config' | 'clock' | 'logger' | 'mailer'>;
@@ -46,7 +44,7 @@ export async function startServer(dependencies: ServerDependencies) {
     rateLimiter: new RateLimiter(libraryPool, config.APP_SECRET),
   };
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
+  const httpServer = createHttpServer(createApp(context));
   acceptConnections(context, socketServer, authenticateMember, socketHandlers);
   socketServer.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.LISTEN_ADDRESS), 'listening');
