@@ -5,6 +5,7 @@ import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
 import { LoginCode } from './loginCode.model.ts';
 import { Session } from './session.model.ts';
+import { findSessionByToken } from './session.queries.ts';
 
 const server = setUpTestServer();
 const EMAIL = 'aino@example.com';
@@ -116,6 +117,20 @@ describe('POST /auth/verify', () => {
 });
 
 describe('sessions', () => {
+  it('gives each token of a batched look-up its own session', async () => {
+    const [first, second] = await repeatConcurrently(2, (index) => createTestAccount(server, `${index}@example.com`));
+    const tokens = [second.token, 'unknown', first.token, second.token];
+
+    const sessions = await Promise.all(tokens.map((token) => findSessionByToken(server.context, token)));
+
+    expect(sessions.map((session) => session?.email)).toEqual([
+      '1@example.com',
+      undefined,
+      '0@example.com',
+      '1@example.com',
+    ]);
+  });
+
   it('stores only a hash of the token', async () => {
     const account = await createTestAccount(server);
 
