@@ -60,7 +60,7 @@ export function mergeBoundingBoxes(first: BoundingBox, second: BoundingBox): Bou
 }
 
 /** The text form of PostgreSQL's `box` type. */
-export function formatSqlBox({ west, south, east, north }: BoundingBox): string {
+function formatSqlBox({ west, south, east, north }: BoundingBox): string {
   return `(${west},${south}),(${east},${north})`;
 }
 

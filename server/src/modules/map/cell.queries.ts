@@ -47,14 +47,18 @@ function buildPlaceSource(area: MapArea): string {
     FROM places place WHERE status = 'published' AND ${buildAreaCondition('place', area)}`;
 }
 
-/** SQL for a JSON array of `CellRow`. The statement must bind `buildCellBindings`. */
-export function buildCellsJson(area: MapArea, zoom: number): string {
-  return `to_json(ARRAY(
-    SELECT ARRAY[x, y, sum(place_count), sum(lat_sum), sum(lng_sum), min(west), min(south), max(east), max(north)]
+/** SQL that selects the area's cells, with their categories added up. The statement must bind `buildCellBindings`. */
+export function buildCellQuery(area: MapArea, zoom: number): string {
+  return `
+    SELECT x, y, sum(place_count) AS place_count, sum(lat_sum) AS lat_sum, sum(lng_sum) AS lng_sum,
+      min(west) AS west, min(south) AS south, max(east) AS east, max(north) AS north
     FROM (${zoom <= MAX_PRECOMPUTED_ZOOM ? buildPrecomputedSource(area) : buildPlaceSource(area)}) cell
-    GROUP BY x, y ORDER BY x, y
-  ))`;
+    GROUP BY x, y ORDER BY x, y`;
 }
+
+/** SQL for a JSON array of `CellRow`. The statement must name `buildCellQuery` as `cell`. */
+export const CELLS_JSON =
+  'to_json(ARRAY(SELECT ARRAY[x, y, place_count, lat_sum, lng_sum, west, south, east, north] FROM cell))';
 
 export function buildCellBindings(area: MapArea, zoom: number) {
   return { ...buildAreaBindings(area), ...area.bbox, zoom, parts: JSON.stringify(splitBoundingBox(area.bbox)) };
@@ -71,7 +75,7 @@ export function parseCells(rows: CellRow[], zoom: number): Cell[] {
 }
 
 export async function selectCells(database: Database, area: MapArea, zoom: number): Promise<Cell[]> {
-  const sql = `SELECT ${buildCellsJson(area, zoom)} AS cells`;
+  const sql = `WITH cell AS (${buildCellQuery(area, zoom)}) SELECT ${CELLS_JSON} AS cells`;
   const [row] = await database.selectPreparedRows<{ cells: CellRow[] }>(sql, buildCellBindings(area, zoom));
   return parseCells(row?.cells ?? [], zoom);
 }

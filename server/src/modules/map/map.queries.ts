@@ -4,8 +4,8 @@ import { buildCityIdSubquery } from '../cities/city.queries.ts';
 import { buildActiveOfferCondition } from '../offers/offer.queries.ts';
 import { buildGoingBindings, buildGoingSource } from '../plans/goingSource.ts';
 import { LIMITS } from '../rules/rules.constants.ts';
-import { formatSqlBox, getBoundingBoxCenter, type BoundingBox } from './boundingBox.ts';
-import { buildCellBindings, buildCellsJson, parseCells, type CellRow } from './cell.queries.ts';
+import { getBoundingBoxCenter } from './boundingBox.ts';
+import { buildCellBindings, buildCellQuery, CELLS_JSON, parseCells, type CellRow } from './cell.queries.ts';
 import type { AreaPlaceQuery, MapFilters, MapPlace } from './map.schemas.ts';
 import {
   buildAreaBindings,
@@ -36,6 +36,8 @@ interface CityContentRow {
   cells: CellRow[];
   /** Busiest first. */
   goingPlaces: GoingPlaceRow[];
+  /** The place of each cell that has exactly one apart from `goingPlaces`. */
+  singlePlaces: MapPlace[];
   goingCount: number;
   isGoingCountPartial: boolean;
   city: { name: string; timeZone: string } | null;
@@ -51,36 +53,56 @@ function buildCountedPlaceColumns(filters: MapFilters): string {
   ) AS "goingCount"`;
 }
 
+function buildCandidateQuery(filters: MapFilters): string {
+  return `
+    SELECT place_id, row_number() OVER busiest_first <= ${MAX_CARD_COUNT}
+      OR sum(plan_count) OVER busiest_first <= ${MAX_COUNTED_PLAN_COUNT} AS is_counted
+    FROM (
+      SELECT place_id, plan_count FROM planned_places planned WHERE ${buildPlannedPlaceCondition('planned', filters)}
+      ORDER BY ${BUSIEST_FIRST} LIMIT ${CANDIDATE_COUNT}
+    ) busiest WINDOW busiest_first AS (ORDER BY plan_count DESC, place_id)`;
+}
+
+const GOING_PLACE_QUERY = `
+  SELECT ${MAP_PLACE_COLUMNS}, counted.going_count AS "goingCount",
+    ARRAY(SELECT unnest(photos[:1]) FROM profiles WHERE has_card AND id = ANY (preview_ids)) AS "photoKeys",
+    (SELECT title FROM offers offer
+     WHERE has_card AND offer.place_id = place.id AND ${buildActiveOfferCondition('offer', 'place')}
+     ORDER BY offer.valid_to, offer.id LIMIT 1) AS "offerTitle"
+  FROM (
+    SELECT place_id, count(*) AS going_count, (array_agg(profile_id))[:${PREVIEW_PHOTO_COUNT}] AS preview_ids,
+      row_number() OVER (ORDER BY count(*) DESC, place_id) <= ${MAX_CARD_COUNT} AS has_card
+    FROM going GROUP BY place_id
+  ) counted JOIN places place ON place.id = counted.place_id`;
+
+function buildSinglePlaceQuery(filters: MapFilters): string {
+  const cellCondition = 'point(lng, lat) <@ box(point(west, south), point(east, north))';
+  return `
+    SELECT ${buildCountedPlaceColumns(filters)}
+    FROM cell, LATERAL (
+      SELECT * FROM places single
+      WHERE ${cellCondition} AND status = 'published' AND ${buildCategoryCondition('single', filters)}
+        AND id <> ALL (ARRAY(SELECT id FROM going_place))
+      LIMIT 1
+    ) place
+    WHERE place_count = 1 + (SELECT count(*) FROM going_place WHERE ${cellCondition})`;
+}
+
 /** One statement, because a round trip is a tenth of the server's time for a map request. */
 export async function selectCityContent(context: Context, viewerId: string, filters: MapFilters, zoom: number) {
   const [row] = await context.database.selectPreparedRows<CityContentRow>(
-    `WITH candidate AS (
-       SELECT place_id, row_number() OVER busiest_first <= ${MAX_CARD_COUNT}
-         OR sum(plan_count) OVER busiest_first <= ${MAX_COUNTED_PLAN_COUNT} AS is_counted
-       FROM (
-         SELECT place_id, plan_count FROM planned_places planned WHERE ${buildPlannedPlaceCondition('planned', filters)}
-         ORDER BY ${BUSIEST_FIRST} LIMIT ${CANDIDATE_COUNT}
-       ) busiest WINDOW busiest_first AS (ORDER BY plan_count DESC, place_id)
-     ),
+    `WITH candidate AS (${buildCandidateQuery(filters)}),
      going AS (
-       SELECT DISTINCT plan.place_id, plan.profile_id AS member_id
+       SELECT DISTINCT plan.place_id, plan.profile_id
        FROM ${buildGoingSource('ARRAY(SELECT place_id FROM candidate WHERE is_counted)', filters)}
      ),
-     going_place AS (
-       SELECT ${MAP_PLACE_COLUMNS}, counted.going_count AS "goingCount",
-         ARRAY(SELECT unnest(photos[:1]) FROM profiles WHERE has_card AND id = ANY (preview_ids)) AS "photoKeys",
-         (SELECT title FROM offers offer
-          WHERE has_card AND offer.place_id = place.id AND ${buildActiveOfferCondition('offer', 'place')}
-          ORDER BY offer.valid_to, offer.id LIMIT 1) AS "offerTitle"
-       FROM (
-         SELECT place_id, count(*) AS going_count, (array_agg(member_id))[:${PREVIEW_PHOTO_COUNT}] AS preview_ids,
-           row_number() OVER (ORDER BY count(*) DESC, place_id) <= ${MAX_CARD_COUNT} AS has_card
-         FROM going GROUP BY place_id
-       ) counted JOIN places place ON place.id = counted.place_id
-     )
-     SELECT ${buildCellsJson(filters, zoom)} AS cells,
-       (SELECT coalesce(json_agg(going_place ORDER BY "goingCount" DESC, id), '[]') FROM going_place) AS "goingPlaces",
-       (SELECT count(DISTINCT member_id)::integer FROM going) AS "goingCount",
+     going_place AS (${GOING_PLACE_QUERY}),
+     cell AS (${buildCellQuery(filters, zoom)}),
+     single_place AS (${buildSinglePlaceQuery(filters)})
+     SELECT ${CELLS_JSON} AS cells,
+       to_json(ARRAY(SELECT going_place FROM going_place ORDER BY "goingCount" DESC, id)) AS "goingPlaces",
+       to_json(ARRAY(SELECT single_place FROM single_place)) AS "singlePlaces",
+       (SELECT count(DISTINCT profile_id)::integer FROM going) AS "goingCount",
        (SELECT count(*) = ${CANDIDATE_COUNT} OR every(is_counted) IS FALSE FROM candidate) AS "isGoingCountPartial",
        (SELECT json_build_object('name', name, 'timeZone', time_zone) FROM cities
         WHERE id = ${buildCityIdSubquery('$lat', '$lng')}) AS city`,
@@ -92,26 +114,6 @@ export async function selectCityContent(context: Context, viewerId: string, filt
   );
   if (!row) throw new Error('city content statement returned no row');
   return { ...row, cells: parseCells(row.cells, zoom) };
-}
-
-/** The place in each of `boxes`, which each hold one place apart from `excludedIds`. */
-export async function selectSinglePlaces(
-  context: Context,
-  viewerId: string,
-  filters: MapFilters,
-  { boxes, excludedIds }: { boxes: BoundingBox[]; excludedIds: string[] },
-): Promise<MapPlace[]> {
-  if (boxes.length === 0) return [];
-  return context.database.selectPreparedRows<MapPlace>(
-    `SELECT ${buildCountedPlaceColumns(filters)}
-     FROM unnest($boxes::text[]) bounds, LATERAL (
-       SELECT * FROM places single
-       WHERE point(lng, lat) <@ bounds::box AND status = 'published' AND ${buildCategoryCondition('single', filters)}
-         AND id <> ALL ($excludedIds::uuid[])
-       LIMIT 1
-     ) place`,
-    { ...buildMapBindings(context, viewerId, filters), boxes: boxes.map(formatSqlBox), excludedIds },
-  );
 }
 
 /** The limit is a subquery: with a constant, the planner underestimates the box and sorts all of its places. */

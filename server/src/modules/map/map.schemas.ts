@@ -56,9 +56,9 @@ export type PlaceCard = z.output<typeof placeCardSchema>;
 
 export const mapContentSchema = z
   .object({
-    places: z.array(placeMarkerSchema),
+    places: z.array(placeMarkerSchema).meta({ description: 'Those that a busier place covers come last.' }),
     clusters: z.array(clusterMarkerSchema),
-    busiestPlaces: z.array(placeCardSchema).meta({ description: 'One that a busier place covers has no marker.' }),
+    busiestPlaces: z.array(placeCardSchema),
     goingCount: z.int().meta({ description: 'Members going to places in the viewport, each counted once.' }),
     isGoingCountPartial: z.boolean().meta({ description: 'Only the busiest places were counted.' }),
     cityName: z.string().nullable(),

@@ -1,8 +1,9 @@
 import type { Context } from '../../context.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { getViewerOrigin, type Viewer } from '../profiles/viewer.ts';
+import { containsPosition } from './boundingBox.ts';
 import { selectCells } from './cell.queries.ts';
-import { MAX_CARD_COUNT, selectAreaPlaces, selectCityContent, selectSinglePlaces } from './map.queries.ts';
+import { MAX_CARD_COUNT, selectAreaPlaces, selectCityContent } from './map.queries.ts';
 import type { AreaPlaceQuery, MapContent, MapPlace, MapQuery } from './map.schemas.ts';
 import { serializeClusterMarker, serializePlaceCard, serializePlaceMarker } from './map.serializer.ts';
 import { layOutMarkers, type GroupFrame } from './markerLayout.ts';
@@ -32,24 +33,24 @@ async function getCityContent(
   query: MapQuery,
   viewport: Viewport,
 ): Promise<MapContent> {
-  const { cells, goingPlaces, city, ...totals } = await selectCityContent(context, viewer.id, query, viewport.zoom);
-  const { placeFrames, groupFrames } = layOutMarkers(viewport, cells, goingPlaces);
-  const singlePlaces = await selectSinglePlaces(context, viewer.id, query, {
-    boxes: groupFrames.filter(isSinglePlace).map(({ bounds }) => bounds),
-    excludedIds: placeFrames.map(({ place }) => place.id),
-  });
+  const content = await selectCityContent(context, viewer.id, query, viewport.zoom);
+  const { goingPlaces, city } = content;
+  const { placeFrames, coveredPlaces, groupFrames } = layOutMarkers(viewport, content.cells, goingPlaces);
+  const singlePlaces = groupFrames
+    .filter(isSinglePlace)
+    .flatMap(({ bounds }) => content.singlePlaces.find((place) => containsPosition(bounds, place)) ?? []);
   const origin = getViewerOrigin(viewer, query);
   return {
     places: [
       ...placeFrames.map(({ place, hasLabel }) => serializePlaceMarker(place, hasLabel)),
-      ...singlePlaces.map((place) => serializePlaceMarker(place, false)),
+      ...[...singlePlaces, ...coveredPlaces].map((place) => serializePlaceMarker(place, false)),
     ],
     clusters: groupFrames
       .filter((frame) => !isSinglePlace(frame))
       .map((frame) => serializeClusterMarker(viewport, frame)),
     busiestPlaces: goingPlaces.slice(0, MAX_CARD_COUNT).map((place) => serializePlaceCard(context, place, origin)),
-    goingCount: totals.goingCount,
-    isGoingCountPartial: totals.isGoingCountPartial,
+    goingCount: content.goingCount,
+    isGoingCountPartial: content.isGoingCountPartial,
     cityName: city?.name ?? null,
     timeZone: city?.timeZone ?? null,
     isBeyondCity: false,

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestCity } from '../../../test/factories/cities.ts';
 import { createTestOffer } from '../../../test/factories/offers.ts';
-import { createTestPlace } from '../../../test/factories/places.ts';
+import { createTestPlace, createTestPlaces } from '../../../test/factories/places.ts';
 import { createTestPlan } from '../../../test/factories/plans.ts';
 import { createTestProfile } from '../../../test/factories/profiles.ts';
 import { repeatConcurrently } from '../../../test/requests.ts';
@@ -53,6 +53,16 @@ describe('GET /places', () => {
     const { places } = await getMap({ bbox: '24.93,60.16,24.95,60.18' });
 
     expect(places).toMatchObject([{ goingCount: 1, hasLabel: false }]);
+  });
+
+  it('lists a place that a busier one covers last, without a label', async () => {
+    const [coveredPlace, busierPlace] = await createTestPlaces(server, [{}, {}]);
+    for (const place of [coveredPlace, busierPlace, busierPlace]) await createTestPlan(server, { place });
+
+    expect((await getMap()).places).toMatchObject([
+      { id: busierPlace.id, goingCount: 2, hasLabel: true },
+      { id: coveredPlace.id, goingCount: 1, hasLabel: false },
+    ]);
   });
 
   it("names the viewport's city and its time zone", async () => {

@@ -100,9 +100,13 @@ function layOutCells(viewport: Viewport, cells: Cell[], placeFrames: PlaceFrame[
   return frames;
 }
 
-/** Chooses markers that do not overlap: `goingPlaces` in their order, then the rest of each cell, largest first. */
+/**
+ * Chooses markers that do not overlap: `goingPlaces` in their order, then the rest of each cell, largest first.
+ * `coveredPlaces` are the going places without room, which the app draws as dots.
+ */
 export function layOutMarkers(viewport: Viewport, cells: Cell[], goingPlaces: MapPlace[]) {
   const placeFrames = layOutPlaces(viewport, goingPlaces);
-  const groupFrames = layOutCells(viewport, cells, placeFrames).slice(0, MAX_MARKER_COUNT - placeFrames.length);
-  return { placeFrames, groupFrames };
+  const coveredPlaces = goingPlaces.filter((place) => !placeFrames.some((frame) => frame.place === place));
+  const groupFrames = layOutCells(viewport, cells, placeFrames).slice(0, MAX_MARKER_COUNT - goingPlaces.length);
+  return { placeFrames, coveredPlaces, groupFrames };
 }

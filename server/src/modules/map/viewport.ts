@@ -25,6 +25,11 @@ function projectLat(lat: number): number {
   return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
 }
 
+/** To about a centimetre. Further digits would only lengthen the response. */
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 1e7) / 1e7;
+}
+
 function getFittingScale(box: BoundingBox, width: number, height: number): number {
   return Math.min((width * 360) / getLngSpan(box), height / Math.abs(projectLat(box.north) - projectLat(box.south)));
 }
@@ -53,8 +58,8 @@ export class Viewport {
 
   unprojectPoint({ x, y }: ScreenPoint): Coordinates {
     return {
-      lat: Math.atan(Math.sinh((2 * Math.PI * y) / this.scale)) / RADIANS_PER_DEGREE,
-      lng: wrapLng(this.centerLng + (x / this.scale) * 360),
+      lat: roundDegrees(Math.atan(Math.sinh((2 * Math.PI * y) / this.scale)) / RADIANS_PER_DEGREE),
+      lng: roundDegrees(wrapLng(this.centerLng + (x / this.scale) * 360)),
     };
   }
 
