@@ -5,6 +5,7 @@ import { CITY_COLUMNS, type CityRow } from '../cities/city.queries.ts';
 import type { NameMatcher } from './nameMatcher.ts';
 
 const RESULT_COUNT = 8;
+const MAX_CODE_POINT = 0x10ffff;
 
 /** Factors on a city's population, which is its score. */
 const PRIMARY_NAME_WEIGHT = 20;
@@ -15,12 +16,13 @@ const NEARBY_WEIGHT = 100;
 /** Alternate names are too many to index by search keys, so their first two characters must match. */
 export function searchCities(database: Database, matcher: NameMatcher, origin?: Coordinates) {
   const isNearby = origin ? buildNearbyCondition('point(cities.lng, cities.lat)') : 'false';
-  return database.selectRows<CityRow & { isExact: boolean }>(
+  return database.selectPreparedRows<CityRow & { isExact: boolean }>(
     `WITH candidates AS (
        SELECT id AS city_id, search_name, ${PRIMARY_NAME_WEIGHT} AS name_weight
        FROM cities WHERE ${matcher.typoIndexCondition}
        UNION ALL
-       SELECT city_id, search_name, 1 FROM city_alternate_names WHERE starts_with(search_name, left($searchText, 2))
+       SELECT city_id, search_name, 1 FROM city_alternate_names
+       WHERE search_name BETWEEN left($searchText, 2) AND left($searchText, 2) || chr(${MAX_CODE_POINT})
      ), matches AS (
        SELECT DISTINCT ON (city_id) city_id, ${matcher.exactCondition} AS is_exact,
          name_weight

@@ -75,6 +75,8 @@ describe('place search', () => {
     ['ekbrg', 'Café Ekberg'],
     ['eckberg', 'Café Ekberg'],
     ['akberg', 'Café Ekberg'],
+    ['ebkerg', 'Café Ekberg'],
+    ['ekebrg', 'Café Ekberg'],
     ['cfae', 'Café Ekberg'],
     ['sostrene strasse', 'Søstrene Straße'],
     ["bob's", 'Bob’s Diner'],
@@ -109,6 +111,19 @@ describe('place search', () => {
     await createNamedPlaces('Café Aalto', 'Cake House');
     await createTestCity(server, { name: 'Cape Town' });
     expect(await getResult({ q: 'cafe', ...HELSINKI })).toMatchObject({ places: [{ name: 'Café Aalto' }], cities: [] });
+  });
+
+  it('finds a distant place despite a typo', async () => {
+    await createNumberedCafes(1100);
+    await createTestPlace(server, { name: 'Regatta', ...LISBON });
+    expect(await listPlaceNames('regtata')).toEqual(['Regatta']);
+  });
+
+  it('omits distant corrections when a nearby place needs one', async () => {
+    await createNumberedCafes(1100);
+    await createTestPlace(server, { name: 'Regatta Helsinki' });
+    await createTestPlace(server, { name: 'Regatta Lisboa', ...LISBON });
+    expect(await listPlaceNames('regtata')).toEqual(['Regatta Helsinki']);
   });
 
   it('orders places by distance', async () => {

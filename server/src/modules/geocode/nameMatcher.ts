@@ -37,6 +37,12 @@ function buildTypoPattern(word: string[]): string {
   return alternatives.join('|');
 }
 
+/** One typo leaves one of these intact. They omit the character between them, which a transposition could move. */
+function splitWord(word: string[]): [head: string, tail: string] {
+  const middleIndex = Math.floor((word.length - 1) / 2);
+  return [` ${word.slice(0, middleIndex).join('')}`, word.slice(middleIndex + 1).join('')];
+}
+
 function listSearchKeys(word: string[]): string[] {
   if (word.length < MIN_TYPO_WORD_LENGTH) return [word.join('')];
   const prefix = word.slice(0, MAX_KEY_PREFIX_LENGTH);
@@ -55,15 +61,25 @@ export async function createNameMatcher(database: Database, query: string): Prom
   for (const [index, word] of words.entries()) {
     bindings[`prefix${index}`] = ` ${word.join('')}`;
     bindings[`pattern${index}`] = ` (?:${buildTypoPattern(word)})`;
-    bindings[`keys${index}`] = listSearchKeys(word);
+    [bindings[`head${index}`], bindings[`tail${index}`]] = splitWord(word);
+    const keys = listSearchKeys(word);
+    bindings[`keys${index}`] = keys;
+    // The first and last deletion determine the prefix, and each further key would be another list to read.
+    bindings[`exactKeys${index}`] = [keys.at(0), keys.at(-1)];
   }
 
   const joinConditions = (build: (index: number) => string) => words.map((_, index) => build(index)).join(' AND ');
+  const exactCondition = joinConditions((index) => `strpos(' ' || search_name, $prefix${index}) > 0`);
+  const partCondition = joinConditions(
+    (index) => `(strpos(' ' || search_name, $head${index}) > 0 OR strpos(search_name, $tail${index}) > 0)`,
+  );
+  const patternCondition = joinConditions((index) => `' ' || search_name ~ $pattern${index}`);
   return {
     bindings,
-    exactCondition: joinConditions((index) => `strpos(' ' || search_name, $prefix${index}) > 0`),
-    typoCondition: joinConditions((index) => `' ' || search_name ~ $pattern${index}`),
-    exactIndexCondition: joinConditions((index) => `build_search_keys(search_name) @> $keys${index}`),
+    exactCondition,
+    // CASE fixes the order: a pattern costs ten times as much as a substring search.
+    typoCondition: `CASE WHEN ${exactCondition} THEN true WHEN ${partCondition} THEN ${patternCondition} ELSE false END`,
+    exactIndexCondition: joinConditions((index) => `build_search_keys(search_name) @> $exactKeys${index}`),
     typoIndexCondition: joinConditions((index) => `build_search_keys(search_name) && $keys${index}`),
   };
 }

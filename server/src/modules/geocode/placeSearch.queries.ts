@@ -8,12 +8,14 @@ import type { NameMatcher } from './nameMatcher.ts';
 
 const RESULT_COUNT = 15;
 const CANDIDATE_COUNT = 1000;
+const WORLD_MATCH_COUNT = 200;
 const NEARBY_CITY_COUNT = 4;
 const POSITION = 'point(lng, lat)';
 
 /** Conditions on the matches found so far. */
 const NEEDS_EXACT_MATCHES = `count(*) FILTER (WHERE is_exact) < ${RESULT_COUNT}`;
 const NEEDS_TYPO_MATCHES = `count(*) FILTER (WHERE is_exact) = 0 AND count(*) < ${RESULT_COUNT}`;
+const HAS_NO_MATCH = 'count(*) = 0';
 
 interface PlaceSearchRow {
   place: PlaceSummary;
@@ -27,10 +29,6 @@ function buildCandidateQuery(clause: string): string {
   return `SELECT id, lat, lng, search_name FROM places WHERE status = 'published' ${clause} LIMIT ${CANDIDATE_COUNT}`;
 }
 
-function buildWorldCandidateQuery(indexCondition: string): string {
-  return buildCandidateQuery(`AND ${indexCondition}`);
-}
-
 function buildCityCandidateQuery(indexCondition: string): string {
   return `SELECT candidate.*
     FROM ${buildNearbyCityIdsSubquery('$originLat', '$originLng', NEARBY_CITY_COUNT)} city,
@@ -42,21 +40,28 @@ function buildCityCandidateQuery(indexCondition: string): string {
  * previous ones leave room in the result, so a frequent word, whose index entries are many, ends at the first.
  */
 function buildMatchQuery(matcher: NameMatcher, hasOrigin: boolean): string {
+  const { exactIndexCondition, typoIndexCondition } = matcher;
   const selectMatches = (candidateQuery: string) =>
     `SELECT *, ${matcher.exactCondition} AS is_exact FROM (${candidateQuery}) candidate WHERE ${matcher.typoCondition}`;
+  const selectCityMatches = (indexCondition: string) => selectMatches(buildCityCandidateQuery(indexCondition));
+  const selectWorldMatches = (indexCondition: string) =>
+    `${selectMatches(buildCandidateQuery(`AND ${indexCondition}`))} LIMIT ${WORLD_MATCH_COUNT}`;
+
+  const citySteps = [
+    { matchQuery: selectCityMatches(exactIndexCondition), precondition: NEEDS_EXACT_MATCHES },
+    { matchQuery: selectCityMatches(typoIndexCondition), precondition: NEEDS_TYPO_MATCHES },
+  ];
+  const worldSteps = [
+    { matchQuery: selectWorldMatches(exactIndexCondition), precondition: NEEDS_EXACT_MATCHES },
+    { matchQuery: selectWorldMatches(typoIndexCondition), precondition: hasOrigin ? HAS_NO_MATCH : NEEDS_TYPO_MATCHES },
+  ];
+  const steps = [...(hasOrigin ? citySteps : []), ...worldSteps].map(
+    ({ matchQuery, precondition }, index) => `step${index + 1} AS (
+      SELECT * FROM step${index}
+      UNION SELECT * FROM (${matchQuery}) matches WHERE (SELECT ${precondition} FROM step${index})
+    )`,
+  );
   const nearestOrder = hasOrigin ? `ORDER BY ${POSITION} <-> point($originLng, $originLat)` : '';
-  const scopes = hasOrigin ? [buildCityCandidateQuery, buildWorldCandidateQuery] : [buildWorldCandidateQuery];
-  const steps = scopes
-    .flatMap((buildQuery) => [
-      { candidateQuery: buildQuery(matcher.exactIndexCondition), precondition: NEEDS_EXACT_MATCHES },
-      { candidateQuery: buildQuery(matcher.typoIndexCondition), precondition: NEEDS_TYPO_MATCHES },
-    ])
-    .map(
-      ({ candidateQuery, precondition }, index) => `step${index + 1} AS (
-        SELECT * FROM step${index}
-        UNION ${selectMatches(candidateQuery)} AND (SELECT ${precondition} FROM step${index})
-      )`,
-    );
   return `WITH step0 AS (${selectMatches(buildCandidateQuery(nearestOrder))}), ${steps.join(', ')}
     SELECT * FROM step${steps.length}`;
 }
