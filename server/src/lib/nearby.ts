@@ -4,7 +4,7 @@ const NEARBY_RADIUS_KM = 50;
 const KM_PER_DEGREE = 111.195;
 const NEARBY_RADIUS_DEGREES = NEARBY_RADIUS_KM / KM_PER_DEGREE;
 
-/** The values of the parameters that `buildArcExpression` and `buildNearbyCondition` use. */
+/** The values of the parameters in this file's SQL. */
 export function buildNearbyBindings({ lat, lng }: Coordinates) {
   const polewardLat = Math.min(Math.abs(lat) + NEARBY_RADIUS_DEGREES, 90);
   const lngRadius = Math.min(NEARBY_RADIUS_DEGREES / Math.cos((polewardLat * Math.PI) / 180), 180);
@@ -22,12 +22,17 @@ export function buildArcExpression(position: string): string {
   ))`;
 }
 
-/** `position` is within `NEARBY_RADIUS_KM` of the origin. The boxes serve a GiST index, across the antimeridian too. */
+/** `position` is within `NEARBY_RADIUS_KM` of the origin. */
 export function buildNearbyCondition(position: string): string {
+  return `(${buildArcExpression(position)} <= ${NEARBY_RADIUS_DEGREES})`;
+}
+
+/** A superset of `buildNearbyCondition` that a GiST index answers, across the antimeridian too. */
+export function buildNearbyIndexCondition(position: string): string {
   const extent = `point($lngRadius, ${NEARBY_RADIUS_DEGREES})`;
   const boxConditions = [-360, 0, 360].map((lngOffset) => {
     const center = `point($originLng::float8 + ${lngOffset}, $originLat::float8)`;
     return `${position} <@ box(${center} - ${extent}, ${center} + ${extent})`;
   });
-  return `((${boxConditions.join(' OR ')}) AND ${buildArcExpression(position)} <= ${NEARBY_RADIUS_DEGREES})`;
+  return `(${boxConditions.join(' OR ')})`;
 }

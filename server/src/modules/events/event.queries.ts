@@ -27,11 +27,10 @@ export interface EventDetailRow extends EventRow, Pick<Event, 'description' | 'b
   hostedEventCount: number;
 }
 
-/** Joins what `buildEventColumns` and `buildEventAccessCondition('viewer')` read to the alias `event`. */
+/** Joins what `buildEventColumns` and `buildEventAccessCondition('viewer')` read, but the viewer, to the alias `event`. */
 export const EVENT_JOINS = `
-  JOIN places place ON place.id = event.place_id
   JOIN profiles host ON host.id = event.host_id
-  JOIN profiles viewer ON viewer.id = $viewerId
+  JOIN places place ON place.id = event.place_id
   LEFT JOIN event_attendees attendance ON attendance.event_id = event.id AND attendance.profile_id = $viewerId`;
 
 const VISIBLE_GUEST_CONDITION = `CASE attendance.status
@@ -53,9 +52,11 @@ export function buildEventColumns(maxGuestCount: number): string {
     (SELECT id FROM meetups WHERE event_id = event.id) AS "meetupId",
     to_json(ARRAY(
       SELECT ${buildProfileSummaryJson('guest')}
-      FROM event_attendees attendee JOIN profiles guest ON guest.id = attendee.profile_id
-      WHERE attendee.event_id = event.id AND attendee.status = 'joined' AND guest.id <> host.id
-        AND ${VISIBLE_GUEST_CONDITION}
+      FROM (
+        SELECT joined_at, profile_id FROM event_attendees
+        WHERE event_id = event.id AND status = 'joined' AND profile_id <> host.id ORDER BY joined_at, profile_id
+      ) attendee JOIN profiles guest ON guest.id = attendee.profile_id
+      WHERE ${VISIBLE_GUEST_CONDITION}
       ORDER BY attendee.joined_at, attendee.profile_id
       LIMIT ${maxGuestCount}
     )) AS guests`;
@@ -68,7 +69,7 @@ export async function findEventDetailRow({ database, clock }: Context, viewerId:
        ${buildAttendanceCount('waitlisted')} AS "waitlistCount",
        (SELECT count(*)::int FROM events WHERE host_id = host.id AND status <> 'cancelled' AND ends_at <= $now)
          AS "hostedEventCount"
-     FROM events event ${EVENT_JOINS}
+     FROM events event ${EVENT_JOINS} JOIN profiles viewer ON viewer.id = $viewerId
      WHERE event.id = $eventId AND ${buildEventAccessCondition('viewer')}`,
     { viewerId, eventId, now: clock.now() },
   );

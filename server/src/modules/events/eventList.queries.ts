@@ -3,7 +3,7 @@ import type { Bindings } from '../../db/database.ts';
 import { buildTimeKeysetClauses, getTimeKeysetBindings } from '../../db/timeKeyset.ts';
 import type { TimeCursor } from '../../http/pagination.ts';
 import type { Coordinates } from '../../lib/geo.ts';
-import { buildNearbyBindings, buildNearbyCondition } from '../../lib/nearby.ts';
+import { buildNearbyBindings, buildNearbyCondition, buildNearbyIndexCondition } from '../../lib/nearby.ts';
 import { buildVisibilityCondition } from '../profiles/visibility.ts';
 import { buildEventColumns, EVENT_JOINS, type EventRow } from './event.queries.ts';
 import type { OwnEventQuery } from './event.schemas.ts';
@@ -33,13 +33,14 @@ export interface EventFilter {
   /** May also read the aliases of `EVENT_JOINS`. */
   condition: string;
   bindings?: Bindings;
-  isDescending?: boolean;
+  direction?: 'ASC' | 'DESC';
 }
 
 export function buildNearbyFilter(origin: Coordinates): EventFilter {
+  const position = 'point(event.lng, event.lat)';
   return {
-    candidateCondition: `${UPCOMING_CONDITION} AND ${buildNearbyCondition('point(event.lng, event.lat)')}`,
-    condition: LISTED_CONDITION,
+    candidateCondition: `${UPCOMING_CONDITION} AND ${buildNearbyIndexCondition(position)}`,
+    condition: `${LISTED_CONDITION} AND ${buildNearbyCondition(position)}`,
     bindings: buildNearbyBindings(origin),
   };
 }
@@ -57,7 +58,7 @@ export function buildOwnFilter({ role, period }: OwnEventQuery): EventFilter {
   return {
     candidateCondition: `${ATTENDED_CONDITION} AND ${isPast ? 'NOT' : ''} ${ACTIVE_CONDITION}`,
     condition: ROLE_CONDITIONS[role],
-    isDescending: isPast,
+    direction: isPast ? 'DESC' : 'ASC',
   };
 }
 
@@ -75,24 +76,30 @@ export function buildSharedFilter(memberId: string): EventFilter {
 }
 
 /**
- * Selects `columns` of the events that the viewer can access and that pass the filter. The caller orders by
- * `candidate.starts_at, candidate.id` and sets a limit. OFFSET 0 keeps PostgreSQL from merging the subqueries, so
- * the costly joins and visibility checks stop at that limit instead of running for every event in a city.
+ * Selects `columns` of the events that the viewer can access and that pass the filter. `pageClauses` order by
+ * `candidate.starts_at, candidate.id` and set a limit. OFFSET 0 keeps PostgreSQL from merging the subqueries, so
+ * the costly joins and visibility checks stop at that limit instead of running for every event in a city. The viewer
+ * is outermost, so that their blocks and attendances are read once.
  */
 export function buildEventSelection(
   columns: string,
-  { candidateCondition, condition, isDescending }: EventFilter,
+  { candidateCondition, condition, direction = 'ASC' }: EventFilter,
+  pageClauses: string,
 ): string {
   return `
-    SELECT selected.*
-    FROM (
-      SELECT id, starts_at FROM events event WHERE ${candidateCondition}
-      ORDER BY ${isDescending ? 'starts_at DESC, id DESC' : 'starts_at, id'}
-    ) candidate, LATERAL (
-      SELECT ${columns} FROM events event ${EVENT_JOINS}
-      WHERE event.id = candidate.id AND ${condition} AND ${buildEventAccessCondition('viewer')}
-      OFFSET 0
-    ) selected`;
+    SELECT page.* FROM profiles viewer, LATERAL (
+      SELECT selected.*
+      FROM (
+        SELECT id, starts_at FROM events event WHERE ${candidateCondition}
+        ORDER BY starts_at ${direction}, id ${direction}
+      ) candidate, LATERAL (
+        SELECT ${columns} FROM events event ${EVENT_JOINS}
+        WHERE event.id = candidate.id AND ${condition} AND ${buildEventAccessCondition('viewer')}
+        OFFSET 0
+      ) selected
+      ${pageClauses}
+    ) page
+    WHERE viewer.id = $viewerId ORDER BY page."startsAt" ${direction}, page.id ${direction}`;
 }
 
 export function selectEventRows(
@@ -101,9 +108,9 @@ export function selectEventRows(
   filter: EventFilter,
   cursor: TimeCursor,
 ) {
+  const pageClauses = `WHERE ${buildTimeKeysetClauses('candidate.starts_at', 'candidate.id', filter.direction ?? 'ASC')}`;
   return database.selectPreparedRows<EventRow>(
-    `${buildEventSelection(buildEventColumns(PREVIEW_GUEST_COUNT), filter)}
-     WHERE ${buildTimeKeysetClauses('candidate.starts_at', 'candidate.id', filter.isDescending ? 'DESC' : 'ASC')}`,
+    buildEventSelection(buildEventColumns(PREVIEW_GUEST_COUNT), filter, pageClauses),
     { ...filter.bindings, viewerId, now: clock.now(), ...getTimeKeysetBindings(cursor) },
   );
 }

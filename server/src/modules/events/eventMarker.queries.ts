@@ -3,7 +3,8 @@ import { buildBoundingBoxBindings, buildBoundingBoxCondition } from '../map/boun
 import { buildEventSelection, LISTED_CONDITION, UPCOMING_CONDITION, type EventFilter } from './eventList.queries.ts';
 import type { EventMarker, EventMarkerQuery } from './eventMarker.schemas.ts';
 
-const MAX_EVENT_COUNT = 50;
+/** Of the map's 80 markers, places and clusters take about 60. */
+const MAX_EVENT_COUNT = 20;
 
 type EventMarkerRow = Omit<EventMarker, 'startsAt'> & { startsAt: Date };
 
@@ -31,10 +32,9 @@ function buildMarkerFilter({ bbox, category, date, intent }: EventMarkerQuery): 
 /** Of the soonest events in the viewport, the first at each place. Place Detail lists the others. */
 export function selectEventMarkers({ database, clock }: Context, viewerId: string, query: EventMarkerQuery) {
   const filter = buildMarkerFilter(query);
+  const pageClauses = `ORDER BY candidate.starts_at, candidate.id LIMIT ${MAX_EVENT_COUNT}`;
   return database.selectPreparedRows<EventMarkerRow>(
-    `WITH soonest AS (
-       ${buildEventSelection(MARKER_COLUMNS, filter)} ORDER BY candidate.starts_at, candidate.id LIMIT ${MAX_EVENT_COUNT}
-     )
+    `WITH soonest AS (${buildEventSelection(MARKER_COLUMNS, filter, pageClauses)})
      SELECT DISTINCT ON ("placeId") * FROM soonest ORDER BY "placeId", "startsAt", id`,
     { ...filter.bindings, viewerId, now: clock.now() },
   );

@@ -33,5 +33,9 @@ export function buildEventAccessCondition(
   );
   const findsEvent = `${buildAgeGroupCondition(member, 'host')} AND (${intentConditions.join(' OR ')})
     AND ${buildPublishedPlaceCondition('event.place_id')}`;
-  return `(${buildVisibilityCondition(member, 'host')} AND ((${findsEvent}) OR ${buildParticipantCondition(member)}))`;
+  // With OR instead of CASE, PostgreSQL would read each event's place before its host.
+  return `(
+    ${buildVisibilityCondition(member, 'host')}
+    AND CASE WHEN ${findsEvent} THEN true ELSE ${buildParticipantCondition(member)} END
+  )`;
 }

@@ -1,11 +1,10 @@
 import type { Context } from '../../context.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import type { Coordinates } from '../../lib/geo.ts';
-import { buildArcExpression, buildNearbyBindings, buildNearbyCondition } from '../../lib/nearby.ts';
+import { buildNearbyBindings, buildNearbyCondition } from '../../lib/nearby.ts';
 import { buildPlaceSummaryJson } from '../places/place.serializer.ts';
 import type { ActiveOffer, NearbyOffer, NearbyOfferQuery, PlaceOfferQuery } from './offer.schemas.ts';
 
-const OFFER_POSITION = 'point(offer.lng, offer.lat)';
 /** No time zone is further behind UTC. */
 const EARLIEST_LOCAL_DATE = "(SELECT ($now::timestamptz AT TIME ZONE 'UTC' - interval '12 hours')::date)";
 
@@ -27,25 +26,29 @@ const OFFER_COLUMNS = `
 const ACTIVE_AT_PLACE_CONDITION = `
   place.id = offer.place_id AND place.status = 'published' AND ${buildActiveOfferCondition('offer', 'place')}`;
 
-/** Sorts before joining, so that only one page's places are read. OFFSET 0 keeps PostgreSQL from merging the subqueries. */
+/** SQL for the chord from the origin on the unit sphere, by which the index of offers sorts. */
+function buildChordExpression(lat: string, lng: string): string {
+  return `get_unit_vector(${lat}, ${lng}) <-> get_unit_vector($originLat, $originLng)`;
+}
+
+/** The index cannot also sort by id, so the subquery keeps every offer that is as near as its last. */
 export function selectNearbyOffers(
   { database, clock }: Context,
   origin: Coordinates,
   { category, cursor }: NearbyOfferQuery,
 ) {
-  const distance = buildArcExpression(OFFER_POSITION);
+  const chord = buildChordExpression('offer.lat', 'offer.lng');
   return database.selectPreparedRows<Omit<NearbyOffer, 'distanceKm'>>(
     `SELECT ${OFFER_COLUMNS}, ${buildPlaceSummaryJson('place')} AS place
      FROM (
-       SELECT id, ${distance} AS distance FROM offers offer
-       WHERE ended_at IS NULL AND valid_to >= ${EARLIEST_LOCAL_DATE} AND ${buildNearbyCondition(OFFER_POSITION)}
+       SELECT offer.*, ${chord} AS chord FROM offers offer JOIN places place ON ${ACTIVE_AT_PLACE_CONDITION}
+       WHERE valid_to >= ${EARLIEST_LOCAL_DATE}
          ${category ? 'AND place_category = $category' : ''}
-         ${cursor ? `AND (${distance}, id) > (${buildArcExpression('point($lng, $lat)')}, $id)` : ''}
-       ORDER BY distance, id
-     ) candidate,
-     LATERAL (SELECT * FROM offers WHERE id = candidate.id OFFSET 0) offer,
-     LATERAL (SELECT * FROM places place WHERE ${ACTIVE_AT_PLACE_CONDITION} OFFSET 0) place
-     ORDER BY candidate.distance, candidate.id
+         ${cursor ? `AND (${chord}, offer.id) > (${buildChordExpression('$lat', '$lng')}, $id)` : ''}
+       ORDER BY chord FETCH FIRST ${PAGE_SIZE + 1} ROWS WITH TIES
+     ) offer JOIN places place ON place.id = offer.place_id
+     WHERE ${buildNearbyCondition('point(offer.lng, offer.lat)')}
+     ORDER BY offer.chord, offer.id
      LIMIT ${PAGE_SIZE + 1}`,
     { now: clock.now(), category, ...cursor, ...buildNearbyBindings(origin) },
   );
