@@ -4,7 +4,6 @@ import { createNotFoundError } from '../../http/errors.ts';
 import type { Page } from '../../http/pagination.ts';
 import type { PlaceFields, PlaceStatus } from '../places/place.schemas.ts';
 import { createPlace, setPlaceStatus, updatePlace } from '../places/place.service.ts';
-import { recomputePlanExpiries } from '../plans/plan.service.ts';
 import { recordAction } from '../staff/audit.service.ts';
 import { selectManagedPlace, selectManagedPlaces } from './managedPlace.queries.ts';
 import type { ManagedPlace, ManagedPlaceQuery } from './managedPlace.schemas.ts';
@@ -29,8 +28,7 @@ export function createManagedPlace(context: Context, staffId: string, fields: Pl
 
 export function updateManagedPlace(context: Context, staffId: string, placeId: string, fields: PlaceFields) {
   return context.database.runInTransaction(async () => {
-    const place = await updatePlace(context, placeId, fields);
-    await recomputePlanExpiries(context, place);
+    await updatePlace(context, placeId, fields);
     await recordAction(context, staffId, 'update_place', { placeId });
   });
 }

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import { createTestCity } from '../../../test/factories/cities.ts';
 import { createTestPlace } from '../../../test/factories/places.ts';
+import { createTestPlan } from '../../../test/factories/plans.ts';
 import { buildCafeNode, writeOverpassFile, writeTemporaryFile } from '../../../test/osmFiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { resolveServerPath } from '../../lib/paths.ts';
@@ -100,6 +101,15 @@ describe('a repeated import', () => {
     await importElements(buildCafeNode({}, 1), buildCafeNode({ name: 'Vanha' }, 1001));
     const summary = await importElements(...Array.from({ length: 1002 }, (_, id) => buildCafeNode({}, id)));
     expect(summary).toMatchObject({ createdCount: 1000, updatedCount: 1, unchangedCount: 1 });
+  });
+
+  it('keeps the local end of a plan when its place moves to another time zone', async () => {
+    const place = await createTestPlace(server, { sourceId: 'node/1', timeZone: 'Europe/Stockholm' });
+    const plan = await createTestPlan(server, { place, date: '2027-01-14', windowStart: '22:00', windowEnd: '02:00' });
+
+    await importElements(buildCafeNode());
+
+    expect((await plan.reload()).expiresAt).toEqual(new Date('2027-01-15T02:00+02:00'));
   });
 
   it('keeps a hidden place hidden', async () => {
