@@ -13,6 +13,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   staff_access_required: "This address doesn't have access to the console. Ask a moderator to add it.",
   staff_exists: 'This address already has access.',
   suggestion_reviewed: 'Someone has already reviewed this suggestion.',
+  unauthorized: 'Your session had ended. Please try again.',
   validation_failed: "Something here isn't valid. Check it and try again.",
 };
 

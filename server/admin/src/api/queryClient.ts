@@ -1,17 +1,26 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { getErrorCode } from './errors.ts';
-import { sessionQuery } from './sessionQuery.ts';
+import { removePageQueries, sessionQuery } from './sessionQuery.ts';
 
+/** Reloads a session that has ended, or whose role another moderator has changed. */
 function handleAccessError(error: unknown): void {
   const code = getErrorCode(error);
-  if (code === 'unauthorized') clearSession();
-  // Another moderator has changed the role.
-  if (code === 'forbidden') void queryClient.invalidateQueries(sessionQuery, { cancelRefetch: false });
+  if (code === 'unauthorized' || code === 'forbidden') {
+    void queryClient.invalidateQueries(sessionQuery, { cancelRefetch: false });
+  }
 }
 
 export const queryClient = new QueryClient({
-  // Offline, a request fails with a message instead of waiting and acting later.
-  defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
+  defaultOptions: {
+    queries: {
+      retry: false,
+      // Offline, a request fails with a message instead of waiting and acting later.
+      networkMode: 'always',
+      // A page behind the sign-in form has no active queries. Without their data it would unmount its open dialog.
+      gcTime: Infinity,
+    },
+    mutations: { networkMode: 'always' },
+  },
   queryCache: new QueryCache({ onError: handleAccessError }),
   mutationCache: new MutationCache({
     onError: handleAccessError,
@@ -20,8 +29,7 @@ export const queryClient = new QueryClient({
   }),
 });
 
-/** Shows the sign-in page, and drops the data that the next person to sign in must not see. */
 export function clearSession(): void {
   queryClient.setQueryData(sessionQuery.queryKey, null);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== sessionQuery.queryKey[0] });
+  removePageQueries(queryClient);
 }

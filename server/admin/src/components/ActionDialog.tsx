@@ -1,8 +1,9 @@
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useState, type ReactNode, type SubmitEvent } from 'react';
+import { createContext, use, type ReactNode, type SubmitEvent } from 'react';
 import { ErrorNotice } from './Notice.tsx';
 import { showToast } from './showToast.ts';
+import { useDiscardPrompt } from './useDiscardPrompt.ts';
 
 export const CloseDialogContext = createContext<() => void>(() => undefined);
 
@@ -39,14 +40,15 @@ export function ActionDialog(props: ActionDialogProps) {
   const { title, description, submitLabel, successMessage, onSubmit, form, width = 520, children } = props;
   const closeDialog = use(CloseDialogContext);
   const queryClient = useQueryClient();
-  const [isDiscardPromptOpen, setIsDiscardPromptOpen] = useState(false);
   const mutation = useMutation({
     mutationFn: onSubmit,
     onSuccess() {
       showToast(successMessage);
       closeDialog();
-    },
-  });
+ },
+ });
+  const hasUnsavedInput = (form?.isDirty() ?? false) && !mutation.isPending;
+  const discardPrompt = useDiscardPrompt(hasUnsavedInput, cancelAction);
 
   function cancelAction() {
     // A refusal usually means that the page behind the dialog is out of date.
@@ -55,9 +57,8 @@ export function ActionDialog(props: ActionDialogProps) {
   }
 
   function requestClose() {
-    if (mutation.isPending) return;
-    if (form?.isDirty()) setIsDiscardPromptOpen(true);
-    else cancelAction();
+    if (hasUnsavedInput) discardPrompt.openPrompt();
+ else if (!mutation.isPending) cancelAction();
   }
 
   function handleSubmit(event: SubmitEvent) {
@@ -72,8 +73,8 @@ export function ActionDialog(props: ActionDialogProps) {
           {description && <Text c="dimmed">{description}</Text>}
           {children}
           <ErrorNotice error={mutation.error} />
-          {isDiscardPromptOpen ? (
-            <DiscardPrompt onKeep={() => setIsDiscardPromptOpen(false)} onDiscard={cancelAction} />
+          {discardPrompt.isOpen ? (
+            <DiscardPrompt onKeep={discardPrompt.keepInput} onDiscard={discardPrompt.discardInput} />
           ) : (
             <Group justify="end" gap="xs">
               <Button variant="default" onClick={requestClose}>

@@ -4,6 +4,7 @@ import { IoCheckmark, IoContrast, IoLogOutOutline, IoMoonOutline, IoSunnyOutline
 import { getErrorMessage } from '../api/errors.ts';
 import { deleteStaffSession, type StaffAccount } from '../api/generated';
 import { clearSession } from '../api/queryClient.ts';
+import { ignoreUnauthorizedError } from '../api/sessionQuery.ts';
 import { IconTile } from '../components/IconTile.tsx';
 import { showToast } from '../components/showToast.ts';
 import { ROLE_ICONS, ROLE_LABELS } from '../features/staff/roles.ts';
@@ -17,7 +18,7 @@ const APPEARANCES = [
 export function AccountMenu({ staff }: { staff: StaffAccount }) {
   const { colorScheme, setColorScheme } = useMantineColorScheme();
   const signOut = useMutation({
-    mutationFn: () => deleteStaffSession(),
+    mutationFn: () => deleteStaffSession().catch(ignoreUnauthorizedError),
     onSuccess: clearSession,
     onError: (error) => showToast(getErrorMessage(error), 'danger'),
   });

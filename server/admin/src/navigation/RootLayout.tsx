@@ -1,9 +1,10 @@
 import { AppShell, Box, Burger, Center, Group, Loader } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
+import { Activity } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
 import type { StaffAccount } from '../api/generated';
-import { sessionQuery } from '../api/sessionQuery.ts';
+import { sessionQuery, type Session } from '../api/sessionQuery.ts';
 import { Logo } from '../components/Logo.tsx';
 import { QueryView } from '../components/QueryView.tsx';
 import { SignInPage } from '../features/auth/SignInPage.tsx';
@@ -38,17 +39,29 @@ function SignedInLayout({ staff }: { staff: StaffAccount }) {
   );
 }
 
+/** The pages of an ended session are hidden, not unmounted, so their input is back when the same person signs in. */
+function SessionLayout({ staff, hasEnded }: Session) {
+  return (
+    <>
+      <Activity key={staff.id} mode={hasEnded ? 'hidden' : 'visible'}>
+        <SignedInLayout staff={staff} />
+      </Activity>
+      {hasEnded && <SignInPage previousEmail={staff.email} />}
+    </>
+  );
+}
+
 /** The sign-in form keeps the address, so a link opens its page after signing in. */
 export function RootLayout() {
-  const session = useQuery(sessionQuery);
+  const query = useQuery(sessionQuery);
   const loader = (
     <Center h="100dvh" role="status" aria-label="Loading">
       <Loader />
     </Center>
   );
   return (
-    <QueryView query={session} skeleton={loader}>
-      {(staff) => (staff ? <SignedInLayout staff={staff} /> : <SignInPage />)}
+    <QueryView query={query} skeleton={loader}>
+      {(session) => (session ? <SessionLayout {...session} /> : <SignInPage />)}
     </QueryView>
   );
 }
