@@ -20,5 +20,6 @@ export function IconTile({ icon: Icon, tone = 'neutral', size = 48, ...styleProp
 
 export function CategoryTile({ category, size }: { category: PlaceCategory; size?: number }) {
   const { icon, color } = CATEGORY_STYLES[category];
-  return <IconTile icon={icon} size={size} c={color} bg={`color-mix(in srgb, ${color} 16%, transparent)`} />;
+  const iconColor = `light-dark(${color}, color-mix(in srgb, ${color} 65%, white))`;
+ return <IconTile icon={icon} size={size} c={iconColor} bg={`color-mix(in srgb, ${color} 16%, transparent)`} />;
 }

@@ -3,6 +3,7 @@ import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoChevronBack } from 'react-icons/io5';
 import { Link } from 'react-router';
+import classes from './Page.module.css';
 
 interface PageProps {
   title: string;
@@ -29,12 +30,12 @@ export function Page({ title, subtitle, parent, leading, tags, actions, children
         {leading}
         <Box flex="1 1 12rem">
           <Group gap={10}>
-            <Title>{title}</Title>
+            <Title className={classes.title}>{title}</Title>
             {tags}
           </Group>
           <Text c="dimmed">{subtitle}</Text>
         </Box>
-        <Group gap="xs">{actions}</Group>
+        {actions && <Group className={classes.actions} gap="xs">{actions}</Group>}
       </Group>
       {children}
     </Stack>

@@ -1,8 +1,8 @@
 import { Button, Skeleton, Stack } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { IoCloudOffline } from 'react-icons/io5';
-import { getErrorMessage } from '../api/errors.ts';
+import { IoCloudOffline, IoCompass } from 'react-icons/io5';
+import { getErrorCode, getErrorMessage } from '../api/errors.ts';
 import { EmptyState } from './EmptyState.tsx';
 
 interface QueryViewProps<Data> {
@@ -26,6 +26,9 @@ function PageSkeleton() {
 export function QueryView<Data>({ query, skeleton = <PageSkeleton />, children }: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) return skeleton;
+  if (getErrorCode(query.error) === 'not_found') {
+    return <EmptyState icon={IoCompass} title="There's nothing here" message={getErrorMessage(query.error)} />;
+  }
   return (
     <EmptyState
       icon={IoCloudOffline}

@@ -5,7 +5,8 @@ import { DialogButton } from '../../components/DialogButton.tsx';
 import { Tag } from '../../components/Tag.tsx';
 import { getColor } from '../../design/colors.ts';
 
-const THUMBNAIL_SIZE = 148;
+/** Two fit side by side on a phone. */
+const THUMBNAIL_SIZE = { base: 116, xs: 148 };
 
 interface PhotoGridProps {
   memberId: string;

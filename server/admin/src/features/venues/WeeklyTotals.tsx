@@ -9,6 +9,8 @@ import { formatDate } from '../../lib/dates.ts';
 const MAX_BAR_HEIGHT = 110;
 const MIN_BAR_HEIGHT = 3;
 const COUNT_LABEL_HEIGHT = 22;
+/** A narrow window has room for only the latest weeks. */
+const NARROW_WEEK_COUNT = 4;
 
 const SERIES = [
   { key: 'planCount', label: 'Plans', color: getColor('brand') },
@@ -28,9 +30,16 @@ function Legend() {
   );
 }
 
-function WeekBars({ week, label, maxCount }: { week: WeeklyTotal; label: string; maxCount: number }) {
+interface WeekBarsProps {
+week: WeeklyTotal;
+label: string;
+maxCount: number;
+isRecent: boolean;
+}
+
+function WeekBars({ week, label, maxCount, isRecent }: WeekBarsProps) {
   return (
-    <Stack role="listitem" gap={6} align="center">
+    <Stack role="listitem" visibleFrom={isRecent ? undefined : 'md'} gap={6} align="center">
       <Group gap={4} align="end" wrap="nowrap" h={MAX_BAR_HEIGHT + COUNT_LABEL_HEIGHT}>
         {SERIES.map((series) => {
           const count = week[series.key];
@@ -57,13 +66,13 @@ function WeeklyChart({ weeks }: { weeks: WeeklyTotal[] }) {
   const maxCount = Math.max(1, ...weeks.flatMap(({ planCount, checkinCount }) => [planCount, checkinCount]));
   return (
     <SectionCard title="Week by week" trailing={<Legend />}>
-      <SimpleGrid role="list" cols={{ base: 4, md: weeks.length }} spacing="xs">
-        {weeks.map((week) => (
+      <SimpleGrid role="list" cols={{ base: NARROW_WEEK_COUNT, md: weeks.length }} spacing="xs">
+        {weeks.map((week, index) => (
           <WeekBars
             key={week.weekStart}
             week={week}
             label={week === weeks.at(-1) ? 'This week' : formatDate(week.weekStart, 'd MMM')}
-            maxCount={maxCount}
+            maxCount={maxCount} isRecent={index >= weeks.length - NARROW_WEEK_COUNT}
           />
         ))}
       </SimpleGrid>
