@@ -6,7 +6,7 @@ import { createTestPlace, createTestPlaces } from '../server/test/factories/plac
 import { createTestAccount, createTestProfile } from '../server/test/factories/profiles.ts';
 import { createTestReport } from '../server/test/factories/reports.ts';
 import { createTestModerator, createTestPartner } from '../server/test/factories/staff.ts';
-import { expect, test as base } from './harness/fixtures.ts';
+import { expect, test as base, type TestFixtures } from './harness/fixtures.ts';
 import { addStaffCookie } from './harness/staffCookie.ts';
 
 const test = base.extend<{ openConsole: (staff: { id: string }, path?: string) => Promise<Page> }>({
@@ -29,15 +29,19 @@ async function submitDialog(page: Page, name: string): Promise<void> {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
+async function signIn(page: Page, email: string, readEmailedCode: TestFixtures['readEmailedCode']): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await clickButton(page, 'Send code');
+  await page.getByLabel('Code').fill(await readEmailedCode(email));
+  await clickButton(page, 'Sign in');
+}
+
 test('opens the linked page after signing in with an emailed code', async ({ server, openPage, readEmailedCode }) => {
   const { email } = await createTestModerator(server);
   const page = await openPage();
   await page.goto('/admin/audit-log');
 
-  await page.getByLabel('Email').fill(email);
-  await clickButton(page, 'Send code');
-  await page.getByLabel('Code').fill(await readEmailedCode(email));
-  await clickButton(page, 'Sign in');
+  await signIn(page, email, readEmailedCode);
 
   await expect(page.getByRole('heading', { name: 'Audit log' })).toBeVisible();
 });
@@ -55,6 +59,17 @@ test('returns to the sign-in page after signing out', async ({ server, openConso
   await page.getByRole('menuitem', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('heading', { name: 'Sign in to the console' })).toBeVisible();
+});
+
+test('signs out of a session that has already expired', async ({ server, openConsole }) => {
+  const page = await openConsole(await createTestModerator(server));
+  await page.getByText('All caught up').waitFor();
+  await clickButton(page, 'Account');
+  server.clock.advanceBy({ hours: 12 });
+
+  await page.getByRole('menuitem', { name: 'Sign out' }).click();
+
+  await expect(page.getByLabel('Email')).toBeEmpty();
 });
 
 test('returns to the sign-in page once access is removed', async ({ server, openConsole }) => {
@@ -95,6 +110,26 @@ test('shows a reported member the reason for their suspension', async ({ server,
   const appPage = await openApp({ member: await createTestAccount(server, member.email) });
   await expect(appPage.getByText('Your account is suspended')).toBeVisible();
   await expect(appPage.getByText('You insulted another member.')).toBeVisible();
+});
+
+test("cancels an unreported event from its host's page", async ({ server, openConsole }) => {
+  const { host, title } = await createTestEvent(server);
+  const page = await openConsole(await createTestModerator(server), `/members/${host.id}`);
+
+  await page.getByRole('link', { name: title }).click();
+  await clickButton(page, 'Cancel event');
+  await submitDialog(page, 'Cancel event');
+
+  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+});
+
+test("lists an event in its place's time zone", async ({ server, openConsole }) => {
+  const place = await createTestPlace(server, { timeZone: 'Asia/Tokyo' });
+  await createTestEvent(server, { placeId: place.id, startsAt: '2027-01-20T19:00:00+09:00' });
+
+  const page = await openConsole(await createTestModerator(server), '/events');
+
+  await expect(page.getByRole('main')).toContainText('20 Jan 2027, 19:00');
 });
 
 test('renders markup in a name, bio, title and report as text', async ({ server, openConsole }) => {
@@ -190,5 +225,73 @@ test.describe('offer form', () => {
     await page.keyboard.press('Escape');
 
     await expect(page.getByRole('alert')).toHaveText('Discard your changes?');
+  });
+});
+
+test.describe('a suspension reason that is not yet saved', () => {
+  const REASON = 'You asked members for money.';
+  let page: Page;
+  let email: string;
+
+  test.beforeEach(async ({ server, openConsole }) => {
+    const moderator = await createTestModerator(server);
+    await createTestProfile(server, { firstName: 'Mateo' });
+    email = moderator.email;
+    page = await openConsole(moderator, '/members');
+    await page.getByRole('link', { name: 'Mateo' }).click();
+    await clickButton(page, 'Suspend account');
+    await page.getByLabel('Reason').fill(REASON);
+  });
+
+  test('is kept when going back is declined', async () => {
+    await page.evaluate('history.back()');
+
+    await clickButton(page, 'Keep editing');
+
+    await expect(page.getByLabel('Reason')).toHaveValue(REASON);
+  });
+
+  test('lets the browser go back once it is discarded', async () => {
+    await page.evaluate('history.back()');
+
+    await clickButton(page, 'Discard');
+
+    await expect(page.getByRole('heading', { name: 'Members' })).toBeVisible();
+  });
+
+  test('makes the browser ask before the tab closes', async () => {
+    const [dialog] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+
+    expect(dialog.type()).toBe('beforeunload');
+  });
+
+  test.describe('when the session expires', () => {
+    test.beforeEach(async ({ server }) => {
+      await page.getByText('No upcoming events').waitFor();
+      await page.getByText('No reports').waitFor();
+      server.clock.advanceBy({ hours: 12 });
+      await page.getByRole('dialog').getByRole('button', { name: 'Suspend account' }).click();
+      await page.getByText('Your session has ended').waitFor();
+    });
+
+    test('is hidden with its page', async () => {
+      await expect(page.getByText('Mateo').filter({ visible: true })).toHaveCount(0);
+    });
+
+    test('can be saved after signing in an hour later', async ({ readEmailedCode }) => {
+      await page.clock.fastForward('01:00:00');
+      await signIn(page, email, readEmailedCode);
+
+      await submitDialog(page, 'Suspend account');
+
+      await expect(page.getByRole('main')).toContainText(REASON);
+    });
+
+    test('is dropped when someone else signs in', async ({ server, readEmailedCode }) => {
+      await signIn(page, (await createTestModerator(server)).email, readEmailedCode);
+      await page.getByRole('heading', { name: 'Mateo, 28' }).waitFor();
+
+      await expect(page.getByLabel('Reason')).toHaveCount(0);
+    });
   });
 });

@@ -12,7 +12,8 @@ const clickButton = (name: string) => (page: Page) => page.getByRole('button', {
 const getText = (text: string) => (page: Page) => page.getByText(text);
 const getReportPath = (key: keyof DemoData['reports']) => (demo: DemoData) => `/admin/reports/${demo.reports[key].id}`;
 const getMemberPath = (demo: DemoData) => `/admin/members/${demo.members.tomas.id}`;
-const getPlacePath = (demo: DemoData) => `/admin/places/${demo.places.cafeAalto.id}`;
+const getEventPath = (demo: DemoData) => `/admin/events/${demo.events.full.id}`;
+const getPlacePath = (demo: DemoData) => `/admin/places/${demo.places.musiikkitalo.id}`;
 const getVenuePath = (demo: DemoData) => `/admin/venues/${demo.places.cafeEkberg.id}`;
 
 function defineDialogScene(name: string, path: Scene['path'], buttonName: string): Scene {
@@ -73,11 +74,14 @@ const moderatorScenes = signInAs('moderator', [
     setUp: ({ server, demo }) => suspendProfile(server.context, demo.members.tomas.id, 'You asked members for money.'),
     ready: getText('Restore account'),
   },
+  { name: 'events', path: '/admin/events', ready: getText('Hosted by Freya') },
+  { name: 'event', path: getEventPath, ready: getText('Threats or danger') },
+  defineSmallScene('small-events', '/admin/events', 'Cold dip'),
   { name: 'suggestions', path: '/admin/suggestions', ready: getText('Railway Square') },
   defineDialogScene('approve-suggestion', '/admin/suggestions', 'Approve'),
   { name: 'places', path: '/admin/places', ready: getText('Tokoinranta') },
   { name: 'place-search', path: '/admin/places?q=cafe, Helsinki', ready: getText('closest matches') },
-  { name: 'place', path: getPlacePath, ready: getText('Meeting point') },
+  { name: 'place', path: getPlacePath, ready: getText('Hosted by') },
   { name: 'staff', path: '/admin/staff', ready: getText('Venue partner') },
   {
     name: 'edit-staff',
@@ -90,6 +94,16 @@ const moderatorScenes = signInAs('moderator', [
   },
   { name: 'audit-log', path: '/admin/audit-log', ready: getText('Dismissed a report') },
   { name: 'account-menu', path: '/admin/staff', steps: clickButton('Account'), ready: getText('Sign out') },
+  {
+    name: 'session-ended',
+    path: '/admin/staff',
+    async steps(page, { server }) {
+      await page.getByText('Venue partner').waitFor();
+      server.clock.advanceBy({ hours: 12 });
+      await page.getByRole('link', { name: 'Members' }).click();
+    },
+    ready: getText('Your session has ended'),
+  },
   { name: 'not-found', path: '/admin/missing', ready: getText("There's no page here") },
 ]);
 

@@ -8,3 +8,7 @@ export function countStatuses(responses: { status: number }[]): Record<number, n
   for (const { status } of responses) countByStatus[status] = (countByStatus[status] ?? 0) + 1;
   return countByStatus;
 }
+
+export function getIds(items: { id: string }[]): string[] {
+  return items.map(({ id }) => id);
+}

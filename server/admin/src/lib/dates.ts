@@ -6,8 +6,9 @@ export function formatDate(value: string, pattern = 'd MMM yyyy'): string {
   return format(parseISO(value), pattern);
 }
 
-export function formatDateTime(timestamp: string): string {
-  return formatDate(timestamp, 'd MMM yyyy, HH:mm');
+/** Without `timeZone`, the time is shown in the browser's. */
+export function formatDateTime(timestamp: string, timeZone?: string): string {
+ return new Date(timestamp).toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone });
 }
 
 export function formatElapsedTime(timestamp: string): string {

@@ -1,5 +1,7 @@
 import { createBrowserRouter } from 'react-router';
 import { AuditLogPage } from '../features/audit/AuditLogPage.tsx';
+import { EventPage } from '../features/events/EventPage.tsx';
+import { EventsPage } from '../features/events/EventsPage.tsx';
 import { MemberPage } from '../features/members/MemberPage.tsx';
 import { MembersPage } from '../features/members/MembersPage.tsx';
 import { PlacePage } from '../features/places/PlacePage.tsx';
@@ -17,7 +19,9 @@ const MODERATOR_ROUTES = [
   { path: 'reports/:id', Component: ReportPage },
   { path: 'members', Component: MembersPage },
   { path: 'members/:id', Component: MemberPage },
-  { path: 'suggestions', Component: SuggestionsPage },
+  { path: 'events', Component: EventsPage },
+{ path: 'events/:id', Component: EventPage },
+{ path: 'suggestions', Component: SuggestionsPage },
   { path: 'places', Component: PlacesPage },
   { path: 'places/:id', Component: PlacePage },
   { path: 'staff', Component: StaffPage },

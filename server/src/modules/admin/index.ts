@@ -1,6 +1,7 @@
 import type { Module } from '../module.ts';
 import { adminErrors } from './admin.errors.ts';
 import { createConsoleRouter } from './console.routes.ts';
+import { managedEventRoutes } from './managedEvent.routes.ts';
 import { managedPlaceRoutes } from './managedPlace.routes.ts';
 import { memberRoutes } from './member.routes.ts';
 import { reportReviewRoutes } from './reportReview.routes.ts';
@@ -11,6 +12,7 @@ export const adminModule: Module = {
   routes: [
     ...reportReviewRoutes,
     ...memberRoutes,
+...managedEventRoutes,
     ...suggestionReviewRoutes,
     ...managedPlaceRoutes,
     ...weeklyTotalRoutes,

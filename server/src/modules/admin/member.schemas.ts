@@ -33,10 +33,11 @@ export type MemberDetail = z.output<typeof memberDetailSchema>;
 
 export const memberPageSchema = createPageSchema(memberSummarySchema).meta({ id: 'MemberSummaryPage' });
 
-export const memberQuerySchema = timeCursorQuerySchema.extend({
+export const searchQuerySchema = timeCursorQuerySchema.extend({
   q: createTextSchema({ min: 0, max: MAX_SEARCH_LENGTH }).optional(),
-  filter: z.enum(['all', 'suspended']).default('all'),
 });
+
+export const memberQuerySchema = searchQuerySchema.extend({ filter: z.enum(['all', 'suspended']).default('all') });
 export type MemberQuery = z.output<typeof memberQuerySchema>;
 
 /** `reportId` names the report that led to an action, which then counts as actioned. */

@@ -9,6 +9,7 @@ import { getReport, markReportActioned, resolveReport } from '../reports/report.
 import type { AuditAction } from '../staff/audit.schemas.ts';
 import { recordAction } from '../staff/audit.service.ts';
 import { adminErrors } from './admin.errors.ts';
+import { getManagedEvent } from './managedEvent.service.ts';
 import type { ReportResolution } from './reportReview.schemas.ts';
 import { getReportDetail } from './reportReview.service.ts';
 
@@ -44,14 +45,19 @@ export function removeReportedMessage(context: Context, staffId: string, reportI
   });
 }
 
-export function cancelReportedEvent(context: Context, staffId: string, reportId: string): Promise<void> {
+export function cancelManagedEvent(context: Context, staffId: string, eventId: string, reportId?: string) {
   return context.database.runInTransaction(async () => {
-    const { targetType, targetId: eventId, reportedId: profileId } = await getReport(reportId);
-    if (targetType !== 'event') throw createNotFoundError('event');
+    const { host } = await getManagedEvent(context, eventId);
     const isCancelled = await cancelEvent(context, eventId, 'other');
     if (!isCancelled) throw adminErrors.create('action_unavailable', `event (${eventId}) is cancelled or finished`);
-    await recordModeration(context, staffId, 'cancel_event', { reportId, profileId, eventId });
+    await recordModeration(context, staffId, 'cancel_event', { reportId, profileId: host.id, eventId });
   });
+}
+
+export async function cancelReportedEvent(context: Context, staffId: string, reportId: string): Promise<void> {
+  const { targetType, targetId } = await getReport(reportId);
+  if (targetType !== 'event') throw createNotFoundError('event');
+  await cancelManagedEvent(context, staffId, targetId, reportId);
 }
 
 /** A report's snapshot keeps its own copy. */

@@ -27,6 +27,10 @@ export const buildModerationMatrix = ({ ids, members, photoOwner, staffTargetIds
   },
   cancelReportedEvent: { access: MODERATOR, params: { id: staffTargetIds.eventReportId } },
 
+  searchManagedEvents: { access: MODERATOR, query: { q: 'board', hostId: members.owner.id, placeId: ids.placeId } },
+  getManagedEvent: { access: MODERATOR, params: { id: ids.eventId } },
+  cancelManagedEvent: { access: MODERATOR, params: { id: ids.eventId } },
+
   searchMembers: { access: MODERATOR },
   getMember: { access: MODERATOR, params: { id: members.owner.id } },
   listMemberReports: { access: MODERATOR, params: { id: members.owner.id } },

@@ -6,10 +6,11 @@ import { getMember, type MemberDetail } from '../../api/generated';
 import { Notice } from '../../components/Notice.tsx';
 import { Page } from '../../components/Page.tsx';
 import { QueryView } from '../../components/QueryView.tsx';
-import { SectionCard } from '../../components/Section.tsx';
+import { Section, SectionCard } from '../../components/Section.tsx';
 import { UserText } from '../../components/UserText.tsx';
 import { formatDate } from '../../lib/dates.ts';
 import { joinDetails } from '../../lib/text.ts';
+import { EventList } from '../events/EventList.tsx';
 import { ReportHistory } from '../reports/ReportHistory.tsx';
 import { formatMemberName, MemberAvatar, MemberTags } from './MemberIdentity.tsx';
 import { PhotoGrid } from './PhotoGrid.tsx';
@@ -46,6 +47,11 @@ function MemberContent({ member }: { member: MemberDetail }) {
         </SectionCard>
       )}
       <ReportHistory member={member} />
+      {!isDeleted && !suspensionReason && (
+        <Section title={`Events by ${member.firstName}`}>
+          <EventList filter={{ hostId: id }} emptyMessage="They aren't hosting anything at the moment." />
+        </Section>
+      )}
     </Page>
   );
 }

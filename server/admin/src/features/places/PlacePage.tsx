@@ -1,14 +1,15 @@
-import { SimpleGrid, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { getManagedPlace, setPlaceStatus, updatePlace, type ManagedPlace } from '../../api/generated';
 import { ActionDialog } from '../../components/ActionDialog.tsx';
+import { DetailGrid } from '../../components/DetailGrid.tsx';
 import { DialogButton } from '../../components/DialogButton.tsx';
 import { CategoryTile } from '../../components/IconTile.tsx';
 import { Page } from '../../components/Page.tsx';
 import { QueryView } from '../../components/QueryView.tsx';
-import { SectionCard } from '../../components/Section.tsx';
+import { Section, SectionCard } from '../../components/Section.tsx';
 import { Tag } from '../../components/Tag.tsx';
+import { EventList } from '../events/EventList.tsx';
 import { MapLink } from './MapLink.tsx';
 import { PlaceDialog } from './PlaceDialog.tsx';
 import { formatCoordinates } from './coordinates.ts';
@@ -18,7 +19,7 @@ import { formatPlaceDetails } from './placeLabels.ts';
 const STATUS_DIALOGS = {
   hidden: {
     title: 'Hide this place?',
-    description: 'It leaves the map and search, with its plans and offers. You can show it again at any time.',
+    description: "It leaves the map and search, with its plans and offers. Meetups and events there aren't cancelled. You can show it again at any time.",
     submitLabel: 'Hide place',
     successMessage: 'The place is hidden',
   },
@@ -70,17 +71,11 @@ function PlaceContent({ place }: { place: ManagedPlace }) {
       actions={<PlaceActions place={place} />}
     >
       <SectionCard title="Meeting point" trailing={<MapLink position={place} />}>
-        <SimpleGrid cols={{ base: 1, md: 3 }}>
-          {Object.entries(valueByLabel).map(([label, value]) => (
-            <div key={label}>
-              <Text size="sm" c="dimmed">
-                {label}
-              </Text>
-              <Text fw={700}>{value}</Text>
-            </div>
-          ))}
-        </SimpleGrid>
+        <DetailGrid valueByLabel={valueByLabel} />
       </SectionCard>
+      <Section title="Events here">
+        <EventList filter={{ placeId: place.id }} emptyMessage="Nobody is hosting anything at this place." />
+      </Section>
     </Page>
   );
 }

@@ -1,14 +1,14 @@
-import { Stack, Text } from '@mantine/core';
+import { Anchor, Stack, Text } from '@mantine/core';
 import { IoTime } from 'react-icons/io5';
+import { Link } from 'react-router';
 import { cancelReportedEvent, type ReportDetail, type ReportSnapshot, type SnapshotPhoto } from '../../api/generated';
-import { ActionDialog } from '../../components/ActionDialog.tsx';
-import { DialogButton } from '../../components/DialogButton.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { SectionCard } from '../../components/Section.tsx';
 import { Tag } from '../../components/Tag.tsx';
 import { UserText } from '../../components/UserText.tsx';
 import { formatDateTime } from '../../lib/dates.ts';
 import { joinDetails } from '../../lib/text.ts';
+import { CancelEventButton } from '../events/CancelEventButton.tsx';
 import { PhotoGrid } from '../members/PhotoGrid.tsx';
 import { Conversation } from './Conversation.tsx';
 
@@ -17,28 +17,13 @@ function SnapshotPhotos({ report, photos }: { report: ReportDetail; photos: Snap
   return <PhotoGrid memberId={report.reported.id} reportId={report.id} items={items} />;
 }
 
-function CancelEventButton({ reportId }: { reportId: string }) {
-  return (
-    <DialogButton label="Cancel event" variant="light" size="sm">
-      <ActionDialog
-        title="Cancel this event?"
-        description="Everyone who joined is told and gets their coins back. The host isn't refunded. This can't be undone."
-        submitLabel="Cancel event"
-        successMessage="Event cancelled"
-        onSubmit={() => cancelReportedEvent({ path: { id: reportId } })}
-      />
-    </DialogButton>
-  );
-}
-
 function EventSnapshot({ report, event }: { report: ReportDetail; event: NonNullable<ReportSnapshot['event']> }) {
-  return (
-    <SectionCard
-      title="Event when reported"
-      trailing={report.canCancelEvent ? <CancelEventButton reportId={report.id} /> : <Tag label="Cancelled or over" />}
-    >
+  const cancelButton = <CancelEventButton variant="light" size="sm" onSubmit={() => cancelReportedEvent({ path: { id: report.id } })} />;
+
+return (
+<SectionCard title="Event when reported" trailing={report.canCancelEvent ? cancelButton : <Tag label="Cancelled or over" />}>
       <div>
-        <Text fw={700}>{event.title}</Text>
+        <Anchor component={Link} to={`/events/${report.targetId}`}>{event.title}</Anchor>
         <Text size="sm" c="dimmed">
           {joinDetails(event.placeName, `${formatDateTime(event.startsAt)} your time`)}
         </Text>
