@@ -42,6 +42,7 @@ export const scenes: Scene[] = [
     },
     ready: (page) => page.getByText('signed out everywhere'),
   },
+  buildWebScene('broken-link', '/link/place'),
   buildWebScene('invite-link', '/link/invite/K7QM4XRD'),
   buildWebScene('place-link', (demo) => `/link/place/${demo.places.cafeAalto.id}`),
 ];

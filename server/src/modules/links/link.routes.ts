@@ -2,7 +2,7 @@ import { Router } from 'express';
 import type { Context } from '../../context.ts';
 import { definePage } from '../pages/pageRenderer.ts';
 import { createAppAssociationRouter } from './appAssociation.routes.ts';
-import { findLandingContent } from './link.service.ts';
+import { findLandingContent, HOME_CONTENT } from './link.service.ts';
 
 const renderLandingPage = definePage('landing', "This link doesn't work");
 
@@ -14,8 +14,9 @@ const NOT_FOUND_CONTENT = {
 
 export function createLinkRouter(context: Context): Router {
   const router = Router().use('/.well-known', createAppAssociationRouter(context.config));
-  return router.get('/link/:kind/:value', async ({ params }, response) => {
-    const content = await findLandingContent(params.kind, params.value);
+  router.get('/', (_request, response) => response.send(renderLandingPage(context, HOME_CONTENT)));
+  return router.get('/link{/*segments}', async ({ params }, response) => {
+    const content = await findLandingContent(params.segments ?? []);
     response
       .status(content ? 200 : 404)
       .set('X-Robots-Tag', 'noindex')

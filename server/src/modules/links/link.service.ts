@@ -12,17 +12,18 @@ interface LandingContent {
   inviteCode?: string;
 }
 
+export const HOME_CONTENT: LandingContent = {
+  overline: 'For iPhone and Android',
+  title: "Pick a place. Meet\u00a0who's going.",
+  description: 'Find friends or dates at the cafés, parks and events you already want to go to.',
+  appPath: '',
+};
+
 /** The code is not looked up, so the page does not tell whether it belongs to a member. */
 function buildInviteContent(typedCode: string): LandingContent | undefined {
   const inviteCode = normalizeInviteCode(typedCode);
   if (!isWellFormedInviteCode(inviteCode)) return undefined;
-  return {
-    overline: "You're invited",
-    title: "Pick a place. Meet who's going.",
-    description: 'Find friends or dates at the cafés, parks and events you already want to go to.',
-    appPath: `invite/${inviteCode}`,
-    inviteCode,
-  };
+  return { ...HOME_CONTENT, overline: "You're invited", appPath: `invite/${inviteCode}`, inviteCode };
 }
 
 async function findPlaceContent(placeId: string): Promise<LandingContent | undefined> {
@@ -47,7 +48,9 @@ function buildEventContent(eventId: string): LandingContent {
   };
 }
 
-export async function findLandingContent(kind: string, value: string): Promise<LandingContent | undefined> {
+/** `segments` is the path after `/link`. */
+export async function findLandingContent(segments: string[]): Promise<LandingContent | undefined> {
+ const [kind, value = ''] = segments;
   if (kind === 'invite') return buildInviteContent(value);
   const { data: id } = idSchema.safeParse(value);
   if (id && kind === 'place') return findPlaceContent(id);

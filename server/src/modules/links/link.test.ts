@@ -12,6 +12,10 @@ async function getPage(path: string): Promise<string> {
 }
 
 describe('landing pages', () => {
+  it("opens the app from the server's own address", async () => {
+    expect((await server.request().get('/').expect(200)).text).toContain("href='samespot://'");
+  });
+
   it('opens an invite in the app with its normalized code', async () => {
     expect(await getPage('invite/k7qm4xrd')).toContain("href='samespot://invite/K7QM4XRD'");
   });
@@ -57,7 +61,7 @@ describe('landing pages', () => {
     await server.request().get(`/link/place/${id}`).expect(404);
   });
 
-  it.each(['invite/%3Cb%3E', 'place/1', 'event/1', 'person/1'])('returns a 404 page for %s', async (path) => {
+  it.each(['invite/%3Cb%3E', 'place/1', 'event/1', 'person/1', 'place', ''])('returns a 404 page for %s', async (path) => {
     await server.request().get(`/link/${path}`).expect(404).expect('Content-Type', /html/);
   });
 });

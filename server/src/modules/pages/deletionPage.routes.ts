@@ -40,7 +40,7 @@ const EMAIL_FORM: Form = {
     const { email } = parseInput(codeRequestSchema, fields);
     // Every address gets a code, so that the page does not reveal who is a member.
     await sendLoginCode(context, email, 'account_deletion');
-    return renderCodeForm(context, { email });
+    return renderCodeForm(context, { email, isResend: 'code' in fields });
   },
 };
 

@@ -38,6 +38,12 @@ describe('policy pages', () => {
     expect(headers['content-security-policy']).toContain("script-src 'self';");
   });
 
+  it('lets a phone load the style sheet over plain HTTP', async () => {
+    const { headers } = await server.request().get('/terms');
+
+    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+  });
+
   it.each(['site.css', 'logo.svg', 'manrope/index.css'])('serves /static/%s', async (fileName) => {
     await server.request().get(`/static/${fileName}`).expect(200);
   });
@@ -73,6 +79,12 @@ describe('/delete-account', () => {
     const memberResponse = await submitForm('/delete-account', { email });
 
     expect(memberResponse.text).toBe(nonMemberResponse.text);
+  });
+
+  it('confirms that the code form has sent a new code', async () => {
+    const { text } = await submitForm('/delete-account', { email: 'aino@example.com', code: '' });
+
+    expect(text).toMatch(/We sent a\s+new\s+six-digit code/);
   });
 
   it("tells the mailbox's owner that it has no account", async () => {
