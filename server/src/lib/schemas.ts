@@ -17,6 +17,11 @@ export function createTextSchema({ min, max }: { min: number; max: number }) {
     .meta({ minLength: min, maxLength: max });
 }
 
+/** A name or title: text without line breaks or other control characters. */
+export function createSingleLineSchema(lengthRange: { min: number; max: number }) {
+  return createTextSchema(lengthRange).refine((text) => !/\p{Cc}/u.test(text), 'must be one line');
+}
+
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
 const SUPPORTED_YEAR_MESSAGE = 'year must be between 1900 and 2999';
 const hasSupportedYear = (value: string) => SUPPORTED_YEAR_PATTERN.test(value);

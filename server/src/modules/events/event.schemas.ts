@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, timeCursorSchema } from '../../http/pagination.ts';
-import { createTextSchema, idSchema, originQuerySchema, timestampSchema } from '../../lib/schemas.ts';
+import { createSingleLineSchema, createTextSchema, idSchema, originQuerySchema, timestampSchema } from '../../lib/schemas.ts';
 import { photoSchema } from '../media/media.schemas.ts';
 import { placeSummarySchema } from '../places/place.schemas.ts';
 import { billSchema, intentSchema, profileSummarySchema } from '../profiles/profile.schemas.ts';
@@ -86,10 +86,7 @@ export const eventDetailSchema = z
 export type EventDetail = z.output<typeof eventDetailSchema>;
 
 const editableFieldsSchema = z.object({
-  title: createTextSchema({ min: LIMITS.eventTitleMinLength, max: LIMITS.eventTitleMaxLength }).refine(
-    (title) => !/\p{Cc}/u.test(title),
-    'must be one line',
-  ),
+  title: createSingleLineSchema({ min: LIMITS.eventTitleMinLength, max: LIMITS.eventTitleMaxLength }),
   description: createTextSchema({ min: 0, max: LIMITS.eventDescriptionMaxLength }),
   placeId: idSchema,
   startsAt: timestampSchema,

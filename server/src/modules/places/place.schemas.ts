@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { coordinatesSchema, createTextSchema, idSchema } from '../../lib/schemas.ts';
-import { LIMITS } from '../rules/rules.constants.ts';
+import { coordinatesSchema, createSingleLineSchema, createTextSchema, idSchema } from '../../lib/schemas.ts';
 
 export const MAX_STORED_NAME_LENGTH = 255;
 /** Keeps a member's 20 plans, which are not paged, within one list response. */
@@ -27,14 +26,10 @@ export type PlaceSummary = z.output<typeof placeSummarySchema>;
 export const placeStatusSchema = z.enum(['published', 'hidden']).meta({ id: 'PlaceStatus' });
 export type PlaceStatus = z.output<typeof placeStatusSchema>;
 
-export function createPlaceNameSchema(max: number = LIMITS.placeNameMaxLength) {
-  return createTextSchema({ min: 1, max }).refine((name) => !/\p{Cc}/u.test(name), 'must be one line');
-}
-
 /** What a moderator enters. The name can be as long as an imported one. */
 export const placeFieldsSchema = z
   .object({
-    name: createPlaceNameSchema(MAX_STORED_NAME_LENGTH),
+    name: createSingleLineSchema({ min: 1, max: MAX_STORED_NAME_LENGTH }),
     category: placeCategorySchema,
     address: createTextSchema({ min: 0, max: MAX_ADDRESS_LENGTH }),
     ...coordinatesSchema.shape,

@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../../lib/schemas.ts';
-import { createPlaceNameSchema, placeFieldsSchema, placeSummarySchema } from '../places/place.schemas.ts';
+import { createSingleLineSchema, idSchema, timestampSchema } from '../../lib/schemas.ts';
+import { placeFieldsSchema, placeSummarySchema } from '../places/place.schemas.ts';
+import { LIMITS } from '../rules/rules.constants.ts';
 
 export const suggestionStatusSchema = z.enum(['pending', 'approved', 'rejected']).meta({ id: 'SuggestionStatus' });
 export type SuggestionStatus = z.output<typeof suggestionStatusSchema>;
 
 export const suggestionCreationSchema = placeFieldsSchema
   .omit({ address: true })
-  .extend({ name: createPlaceNameSchema() })
+  .extend({ name: createSingleLineSchema({ min: 1, max: LIMITS.placeNameMaxLength }) })
   .meta({ id: 'PlaceSuggestionCreation' });
 export type SuggestionCreation = z.output<typeof suggestionCreationSchema>;
 
