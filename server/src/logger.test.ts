@@ -10,7 +10,7 @@ const LATITUDE = '60.123456';
 const server = setUpTestServer();
 
 function createRecordingLogger() {
-  const lines = [];
+  const lines: string[] = [];
   return { lines, logger: createLogger('debug', { write: (line) => lines.push(line) }) };
 }
 

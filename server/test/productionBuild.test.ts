@@ -11,15 +11,15 @@ import { startServerProcess } from './serverProcess.ts';
 import { setUpTestServer } from './setUpTestServer.ts';
 
 const server = setUpTestServer();
-let releaseDirectory;
+let releaseDirectory: string;
 
-async function linkServerPath(relativePath) {
+async function linkServerPath(relativePath: string) {
   const linkPath = path.join(releaseDirectory, relativePath);
   await mkdir(path.dirname(linkPath), { recursive: true });
   await symlink(resolveServerPath(relativePath), linkPath);
 }
 
-function startBuild(environment) {
+function startBuild(environment: NodeJS.ProcessEnv = {}) {
   const { DATABASE_URL, MEDIA_DIRECTORY } = server.context.config;
   const entryPath = path.join(releaseDirectory, 'dist/src/main.js');
   return startServerProcess({ DATABASE_URL, MEDIA_DIRECTORY, ...environment }, [entryPath]);
@@ -49,7 +49,7 @@ it('contains only the source and the migrations, without tests', async () => {
 
 it('starts, becomes ready and stops', async () => {
   const { request, stop } = await startBuild();
-  onTestFinished(() => stop('SIGKILL'));
+  onTestFinished(async () => void (await stop('SIGKILL')));
 
   await request().get('/ready').expect(200);
 

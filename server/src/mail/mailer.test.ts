@@ -9,10 +9,13 @@ afterEach(() => {
 
 it('fails a delivery after 10 seconds even if no SMTP step times out', async () => {
   vi.useFakeTimers();
-  vi.spyOn(nodemailer, 'createTransport').mockReturnValue({ sendMail: () => new Promise(() => undefined) });
+  const createTransport = vi.fn().mockReturnValue({ sendMail: () => new Promise(() => undefined) });
+  vi.spyOn(nodemailer, 'createTransport').mockImplementation(createTransport);
   const onFailure = vi.fn();
 
-  createSmtpMailer({}).sendMail({}).catch(onFailure);
+  createSmtpMailer({ SMTP_URL: '', MAIL_FROM: '' })
+    .sendMail({ to: '', subject: '', text: '', html: '' })
+    .catch(onFailure);
   await vi.advanceTimersByTimeAsync(10_000);
 
   expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ name: 'TimeoutError' }));

@@ -17,7 +17,7 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-export function createSmtpMailer(config: Config): Mailer {
+export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const transport = nodemailer.createTransport({
     url: config.SMTP_URL,
     dnsTimeout: SMTP_STEP_TIMEOUT_MS,

@@ -1,15 +1,23 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
-import { CALLER_NAMES } from './access.ts';
+import type { z } from 'zod';
+import type { TestMember } from '../factories/profiles.ts';
+import { CALLER_NAMES, type Access, type CallerName } from './access.ts';
 import { buildMatrix } from './matrix/index.ts';
-import { operations } from './operations.ts';
+import { operations, type Operation } from './operations.ts';
 import { setUpApi } from './setUpApi.ts';
+
+interface Delivery {
+  recipientId: string;
+  schema?: z.ZodType;
+  payload: unknown;
+}
 
 const api = setUpApi();
 
-const convertToJson = (value) => JSON.parse(JSON.stringify(value));
+const convertToJson = (value: unknown) => JSON.parse(JSON.stringify(value));
 
 /** The outcome of one call, and what it delivered: its response and the socket events that it caused. */
-async function recordCall(operation, callerName) {
+async function recordCall(operation: Operation, callerName: CallerName) {
   const emitSpy = vi.spyOn(api.context.realtime, 'emit');
   const { input } = api.getMatrixEntry(operation, callerName);
   const { outcome, body = null } = await api.callOperation(operation, callerName, input);
@@ -18,12 +26,13 @@ async function recordCall(operation, callerName) {
   );
   emitSpy.mockRestore();
 
-  const recipientId = api.fixture.members[callerName]?.id ?? callerName;
-  const response = { recipientId, schema: outcome === 'ok' && operation.resultSchema, payload: body };
+  const members: Partial<Record<CallerName, TestMember>> = api.fixture.members;
+  const recipientId = members[callerName]?.id ?? callerName;
+  const response = { recipientId, schema: outcome === 'ok' ? operation.resultSchema : undefined, payload: body };
   return { outcome, deliveries: [response, ...events] };
 }
 
-function listForbiddenValues(recipientId) {
+function listForbiddenValues(recipientId: string) {
   const { members, ownerPrivateValues } = api.fixture;
   const { owner, blocked } = members;
   const others = Object.values(members).filter(({ id }) => id !== recipientId);
@@ -40,8 +49,8 @@ it('has one matrix entry for each operation and socket event', () => {
 });
 
 describe.each(operations)('$name', (operation) => {
-  const outcomeByCaller = {};
-  const deliveries = [];
+  const outcomeByCaller: Partial<Access> = {};
+  const deliveries: Delivery[] = [];
 
   beforeAll(async () => {
     for (const callerName of CALLER_NAMES) {
@@ -66,6 +75,6 @@ describe.each(operations)('$name', (operation) => {
   it('delivers exactly the fields of its schemas', () => {
     const typedDeliveries = deliveries.filter(({ schema }) => schema);
 
-    for (const { schema, payload } of typedDeliveries) expect(payload).toEqual(schema.parse(payload));
+    for (const { schema, payload } of typedDeliveries) expect(payload).toEqual(schema?.parse(payload));
   });
 });

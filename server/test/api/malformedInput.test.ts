@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, expect, it, vi } from 'vitest';
+import { assert, beforeAll, expect, it, vi } from 'vitest';
 import { CALLER_NAMES } from './access.ts';
 import { buildInputArbitrary, listFields } from './inputArbitrary.ts';
 import { operations } from './operations.ts';
@@ -25,7 +25,8 @@ it.each(operations.filter((operation) => listFields(operation).length > 0))(
   async (operation) => {
     const { access, input: validInput } = api.getMatrixEntry(operation);
     // An operation that admits a newcomer does the most for one.
-    const callerName = ['newcomer', ...CALLER_NAMES].find((name) => access[name] === 'ok');
+    const callerName = (['newcomer', ...CALLER_NAMES] as const).find((name) => access[name] === 'ok');
+    assert(callerName);
 
     const property = fc.asyncProperty(buildInputArbitrary(operation, validInput, listExistingIds()), async (input) => {
       const { outcome } = await api.callOperation(operation, callerName, input);

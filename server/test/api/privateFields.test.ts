@@ -20,24 +20,25 @@ const OWN_DATA_OPERATION_NAMES = [
 ];
 
 const memberOutputs = [
-  ...operations.filter(({ isForStaff, resultSchema }) => resultSchema && !isForStaff),
+  ...operations.filter(({ isForStaff }) => !isForStaff),
   ...serverEvents.map(({ name, payload }) => ({ name, resultSchema: payload })),
 ];
 
 /** The field names of each object within a JSON schema. */
-function listObjects(node) {
+function listObjects(node: unknown): string[][] {
   if (typeof node !== 'object' || node === null) return [];
-  return [Object.keys(node.properties ?? {}), ...Object.values(node).flatMap(listObjects)];
+  const { properties = {} } = node as { properties?: object };
+  return [Object.keys(properties), ...Object.values(node).flatMap(listObjects)];
 }
 
-function listOutputNames(isMatchingObject) {
+function listOutputNames(isMatchingObject: (fieldNames: string[]) => boolean) {
   return memberOutputs
-    .filter(({ resultSchema }) => listObjects(z.toJSONSchema(resultSchema)).some(isMatchingObject))
+    .filter(({ resultSchema }) => resultSchema && listObjects(z.toJSONSchema(resultSchema)).some(isMatchingObject))
     .map(({ name }) => name)
     .toSorted();
 }
 
-const hasField = (fieldNames, pattern) => fieldNames.some((name) => pattern.test(name));
+const hasField = (fieldNames: string[], pattern: RegExp) => fieldNames.some((name) => pattern.test(name));
 
 it("declares private fields only in results about the caller's own data", () => {
   expect(listOutputNames((fieldNames) => hasField(fieldNames, PRIVATE_FIELD_PATTERN))).toEqual(
@@ -46,7 +47,7 @@ it("declares private fields only in results about the caller's own data", () => 
 });
 
 it('declares no position or distance on a member', () => {
-  const isLocatedMember = (fieldNames) =>
+  const isLocatedMember = (fieldNames: string[]) =>
     fieldNames.includes('firstName') && hasField(fieldNames, LOCATION_FIELD_PATTERN);
 
   expect(listOutputNames(isLocatedMember)).toEqual([]);

@@ -16,7 +16,7 @@ interface ProposalOptions {
   bill?: Bill;
 }
 
-interface TestProposal extends Required<Omit<ProposalOptions, 'bill'>> {
+export interface TestProposal extends Required<Omit<ProposalOptions, 'bill'>> {
   id: string;
   proposer: TestMember;
   recipient: TestMember;

@@ -3,7 +3,7 @@ import type { CreationAttributes } from 'sequelize';
 import { Place } from '../../src/modules/places/place.model.ts';
 import type { FactoryTarget } from './factoryTarget.ts';
 
-type PlaceOverrides = Partial<CreationAttributes<Place>>;
+export type PlaceOverrides = Partial<CreationAttributes<Place>>;
 
 function buildPlaceAttributes(overrides: PlaceOverrides): CreationAttributes<Place> {
   return {

@@ -1,12 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import type { Socket } from 'socket.io-client';
+import { assert, describe, expect, it } from 'vitest';
+import type { MessageCreation } from '../../src/modules/chat/message.schemas.ts';
 import { CoinLedgerEntry } from '../../src/modules/coins/coinLedgerEntry.model.ts';
 import { createTestEvent } from '../factories/events.ts';
 import { createTestMatch } from '../factories/matches.ts';
+import type { TestMember } from '../factories/profiles.ts';
 import { repeatConcurrently } from '../requests.ts';
+import type { ServerProcess } from '../serverProcess.ts';
 import { connectTestSocket, waitForEvent } from '../sockets.ts';
 import { setUpCluster } from './setUpCluster.ts';
 import { lockTable } from './tableLock.ts';
+
+interface Spend {
+  member: TestMember;
+  path: string;
+}
 
 const MATCH_COUNT = 6;
 const MESSAGE_COUNT = 20;
@@ -30,9 +39,11 @@ async function createSpends() {
   ]);
 }
 
-const sendMessages = (socket, messages) => messages.map((message) => socket.emitWithAck('message:send', message));
-const sendSpends = ({ process }, spends) => spends.map(async ({ member, path }) => process.request(member).post(path));
-const getSortedValues = (rows, key) => rows.map((row) => row[key]).toSorted();
+const sendMessages = (socket: Socket, messages: MessageCreation[]) =>
+  messages.map((message) => socket.emitWithAck('message:send', message));
+const sendSpends = ({ process }: { process: ServerProcess }, spends: Spend[]) =>
+  spends.map(async ({ member, path }) => process.request(member).post(path));
+const getSortedClientIds = (messages: MessageCreation[]) => messages.map(({ clientId }) => clientId).toSorted();
 
 /** Kills the first instance with two spends committed, others in open transactions, and messages in flight. */
 async function killDuringTraffic() {
@@ -47,13 +58,15 @@ async function killDuringTraffic() {
   await first.process.stop('SIGKILL');
   await Promise.all([spendResults, lock.release()]);
 
-  const acknowledgedMessages = (await Promise.allSettled(acknowledgements)).flatMap(({ value }) => value?.data ?? []);
+  const acknowledgedMessages = (await Promise.allSettled(acknowledgements)).flatMap((result) =>
+    result.status === 'fulfilled' ? (result.value.data ?? []) : [],
+  );
   return { chat, spends, acknowledgedMessages };
 }
 
 /** One statement, so that both lists come from the same snapshot. */
-async function listChargesAndPurchases(freeMatchId) {
-  const [row] = await server.context.database.selectRows(
+async function listChargesAndPurchases(freeMatchId: string) {
+  const [row] = await server.context.database.selectRows<{ chargedIds: string[]; purchasedIds: string[] }>(
     `SELECT
        ARRAY(SELECT ref_id FROM ${CoinLedgerEntry.tableName} WHERE reason IN ('unlock_chat', 'join_event') ORDER BY 1)
          AS "chargedIds",
@@ -63,6 +76,7 @@ async function listChargesAndPurchases(freeMatchId) {
        ) AS "purchasedIds"`,
     { freeMatchId },
   );
+  assert(row);
   return row;
 }
 
@@ -78,7 +92,7 @@ describe('an instance that is killed', () => {
 
     await Promise.all(sendMessages(await connectTestSocket(second.process.url, chat.sender.token), chat.outbox));
 
-    expect(getSortedValues(await listMissedMessages(), 'clientId')).toEqual(getSortedValues(chat.outbox, 'clientId'));
+    expect(getSortedClientIds(await listMissedMessages())).toEqual(getSortedClientIds(chat.outbox));
   });
 
   it('leaves a ledger that agrees with unlocks and attendances, also after every spend is retried', async () => {
@@ -107,7 +121,7 @@ describe('an instance that receives SIGTERM', () => {
     expect(await waitForEvent(socket, 'disconnect')).toBe('transport close');
     await lock.release();
 
-    expect((await response).status).toBe(200);
+    expect(await response).toMatchObject({ status: 200 });
     expect(await unlockEvent).toEqual({ threadId: id });
     expect(await exitCode).toBe(0);
   });

@@ -16,7 +16,7 @@ describe('SMTP', () => {
   it.each([
     ['is down', 'cutConnections'],
     ['hangs', 'stallConnections'],
-  ])('gives 503 mail_unavailable while it %s, and a retry succeeds', async (_description, faultName) => {
+  ] as const)('gives 503 mail_unavailable while it %s, and a retry succeeds', async (_description, faultName) => {
     first.smtpProxy[faultName]();
     expect(await requestCode()).toMatchObject({ status: 503, body: { code: 'mail_unavailable' } });
 
@@ -29,7 +29,7 @@ describe('an unusable media directory', () => {
   const UNAVAILABLE_RESPONSE = { status: 503, body: { code: 'storage_unavailable' } };
 
   /** Puts a file in the directory's place, because permissions do not restrict root. */
-  async function runWithoutStorage(callback) {
+  async function runWithoutStorage<Result>(callback: () => Promise<Result>) {
     const directory = server.context.config.MEDIA_DIRECTORY;
     await rename(directory, `${directory}.original`);
     await writeFile(directory, '');

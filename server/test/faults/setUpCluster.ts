@@ -39,7 +39,7 @@ function setUpInstance(getConfig: () => Config, getSmtpUrl: () => string) {
     }
     await waitUntilReady(instance.process);
   }
-  return { instance, resetInstance };
+  return { instance: instance as Required<typeof instance>, resetInstance };
 }
 
 /** Two server processes that share one database and media directory. `server` is only the target of factories. */

@@ -23,6 +23,11 @@ describe('place management', () => {
     const { id } = (await moderator.request().post('/admin/api/places').send(FIELDS).expect(201)).body;
 
     expect((await getPlaceAsMember(id)).body).toMatchObject(FIELDS);
+  });
+
+  it('records an added place in the audit log', async () => {
+    const { id } = (await moderator.request().post('/admin/api/places').send(FIELDS).expect(201)).body;
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'create_place', place: { id } });
   });
 
@@ -41,19 +46,37 @@ describe('place management', () => {
     await moderator.request().put(`/admin/api/places/${id}`).send(FIELDS).expect(204);
 
     expect((await getPlaceAsMember(id)).body).toMatchObject(FIELDS);
+  });
+
+  it('records an edit in the audit log', async () => {
+    const { id } = await createTestPlace(server);
+
+    await moderator.request().put(`/admin/api/places/${id}`).send(FIELDS).expect(204);
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'update_place', place: { id } });
   });
 
-  it.each([
+  describe.each([
     { initialStatus: 'published', status: 'hidden', expectedStatusCode: 404, action: 'hide_place' },
     { initialStatus: 'hidden', status: 'published', expectedStatusCode: 200, action: 'publish_place' },
-  ] as const)('answers members with $expectedStatusCode for a place that becomes $status', async (testCase) => {
-    const { id } = await createTestPlace(server, { status: testCase.initialStatus });
+  ] as const)('a place that becomes $status', ({ initialStatus, status, expectedStatusCode, action }) => {
+    async function createChangedPlace() {
+      const place = await createTestPlace(server, { status: initialStatus });
+      await moderator.request().put(`/admin/api/places/${place.id}/status`).send({ status }).expect(204);
+      return place;
+    }
 
-    await moderator.request().put(`/admin/api/places/${id}/status`).send({ status: testCase.status }).expect(204);
+    it(`answers members with ${expectedStatusCode}`, async () => {
+      const { id } = await createChangedPlace();
 
-    expect((await getPlaceAsMember(id)).status).toBe(testCase.expectedStatusCode);
-    expect(await getLatestAuditEntry(server)).toMatchObject({ action: testCase.action, place: { id } });
+      expect((await getPlaceAsMember(id)).status).toBe(expectedStatusCode);
+    });
+
+    it('is recorded in the audit log', async () => {
+      const { id } = await createChangedPlace();
+
+      expect(await getLatestAuditEntry(server)).toMatchObject({ action, place: { id } });
+    });
   });
 
   it('pages hidden places by name', async () => {

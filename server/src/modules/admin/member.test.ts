@@ -4,13 +4,14 @@ import { createTestProfile } from '../../../test/factories/profiles.ts';
 import { setUpModerator } from '../../../test/setUpModerator.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { suspendProfile } from '../account/suspension.service.ts';
+import type { MemberSummary } from './member.schemas.ts';
 
 const server = setUpTestServer();
 const moderator = setUpModerator(server);
 
 async function searchNames(query: object): Promise<string[]> {
   const { body } = await moderator.request().get('/admin/api/members').query(query).expect(200);
-  return body.items.map(({ firstName }) => firstName);
+  return body.items.map(({ firstName }: MemberSummary) => firstName);
 }
 
 describe('GET /admin/api/members', () => {

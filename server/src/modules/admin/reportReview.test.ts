@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestEvent } from '../../../test/factories/events.ts';
 import { createTestProfile } from '../../../test/factories/profiles.ts';
 import { createTestReport } from '../../../test/factories/reports.ts';
+import { getIds } from '../../../test/requests.ts';
 import { setUpModerator } from '../../../test/setUpModerator.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
@@ -13,10 +14,6 @@ const moderator = setUpModerator(server);
 
 async function readJson(path: string, query: object = {}) {
   return (await moderator.request().get(`/admin/api${path}`).query(query).expect(200)).body;
-}
-
-function listIds(items: { id: string }[]): string[] {
-  return items.map(({ id }) => id);
 }
 
 async function createReports(count: number) {
@@ -36,22 +33,23 @@ describe('GET /admin/api/reports', () => {
     const firstPage = await readJson('/reports', { status: 'open' });
     const secondPage = await readJson('/reports', { status: 'open', cursor: firstPage.nextCursor });
 
-    expect(listIds([...firstPage.items, ...secondPage.items])).toEqual(listIds(reports));
+    expect(getIds([...firstPage.items, ...secondPage.items])).toEqual(getIds(reports));
   });
 
   it('lists dismissed reports newest first', async () => {
-    const [first, second] = await createReports(3);
-    for (const { id } of [first, second]) await resolveReport(server.context, id, 'dismissed');
+    const dismissedReports = (await createReports(3)).slice(0, 2);
+    for (const { id } of dismissedReports) await resolveReport(server.context, id, 'dismissed');
 
     const { items } = await readJson('/reports', { status: 'dismissed' });
 
-    expect(listIds(items)).toEqual([second.id, first.id]);
+    expect(getIds(items)).toEqual(getIds(dismissedReports).toReversed());
   });
 });
 
 describe('GET /admin/api/queue-counts', () => {
   it('counts only open reports', async () => {
-    const [report] = await createReports(3);
+    await createReports(2);
+    const report = await createTestReport(server);
     await resolveReport(server.context, report.id, 'dismissed');
 
     expect(await readJson('/queue-counts')).toEqual({ openReportCount: 2, pendingSuggestionCount: 0 });
@@ -90,6 +88,6 @@ describe('GET /admin/api/members/:id/reports', () => {
 
     const { items } = await readJson(`/members/${host.id}/reports`);
 
-    expect(listIds(items)).toEqual([eventReport.id, profileReport.id]);
+    expect(getIds(items)).toEqual([eventReport.id, profileReport.id]);
   });
 });

@@ -30,7 +30,21 @@ describe('suggestion review', () => {
       .expect(204);
 
     const [{ placeId }] = await listSuggestions('approved');
+
     expect((await server.request(member).get(`/places/${placeId}`)).body.name).toBe('Ice Park');
+  });
+
+  it('records an approval in the audit log', async () => {
+    const { path } = await suggestPlace();
+
+    await moderator
+      .request()
+      .post(`${path}/approve`)
+      .send({ ...SUGGESTION, address: '' })
+      .expect(204);
+
+    const [{ placeId }] = await listSuggestions('approved');
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'approve_suggestion', place: { id: placeId } });
   });
 
@@ -40,6 +54,13 @@ describe('suggestion review', () => {
     await moderator.request().post(`${path}/reject`).expect(204);
 
     expect(await listSuggestions('pending')).toEqual([]);
+  });
+
+  it('records a rejection in the audit log', async () => {
+    const { path } = await suggestPlace();
+
+    await moderator.request().post(`${path}/reject`).expect(204);
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'reject_suggestion', subjectName: 'ice rink' });
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { debitCoins, getBalance, refundCoins } from './coin.service.ts';
@@ -8,7 +8,11 @@ import { CoinLedgerEntry } from './coinLedgerEntry.model.ts';
 
 const server = setUpTestServer();
 
-const buildDebit = (member) => ({ profileId: member.id, reason: 'unlock_chat', refId: randomUUID() });
+const buildDebit = (member: TestMember) => ({
+  profileId: member.id,
+  reason: 'unlock_chat' as const,
+  refId: randomUUID(),
+});
 
 describe('debitCoins', () => {
   it('leaves a non-negative balance after 50 concurrent debits', async () => {

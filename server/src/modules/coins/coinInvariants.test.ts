@@ -1,16 +1,36 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { assert, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
-import { buildEventCreation, createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
-import { createTestMatch } from '../../../test/factories/matches.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import {
+  buildEventCreation,
+  createTestAttendee,
+  createTestEvent,
+  type TestEvent,
+} from '../../../test/factories/events.ts';
+import { createTestMatch, type TestMatch } from '../../../test/factories/matches.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { CoinLedgerEntry } from './coinLedgerEntry.model.ts';
 
 const server = setUpTestServer();
 const { cancelEvent, joinEvent, leaveEvent, removeAttendee } = createEventRequests(server);
 
-const OPERATIONS = {
+interface OperationInput {
+  member: TestMember;
+  event: TestEvent;
+  events: TestEvent[];
+  match: TestMatch;
+}
+
+const OPERATION_NAMES = ['join', 'leave', 'remove', 'cancel', 'claim', 'unlock', 'publish'] as const;
+
+interface Step {
+  name: (typeof OPERATION_NAMES)[number];
+  memberIndex: number;
+  eventIndex: number;
+}
+
+const OPERATIONS: Record<Step['name'], (input: OperationInput) => Promise<{ status: number }>> = {
   join: ({ member, event }) => joinEvent(member, event),
   leave: ({ member, event }) => leaveEvent(member, event),
   remove: ({ member, event }) => removeAttendee(event, member),
@@ -20,14 +40,14 @@ const OPERATIONS = {
   async publish({ member, events }) {
     const creation = await buildEventCreation(server, { capacity: 2 });
     const response = await server.request(member).post('/events').send(creation);
-    if (response.ok) events.push({ ...creation, host: member });
+    if (response.ok) events.push({ ...response.body, host: member });
     return response;
   },
 };
 
 const balanceArbitrary = fc.constantFrom(5, 9, 15, 20);
-const stepArbitrary = fc.record({
-  name: fc.oneof(fc.constantFrom('join', 'publish', 'unlock'), fc.constantFrom(...Object.keys(OPERATIONS))),
+const stepArbitrary = fc.record<Step>({
+  name: fc.oneof(fc.constantFrom('join', 'publish', 'unlock'), fc.constantFrom(...OPERATION_NAMES)),
   memberIndex: fc.nat(2),
   eventIndex: fc.nat(3),
 });
@@ -37,24 +57,28 @@ const batchesArbitrary = fc.array(fc.array(stepArbitrary, { minLength: 1, maxLen
   maxLength: 10,
 });
 
-async function runBatches([attendeeBalance, visitorBalance], batches) {
-  const events = [await createTestEvent(server)];
-  const attendee = await createTestAttendee(server, events[0], { balance: attendeeBalance });
+async function runBatches([attendeeBalance, visitorBalance]: [number, number], batches: Step[][]) {
+  const firstEvent = await createTestEvent(server);
+  const events = [firstEvent];
+  const attendee = await createTestAttendee(server, firstEvent, { balance: attendeeBalance });
   const visitor = await createTestProfile(server, { balance: visitorBalance });
-  const members = [attendee, visitor, events[0].host];
+  const members = [attendee, visitor, firstEvent.host];
   const match = await createTestMatch(server, { members: [attendee, visitor] });
 
-  const runStep = ({ name, memberIndex, eventIndex }) =>
-    OPERATIONS[name]({ member: members[memberIndex], event: events[eventIndex % events.length], events, match });
+  function runStep({ name, memberIndex, eventIndex }: Step) {
+    const [member, event] = [members[memberIndex], events[eventIndex % events.length]];
+    assert(member && event);
+    return OPERATIONS[name]({ member, event, events, match });
+  }
   for (const steps of batches) {
     for (const { status } of await Promise.all(steps.map(runStep))) expect(status).toBeLessThan(500);
     for (const member of members) await assertLedgerInvariants(member.id);
   }
 }
 
-const sumAmounts = (entries) => entries.reduce((sum, { amount }) => sum + amount, 0);
+const sumAmounts = (entries: CoinLedgerEntry[]) => entries.reduce((sum, { amount }) => sum + amount, 0);
 
-async function assertLedgerInvariants(profileId) {
+async function assertLedgerInvariants(profileId: string) {
   const entries = await CoinLedgerEntry.findAll({ where: { profileId } });
   expect(sumAmounts(entries)).toBeGreaterThanOrEqual(0);
   for (const refund of entries.filter(({ reason }) => reason === 'refund')) {

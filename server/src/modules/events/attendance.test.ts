@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
-import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
+import { createTestMessage } from '../../../test/factories/chat.ts';
+import { createTestAttendee, createTestEvent, type TestEvent } from '../../../test/factories/events.ts';
 import { createTestProfile } from '../../../test/factories/profiles.ts';
 import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { recordSocketEvents } from '../../../test/socketRecorder.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
 import { getBalance } from '../coins/coin.service.ts';
 import { CoinLedgerEntry } from '../coins/coinLedgerEntry.model.ts';
@@ -13,17 +14,22 @@ const server = setUpTestServer();
 const { cancelEvent, createCheckin, getEvent, joinEvent, leaveEvent, listNotifications, removeAttendee } =
   createEventRequests(server);
 
-const sendMessage = (socket, event) =>
-  socket.emitWithAck('message:send', { threadId: event.id, clientId: randomUUID(), body: 'Hello' });
-
 describe('POST /events/:id/join', () => {
-  it('charges 5 coins and opens the group chat and the meetup', async () => {
+  it('gives the member the group chat and the meetup', async () => {
     const event = await createTestEvent(server);
     const member = await createTestProfile(server);
 
     const { body } = await joinEvent(member, event);
 
     expect(body).toMatchObject({ role: 'joined', attendeeCount: 2, threadId: event.id, meetupId: event.meetupId });
+  });
+
+  it('charges 5 coins', async () => {
+    const event = await createTestEvent(server);
+    const member = await createTestProfile(server);
+
+    await joinEvent(member, event);
+
     expect(await getBalance(member.id)).toBe(15);
   });
 
@@ -65,9 +71,9 @@ describe('POST /events/:id/join', () => {
   });
 
   it.each([
-    ['event_started', (event) => server.clock.setTime(event.startsAt)],
-    ['event_finished', (event) => server.clock.setTime(event.endsAt)],
-    ['event_cancelled', (event) => cancelEvent(event.host, event)],
+    ['event_started', (event: TestEvent) => server.clock.setTime(event.startsAt)],
+    ['event_finished', (event: TestEvent) => server.clock.setTime(event.endsAt)],
+    ['event_cancelled', (event: TestEvent) => cancelEvent(event.host, event)],
   ])('returns 409 %s', async (code, changeStatus) => {
     const event = await createTestEvent(server);
     await changeStatus(event);
@@ -93,13 +99,21 @@ describe('POST /events/:id/join', () => {
 });
 
 describe('POST /events/:id/leave', () => {
-  it('frees the spot without a refund', async () => {
+  it('frees the spot', async () => {
     const event = await createTestEvent(server);
     const attendee = await createTestAttendee(server, event);
 
     await leaveEvent(attendee, event).expect(204);
 
     expect(await getEvent(attendee, event)).toMatchObject({ role: 'visitor', attendeeCount: 1, threadId: null });
+  });
+
+  it('refunds nothing', async () => {
+    const event = await createTestEvent(server);
+    const attendee = await createTestAttendee(server, event);
+
+    await leaveEvent(attendee, event).expect(204);
+
     expect(await getBalance(attendee.id)).toBe(15);
   });
 
@@ -118,12 +132,19 @@ describe('DELETE /events/:id/attendees/:profileId', () => {
     return { event, attendee };
   }
 
-  it('refunds and notifies the attendee once', async () => {
+  it('refunds the attendee once when repeated', async () => {
     const { event, attendee } = await createRemovedAttendee();
 
     await removeAttendee(event, attendee).expect(200);
 
     expect(await getBalance(attendee.id)).toBe(20);
+  });
+
+  it('notifies the attendee once when repeated', async () => {
+    const { event, attendee } = await createRemovedAttendee();
+
+    await removeAttendee(event, attendee).expect(200);
+
     expect(await listNotifications(attendee, 'event_removed')).toHaveLength(1);
   });
 
@@ -143,23 +164,27 @@ describe('DELETE /events/:id/attendees/:profileId', () => {
   it("stops messages to the attendee's open socket", async () => {
     const event = await createTestEvent(server);
     const attendee = await createTestAttendee(server, event);
-    const [hostSocket, attendeeSocket] = await Promise.all([event.host, attendee].map(server.connectSocket));
-    const chatLock = waitForEvent(attendeeSocket, 'chat:locked');
+    const listPayloads = await recordSocketEvents(server, attendee);
+
     await removeAttendee(event, attendee);
-    await chatLock;
-    const handleMessage = vi.fn();
-    attendeeSocket.on('message:new', handleMessage);
+    await createTestMessage(server, { threadId: event.id, sender: event.host });
 
-    await Promise.all([waitForEvent(hostSocket, 'message:new'), sendMessage(hostSocket, event)]);
-    // A socket's packets arrive in order, so this acknowledgement would follow the host's message.
-    await sendMessage(attendeeSocket, event);
+    expect(await listPayloads('message:new')).not.toContainEqual(expect.objectContaining({ kind: 'text' }));
+  });
 
-    expect(handleMessage).not.toHaveBeenCalled();
+  it('sends chat:locked to the attendee', async () => {
+    const event = await createTestEvent(server);
+    const attendee = await createTestAttendee(server, event);
+    const payload = waitForEvent(await server.connectSocket(attendee), 'chat:locked');
+
+    await removeAttendee(event, attendee);
+
+    expect(await payload).toEqual({ threadId: event.id });
   });
 
   it('returns 403 to another attendee', async () => {
     const event = await createTestEvent(server);
-    const [caller, attendee] = await repeatConcurrently(2, () => createTestAttendee(server, event));
+    const [caller, attendee] = [await createTestAttendee(server, event), await createTestAttendee(server, event)];
 
     await removeAttendee({ ...event, host: caller }, attendee).expect(403);
   });

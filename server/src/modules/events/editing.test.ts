@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
 import { createTestCity } from '../../../test/factories/cities.ts';
-import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
+import { createTestAttendee, createTestEvent, type TestEvent } from '../../../test/factories/events.ts';
 import { createTestPlace } from '../../../test/factories/places.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 
 const server = setUpTestServer();
@@ -27,7 +27,9 @@ it("rejects an end after an attendee's 18th birthday", async () => {
 });
 
 describe('PATCH /events/:id after a member has joined', () => {
-  let cityId, event, attendee;
+  let cityId: number;
+  let event: TestEvent;
+  let attendee: TestMember;
 
   beforeEach(async () => {
     cityId = (await createTestCity(server)).id;
@@ -64,13 +66,18 @@ describe('PATCH /events/:id after a member has joined', () => {
     expect(await listNotifications(attendee, 'event_updated')).toMatchObject([{ startsAt: SAME_DAY_TIMES.startsAt }]);
   });
 
-  it('accepts a new title with unchanged terms after the start, without a notification', async () => {
+  it('accepts a new title with unchanged terms after the start', async () => {
     const { placeId, startsAt, endsAt, intent, bill } = event;
     server.clock.setTime(startsAt);
 
     const { body } = await updateEvent(event, { title: 'Upstairs table', placeId, startsAt, endsAt, intent, bill });
 
     expect(body.title).toBe('Upstairs table');
+  });
+
+  it('does not notify attendees of a new title', async () => {
+    await updateEvent(event, { title: 'Upstairs table' }).expect(200);
+
     expect(await listNotifications(attendee, 'event_updated')).toEqual([]);
   });
 

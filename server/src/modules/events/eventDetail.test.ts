@@ -1,22 +1,29 @@
 import { describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
-import { createTestAttendee, createTestEvent, createTestInvitee } from '../../../test/factories/events.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import {
+  createTestAttendee,
+  createTestEvent,
+  createTestInvitee,
+  type TestEvent,
+} from '../../../test/factories/events.ts';
+import { createTestProfile, type ProfileOverrides, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import type { Intent } from '../profiles/profile.schemas.ts';
 import { Event } from './event.model.ts';
 
 const server = setUpTestServer();
 const { getEvent, removeAttendee, requestEvent } = createEventRequests(server);
 
-const listAttendeeIds = async (member, event) => (await getEvent(member, event)).attendees.map(({ id }) => id);
+const listAttendeeIds = async (member: TestMember, event: TestEvent) =>
+  (await getEvent(member, event)).attendees.map(({ id }) => id);
 
-async function listAllowedActions(member, event) {
+async function listAllowedActions(member: TestMember, event: TestEvent) {
   const { actions } = await getEvent(member, event);
-  return Object.keys(actions).filter((name) => actions[name]);
+  return Object.entries(actions).flatMap(([name, isAllowed]) => (isAllowed ? [name] : []));
 }
 
 describe('who finds an event', () => {
-  it.each([
+  it.each<[Intent, ProfileOverrides, ProfileOverrides, number]>([
     ['friends', {}, { intent: 'friends' }, 200],
     ['both', {}, { intent: 'dating' }, 200],
     ['friends', {}, { intent: 'dating' }, 404],
@@ -77,9 +84,9 @@ describe('attendees', () => {
 describe('allowed actions', () => {
   const createMemberByRole = {
     visitor: () => createTestProfile(server),
-    invited: (event) => createTestInvitee(server, event),
-    joined: (event) => createTestAttendee(server, event),
-    host: (event) => event.host,
+    invited: (event: TestEvent) => createTestInvitee(server, event),
+    joined: (event: TestEvent) => createTestAttendee(server, event),
+    host: (event: TestEvent) => event.host,
   };
 
   it.each([
@@ -102,7 +109,7 @@ describe('allowed actions', () => {
     ],
     ['host', 24, ['canEdit', 'canRemoveAttendees']],
     ['host', 26, ['canHostAgain']],
-  ])('role %s, %i hours after publishing', async (role, hours, expectedActions) => {
+  ] as const)('role %s, %i hours after publishing', async (role, hours, expectedActions) => {
     const event = await createTestEvent(server);
     const member = await createMemberByRole[role](event);
     server.clock.advanceBy({ hours });
@@ -128,7 +135,7 @@ it('reports an ended event as finished before the job runs', async () => {
 it.each([
   ['startsAt', 'published'],
   ['endsAt', 'finished'],
-])('finish_events at %s stores the status %s', async (field, status) => {
+] as const)('finish_events at %s stores the status %s', async (field, status) => {
   const event = await createTestEvent(server);
   server.clock.setTime(event[field]);
 

@@ -5,11 +5,12 @@ import {
   createTestEvent,
   createTestInvitee,
   createTestWaitlistedMember,
+  type TestEvent,
 } from '../../../test/factories/events.ts';
 import { createTestPhoto } from '../../../test/factories/media.ts';
-import { createTestPlace } from '../../../test/factories/places.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
-import { repeatConcurrently } from '../../../test/requests.ts';
+import { createTestPlace, type PlaceOverrides } from '../../../test/factories/places.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
+import { getIds, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 
 const server = setUpTestServer();
@@ -17,17 +18,17 @@ const { cancelEvent, joinEvent } = createEventRequests(server);
 
 const MARKER_PATH = '/event-markers?bbox=24.9,60.1,25,60.2';
 
-async function listIds(member, path, query = {}) {
+async function listIds(member: TestMember, path: string, query = {}) {
   const { body } = await server.request(member).get(path).query(query).expect(200);
-  return body.items.map(({ id }) => id);
+  return getIds(body.items);
 }
 
-async function createEventAt(placeFields, eventFields = {}) {
+async function createEventAt(placeFields: PlaceOverrides, eventFields = {}) {
   return createTestEvent(server, { placeId: (await createTestPlace(server, placeFields)).id, ...eventFields });
 }
 
 describe.each(['/events', '/places/:id/events', MARKER_PATH])('GET %s', (pathPattern) => {
-  const listIdsAround = async (event, viewerFields = {}) =>
+  const listIdsAround = async (event: TestEvent, viewerFields = {}) =>
     listIds(await createTestProfile(server, viewerFields), pathPattern.replace(':id', event.placeId));
 
   it('omits an event elsewhere', async () => {
@@ -74,7 +75,7 @@ describe('GET /events', () => {
     const { body } = await server.request(member).get('/events');
     const laterIds = await listIds(member, '/events', { cursor: body.nextCursor });
 
-    expect([...body.items.map(({ id }) => id), ...laterIds]).toEqual(events.map(({ id }) => id));
+    expect([...getIds(body.items), ...laterIds]).toEqual(getIds(events));
   });
 
   it('stays under 40,000 bytes with the longest texts', async () => {
@@ -97,7 +98,7 @@ describe('GET /event-markers', () => {
     [{ date: '2027-01-15' }, {}, { startsAt: '2027-01-14T22:30:00Z' }],
     [{ date: '2027-01-20' }, { timeZone: 'Pacific/Kiritimati' }, { startsAt: '2027-01-20T00:00:00+14:00' }],
     [{ date: '2027-01-20' }, { timeZone: 'Pacific/Pago_Pago' }, { startsAt: '2027-01-20T23:59:00-11:00' }],
-  ])('applies the filter %j', async (filter, placeFields, eventFields) => {
+  ] as const)('applies the filter %j', async (filter, placeFields, eventFields) => {
     await createTestEvent(server);
     const event = await createEventAt(placeFields, eventFields);
 
@@ -134,19 +135,27 @@ describe('GET /event-markers', () => {
 });
 
 describe('GET /me/events', () => {
-  async function listRoles(member) {
+  async function listRoles(member: TestMember) {
     const roles = ['host', 'joined', 'invited'];
     const idLists = await Promise.all(roles.map((role) => listIds(member, '/me/events', { role })));
-    return roles.filter((_role, index) => idLists[index].length > 0);
+    return roles.filter((_role, index) => idLists[index]?.length);
   }
 
-  it("lists an event under the member's role only", async () => {
+  it.each([
+    ['host', 'host'],
+    ['attendee', 'joined'],
+    ['waitlistedMember', 'joined'],
+    ['invitee', 'invited'],
+  ] as const)('lists an event for its %s only under %s', async (memberName, expectedRole) => {
     const event = await createTestEvent(server, { capacity: 2 });
+    const members = {
+      host: event.host,
+      attendee: await createTestAttendee(server, event),
+      waitlistedMember: await createTestWaitlistedMember(server, event),
+      invitee: await createTestInvitee(server, event),
+    };
 
-    expect(await listRoles(event.host)).toEqual(['host']);
-    expect(await listRoles(await createTestAttendee(server, event))).toEqual(['joined']);
-    expect(await listRoles(await createTestWaitlistedMember(server, event))).toEqual(['joined']);
-    expect(await listRoles(await createTestInvitee(server, event))).toEqual(['invited']);
+    expect(await listRoles(members[memberName])).toEqual([expectedRole]);
   });
 
   it('drops an invitation at the start', async () => {
@@ -170,8 +179,9 @@ describe('GET /me/events', () => {
 });
 
 it('lists only the events that two members share', async () => {
-  const [sharedEvent, otherEvent] = await repeatConcurrently(2, () => createTestEvent(server));
-  const [viewer, member] = await repeatConcurrently(2, () => createTestAttendee(server, sharedEvent));
+  const [sharedEvent, otherEvent] = [await createTestEvent(server), await createTestEvent(server)];
+  const viewer = await createTestAttendee(server, sharedEvent);
+  const member = await createTestAttendee(server, sharedEvent);
   await joinEvent(member, otherEvent).expect(200);
 
   expect(await listIds(viewer, `/profiles/${member.id}/shared-events`)).toEqual([sharedEvent.id]);

@@ -8,6 +8,7 @@ import {
   type TestEvent,
 } from '../../../test/factories/events.ts';
 import type { TestMember } from '../../../test/factories/profiles.ts';
+import { getIds } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { suspendProfile } from '../account/suspension.service.ts';
 import { getBalance } from '../coins/coin.service.ts';
@@ -35,10 +36,15 @@ describe.each([
   ['the host', () => blockMember(event.host, attendee)],
   ['the attendee', () => blockMember(attendee, event.host)],
 ])('a block between host and attendee, by %s', (_blocker, createBlock) => {
-  it('removes the attendee and hides the event', async () => {
+  it('removes the attendee', async () => {
     await createBlock();
 
     expect((await getEvent(event.host, event)).attendeeCount).toBe(2);
+  });
+
+  it('hides the event from the attendee', async () => {
+    await createBlock();
+
     await requestEvent(attendee, event).expect(404);
   });
 
@@ -80,7 +86,7 @@ describe('a block between two attendees', () => {
 
     const { body } = await server.request(otherAttendee).get(`/threads/${event.id}/messages`).expect(200);
 
-    expect(body.items.map(({ id }) => id)).not.toContain(message.id);
+    expect(getIds(body.items)).not.toContain(message.id);
   });
 
   it('empties their shared events', async () => {
@@ -91,10 +97,15 @@ describe('a block between two attendees', () => {
 });
 
 describe('a suspension', () => {
-  it("refunds a host's attendees, but not the host", async () => {
+  it("refunds a host's attendees", async () => {
     await suspendMember(event.host);
 
     expect(await getBalance(attendee.id)).toBe(20);
+  });
+
+  it('does not refund the host', async () => {
+    await suspendMember(event.host);
+
     expect(await getBalance(event.host.id)).toBe(5);
   });
 

@@ -1,23 +1,29 @@
 import { describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
-import { createTestAttendee, createTestEvent, createTestInvitee } from '../../../test/factories/events.ts';
+import {
+  createTestAttendee,
+  createTestEvent,
+  createTestInvitee,
+  type TestEvent,
+} from '../../../test/factories/events.ts';
 import { createTestMatch } from '../../../test/factories/matches.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { getBalance } from '../coins/coin.service.ts';
+import type { InvitableMatch } from './invitation.schemas.ts';
 
 const server = setUpTestServer();
 const { declineInvitation, getEvent, joinEvent, leaveEvent, listNotifications, requestEvent } =
   createEventRequests(server);
 
-function inviteMember(event, member) {
+function inviteMember(event: TestEvent, member: TestMember) {
   return server
     .request(event.host)
     .post(`/events/${event.id}/invitations`)
     .send({ profileIds: [member.id] });
 }
 
-async function createHostMatch(event, overrides = {}) {
+async function createHostMatch(event: TestEvent, overrides = {}) {
   const member = await createTestProfile(server, overrides);
   await createTestMatch(server, { members: [event.host, member] });
   return member;
@@ -32,7 +38,9 @@ it('lists the matches who fit the event, with their status', async () => {
 
   const { body } = await server.request(event.host).get(`/events/${event.id}/invitable-matches`);
 
-  const statusByName = Object.fromEntries(body.items.map(({ profile, status }) => [profile.firstName, status]));
+  const statusByName = Object.fromEntries(
+    body.items.map(({ profile, status }: InvitableMatch) => [profile.firstName, status]),
+  );
   expect(statusByName).toEqual({ Mei: 'invitable', Noor: 'invited', Jonas: 'joined' });
 });
 
@@ -46,7 +54,7 @@ it('returns 404 for a match in the other age group', async () => {
   await inviteMember(event, await createHostMatch(event, { age: 17 })).expect(404);
 });
 
-it('does not repeat a declined invitation', async () => {
+it('does not reopen a declined invitation', async () => {
   const event = await createTestEvent(server);
   const invitee = await createTestInvitee(server, event);
   await declineInvitation(invitee, event).expect(204);
@@ -54,6 +62,15 @@ it('does not repeat a declined invitation', async () => {
   await inviteMember(event, invitee).expect(204);
 
   expect((await getEvent(invitee, event)).role).toBe('visitor');
+});
+
+it('does not notify a member who declined again', async () => {
+  const event = await createTestEvent(server);
+  const invitee = await createTestInvitee(server, event);
+  await declineInvitation(invitee, event).expect(204);
+
+  await inviteMember(event, invitee).expect(204);
+
   expect(await listNotifications(invitee, 'event_invitation')).toHaveLength(1);
 });
 

@@ -4,7 +4,7 @@ import { buildEventCreation, createTestEvent } from '../../../test/factories/eve
 import { createTestMatch } from '../../../test/factories/matches.ts';
 import { createTestPhoto } from '../../../test/factories/media.ts';
 import { createTestPlace } from '../../../test/factories/places.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { getBalance } from '../coins/coin.service.ts';
@@ -14,27 +14,41 @@ import { Event } from './event.model.ts';
 const server = setUpTestServer();
 const { updateEvent } = createEventRequests(server);
 
-async function publishEvent(host, overrides = {}) {
+async function publishEvent(host: TestMember, overrides = {}) {
   const creation = await buildEventCreation(server, overrides);
   return server.request(host).post('/events').send(creation);
 }
 
 describe('POST /events', () => {
-  it('charges 15 coins and counts the host as an attendee', async () => {
-    const host = await createTestProfile(server, { balance: 15 });
+  it('counts the host as an attendee', async () => {
+    const host = await createTestProfile(server);
 
     const response = await publishEvent(host);
 
     expect(response).toMatchObject({ status: 201, body: { role: 'host', status: 'published', attendeeCount: 1 } });
+  });
+
+  it('charges 15 coins', async () => {
+    const host = await createTestProfile(server, { balance: 15 });
+
+    await publishEvent(host);
+
     expect(await getBalance(host.id)).toBe(0);
   });
 
-  it("creates the event's meetup and group chat", async () => {
+  it("creates the event's meetup", async () => {
     const host = await createTestProfile(server);
 
     const { body } = await publishEvent(host);
 
     await server.request(host).get(`/meetups/${body.meetupId}`).expect(200);
+  });
+
+  it("creates the event's group chat", async () => {
+    const host = await createTestProfile(server);
+
+    const { body } = await publishEvent(host);
+
     await server.request(host).get(`/threads/${body.threadId}`).expect(200);
   });
 
@@ -113,7 +127,8 @@ describe('cover photo', () => {
   ])('after removal from one of %i events that use it, isAttached is %s', async (eventCount, isAttached) => {
     const host = await createTestProfile(server, { balance: 30 });
     const coverKey = await createTestPhoto(server, host);
-    const [event] = await repeatConcurrently(eventCount, () => createTestEvent(server, { host, coverKey }));
+    const event = await createTestEvent(server, { host, coverKey });
+    await repeatConcurrently(eventCount - 1, () => createTestEvent(server, { host, coverKey }));
 
     await updateEvent(event, { coverKey: null }).expect(200);
 

@@ -1,6 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
-import { createTestAttendee, createTestEvent, createTestWaitlistedMember } from '../../../test/factories/events.ts';
+import {
+  createTestAttendee,
+  createTestEvent,
+  createTestWaitlistedMember,
+  type TestEvent,
+} from '../../../test/factories/events.ts';
+import type { TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { getBalance } from '../coins/coin.service.ts';
 
@@ -8,7 +14,9 @@ const server = setUpTestServer();
 const { getEvent, joinEvent, joinWaitlist, leaveEvent, listNotifications, removeAttendee, updateEvent } =
   createEventRequests(server);
 
-let event, attendee, member;
+let event: TestEvent;
+let attendee: TestMember;
+let member: TestMember;
 
 beforeEach(async () => {
   event = await createTestEvent(server, { capacity: 2 });
@@ -16,8 +24,11 @@ beforeEach(async () => {
   member = await createTestWaitlistedMember(server, event);
 });
 
-it('is free and takes no spot', async () => {
+it('takes no spot', async () => {
   expect(await getEvent(member, event)).toMatchObject({ role: 'waitlisted', attendeeCount: 2, waitlistCount: 1 });
+});
+
+it('is free', async () => {
   expect(await getBalance(member.id)).toBe(20);
 });
 
@@ -43,10 +54,17 @@ it('sends no notification for a spot that opens after the start', async () => {
   expect(await listNotifications(member, 'event_spot_opened')).toEqual([]);
 });
 
-it('charges a waitlisted member who takes an open spot', async () => {
+it('takes a member who joins off the waitlist', async () => {
   await leaveEvent(attendee, event);
 
   expect((await joinEvent(member, event)).body).toMatchObject({ role: 'joined', waitlistCount: 0 });
+});
+
+it('charges a waitlisted member who takes an open spot', async () => {
+  await leaveEvent(attendee, event);
+
+  await joinEvent(member, event);
+
   expect(await getBalance(member.id)).toBe(15);
 });
 

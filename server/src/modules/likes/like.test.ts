@@ -4,7 +4,7 @@ import { createTestAttendee, createTestEvent } from '../../../test/factories/eve
 import { createTestLike, createTestMatch } from '../../../test/factories/matches.ts';
 import { createTestPlace } from '../../../test/factories/places.ts';
 import { createTestPlan } from '../../../test/factories/plans.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { recordSocketEvents } from '../../../test/socketRecorder.ts';
@@ -12,13 +12,14 @@ import { waitForEvent } from '../../../test/sockets.ts';
 
 const server = setUpTestServer();
 
-const sendLike = (liker, member, fields = {}) =>
+const sendLike = (liker: TestMember, member: TestMember, fields = {}) =>
   server
     .request(liker)
     .post('/likes')
     .send({ kind: 'like', intent: 'friends', profileId: member.id, ...fields });
-const sendPass = (viewer, member) => server.request(viewer).post('/likes').send({ kind: 'pass', profileId: member.id });
-const listItems = async (member, path) => (await server.request(member).get(path)).body.items;
+const sendPass = (viewer: TestMember, member: TestMember) =>
+  server.request(viewer).post('/likes').send({ kind: 'pass', profileId: member.id });
+const listItems = async (member: TestMember, path: string) => (await server.request(member).get(path)).body.items;
 
 /** Two members with a plan at the same place tomorrow. */
 async function createPlanners(firstFields = {}, secondFields = {}) {
@@ -138,17 +139,25 @@ describe('GET /interested', () => {
     ]);
   });
 
-  it.each([{ intent: 'friends' }, { datingGenders: ['man'] }])(
-    'silently omits a dating like to a recipient with %j',
-    async (recipientFields) => {
-      const { first, second } = await createPlanners({ gender: 'woman' }, recipientFields);
-      const listPayloads = await recordSocketEvents(server, second);
+  describe.each([{ intent: 'friends' }, { datingGenders: ['man'] }])(
+    'a dating like to a recipient with %j',
+    (recipientFields) => {
+      it.each(['/interested', '/notifications'])('is accepted and not listed in %s', async (path) => {
+        const { first, second } = await createPlanners({ gender: 'woman' }, recipientFields);
 
-      expect((await sendLike(first, second, { intent: 'dating' })).status).toBe(200);
+        await sendLike(first, second, { intent: 'dating' }).expect(200);
 
-      expect(await listItems(second, '/interested')).toEqual([]);
-      expect(await listItems(second, '/notifications')).toEqual([]);
-      expect(await listPayloads('like:new')).toEqual([]);
+        expect(await listItems(second, path)).toEqual([]);
+      });
+
+      it('sends no like:new', async () => {
+        const { first, second } = await createPlanners({ gender: 'woman' }, recipientFields);
+        const listPayloads = await recordSocketEvents(server, second);
+
+        await sendLike(first, second, { intent: 'dating' }).expect(200);
+
+        expect(await listPayloads('like:new')).toEqual([]);
+      });
     },
   );
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createTestLike, createTestMatch } from '../../../test/factories/matches.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
@@ -8,17 +8,24 @@ import { getBalance } from '../coins/coin.service.ts';
 
 const server = setUpTestServer();
 
-const unlockMatch = (member, matchId) => server.request(member).post(`/matches/${matchId}/unlock`);
-const listMatches = async (member) => (await server.request(member).get('/matches')).body.items;
-const updateProfile = (member, body) => server.request(member).patch('/me').send(body);
+const unlockMatch = (member: TestMember, matchId: string) => server.request(member).post(`/matches/${matchId}/unlock`);
+const listMatches = async (member: TestMember) => (await server.request(member).get('/matches')).body.items;
+const updateProfile = (member: TestMember, body: object) => server.request(member).patch('/me').send(body);
 
 describe('POST /matches/:id/unlock', () => {
-  it('charges the caller 10 coins and unlocks the chat for both', async () => {
+  it('charges the caller 10 coins', async () => {
     const { id, members } = await createTestMatch(server);
 
     await unlockMatch(members[0], id);
 
     expect(await getBalance(members[0].id)).toBe(10);
+  });
+
+  it('unlocks the chat for the other member too', async () => {
+    const { id, members } = await createTestMatch(server);
+
+    await unlockMatch(members[0], id);
+
     expect(await listMatches(members[1])).toMatchObject([{ id, isLocked: false }]);
   });
 
@@ -36,7 +43,7 @@ describe('POST /matches/:id/unlock', () => {
   it('creates one debit from concurrent unlocks by both members', async () => {
     const { id, members } = await createTestMatch(server);
 
-    const responses = await repeatConcurrently(10, (index) => unlockMatch(members[index % 2], id));
+    const responses = await repeatConcurrently(10, (index) => unlockMatch(members[index % 2 ? 1 : 0], id));
 
     expect(countStatuses(responses)).toEqual({ 200: 10 });
     expect((await getBalance(members[0].id)) + (await getBalance(members[1].id))).toBe(30);

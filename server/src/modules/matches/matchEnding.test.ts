@@ -34,13 +34,12 @@ describe.each([
   ['a block', blockPartner],
   ['a suspension', suspendMember],
 ])('%s', (_, endRelationship) => {
-  it("removes the match and its chat from the other member's lists", async () => {
+  it.each(['/matches', '/threads'])("empties the other member's %s", async (path) => {
     const match = await createTestMatch(server, { isUnlocked: true });
 
     await endRelationship(match.members[0], match);
 
-    expect((await getBody(match.members[1], '/matches')).items).toEqual([]);
-    expect((await getBody(match.members[1], '/threads')).items).toEqual([]);
+    expect((await getBody(match.members[1], path)).items).toEqual([]);
   });
 
   it('sends chat:locked to the other member', async () => {
@@ -76,7 +75,7 @@ describe.each([
 
     await endRelationship(proposer, match);
 
-    expect((await Proposal.findByPk(id)).status).toBe('withdrawn');
+    expect((await Proposal.findByPk(id))?.status).toBe('withdrawn');
   });
 
   it("notifies the other member of a cancelled meetup's place and time, without an actor", async () => {
@@ -118,13 +117,21 @@ describe.each([
 });
 
 describe('a lifted block', () => {
-  it("turns the actor's like into a pass and deletes the other like", async () => {
+  it("turns the actor's like into a pass", async () => {
     const [actor, other] = (await createTestMatch(server)).members;
     for (const member of [actor, other]) await createTestPlan(server, { member });
 
     await blockAndUnblock(actor, other);
 
     expect((await getBody(actor, `/profiles/${other.id}`)).ownLike).toEqual({ kind: 'pass', intent: null });
+  });
+
+  it("deletes the other member's like", async () => {
+    const [actor, other] = (await createTestMatch(server)).members;
+    for (const member of [actor, other]) await createTestPlan(server, { member });
+
+    await blockAndUnblock(actor, other);
+
     expect((await getBody(other, `/profiles/${actor.id}`)).ownLike).toBeNull();
   });
 

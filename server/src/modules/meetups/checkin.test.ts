@@ -2,16 +2,21 @@ import { add } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
 import { createTestMeetup, createTestProposal } from '../../../test/factories/meetups.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import type { Coordinates } from '../../lib/geo.ts';
 import { getBalance } from '../coins/coin.service.ts';
 import { CoinLedgerEntry } from '../coins/coinLedgerEntry.model.ts';
 
 const server = setUpTestServer();
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 
-function sendCheckin(member, { id, place }, { distanceMeters = 0, accuracyMeters = 10 } = {}) {
+function sendCheckin(
+  member: TestMember,
+  { id, place }: { id: string; place: Coordinates },
+  { distanceMeters = 0, accuracyMeters = 10 } = {},
+) {
   const position = { lat: place.lat + distanceMeters / METERS_PER_LATITUDE_DEGREE, lng: place.lng, accuracyMeters };
   return server.request(member).post(`/meetups/${id}/checkin`).send(position);
 }
@@ -49,13 +54,20 @@ describe('POST /meetups/:id/checkin', () => {
     expect([status, body.code]).toEqual([expectedStatus, expectedCode]);
   });
 
-  it('completes the meetup and rewards each member once under concurrent retries', async () => {
+  it('completes the meetup when both members check in concurrently', async () => {
+    const meetup = await createMeetupAt();
+
+    await Promise.all(meetup.match.members.map((member) => sendCheckin(member, meetup)));
+
+    expect((await server.request(meetup.proposer).get(`/meetups/${meetup.id}`)).body.status).toBe('completed');
+  });
+
+  it('rewards each member once under concurrent retries', async () => {
     const meetup = await createMeetupAt();
     const { members } = meetup.match;
 
-    await repeatConcurrently(6, (index) => sendCheckin(members[index % 2], meetup));
+    await Promise.all(members.map((member) => repeatConcurrently(3, () => sendCheckin(member, meetup))));
 
-    expect((await server.request(members[0]).get(`/meetups/${meetup.id}`)).body.status).toBe('completed');
     expect(await Promise.all(members.map(({ id }) => getBalance(id)))).toEqual([30, 30]);
   });
 
@@ -71,13 +83,21 @@ describe('POST /meetups/:id/checkin', () => {
     });
   });
 
-  it('lets the only member who checked in keep the reward of a missed meetup', async () => {
+  it('leaves the meetup missed when its window closes with one check-in', async () => {
     const meetup = await createMeetupAt();
     await sendCheckin(meetup.proposer, meetup);
 
     server.clock.advanceBy({ hours: 3 });
 
     expect((await server.request(meetup.proposer).get(`/meetups/${meetup.id}`)).body.status).toBe('missed');
+  });
+
+  it('lets the only member who checked in keep the reward of a missed meetup', async () => {
+    const meetup = await createMeetupAt();
+    await sendCheckin(meetup.proposer, meetup);
+
+    server.clock.advanceBy({ hours: 3 });
+
     expect(await getBalance(meetup.proposer.id)).toBe(30);
   });
 
@@ -106,7 +126,11 @@ describe('POST /meetups/:id/checkin', () => {
 describe("an event's check-in", () => {
   async function createStartedEvent() {
     const event = await createTestEvent(server);
-    const members = [event.host, await createTestAttendee(server, event), await createTestAttendee(server, event)];
+    const members = [
+      event.host,
+      await createTestAttendee(server, event),
+      await createTestAttendee(server, event),
+    ] as const;
     server.clock.setTime(event.startsAt);
     return { event, members, meetup: { id: event.meetupId, place: event.place } };
   }

@@ -2,14 +2,17 @@ import { describe, expect, it } from 'vitest';
 import { createTestBlock } from '../../../test/factories/blocks.ts';
 import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
 import { createTestMeetup } from '../../../test/factories/meetups.ts';
+import type { TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
 
 const server = setUpTestServer();
 
-const getMeetup = async (member, meetupId) => (await server.request(member).get(`/meetups/${meetupId}`)).body;
-const listMeetups = async (member) => (await server.request(member).get('/meetups')).body.items;
-const cancelMeetup = (member, meetupId) => server.request(member).post(`/meetups/${meetupId}/cancel`);
+const getMeetup = async (member: TestMember, meetupId: string) =>
+  (await server.request(member).get(`/meetups/${meetupId}`)).body;
+const listMeetups = async (member: TestMember) => (await server.request(member).get('/meetups')).body.items;
+const cancelMeetup = (member: TestMember, meetupId: string) =>
+  server.request(member).post(`/meetups/${meetupId}/cancel`);
 
 describe('GET /meetups/:id', () => {
   it("gives the bill from each member's side", async () => {

@@ -36,13 +36,20 @@ it('counts requests by route pattern, not by path', async () => {
   expect(metrics).not.toContain(id);
 });
 
-it('counts sockets and their events', async () => {
+it('counts sockets', async () => {
+  await server.connectSocket(await createTestProfile(server));
+
+  const metrics = await getMetrics();
+
+  expect(metrics).toContain('socket_connections 1');
+});
+
+it('counts socket events by status', async () => {
   const socket = await server.connectSocket(await createTestProfile(server));
   await socket.emitWithAck('chat:typing', {});
 
   const metrics = await getMetrics();
 
-  expect(metrics).toContain('socket_connections 1');
   expect(metrics).toContain('socket_event_duration_seconds_count{event="chat:typing",status="400"} 1');
 });
 

@@ -4,7 +4,7 @@ import { createTestMessage } from '../../../test/factories/chat.ts';
 import { createTestMatch } from '../../../test/factories/matches.ts';
 import { createTestProposal } from '../../../test/factories/meetups.ts';
 import { createTestPlan } from '../../../test/factories/plans.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { recordSocketEvents } from '../../../test/socketRecorder.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
@@ -13,12 +13,14 @@ import { PushToken } from './pushToken.model.ts';
 
 const server = setUpTestServer();
 
-const listNotifications = async (member) => (await server.request(member).get('/notifications')).body.items;
-const getBadges = async (member) => (await server.request(member).get('/me/badges')).body;
-const markRead = (member, body) => server.request(member).post('/notifications/read').send(body);
-const updateSettings = (member, body) => server.request(member).patch('/me/notification-settings').send(body);
-const registerToken = (member, token) => server.request(member).put('/me/push-token').send({ token });
-const sendLike = (liker, member, kind = 'like') =>
+const listNotifications = async (member: TestMember) => (await server.request(member).get('/notifications')).body.items;
+const getBadges = async (member: TestMember) => (await server.request(member).get('/me/badges')).body;
+const markRead = (member: TestMember, body: object) => server.request(member).post('/notifications/read').send(body);
+const updateSettings = (member: TestMember, body: object) =>
+  server.request(member).patch('/me/notification-settings').send(body);
+const registerToken = (member: TestMember, token: string) =>
+  server.request(member).put('/me/push-token').send({ token });
+const sendLike = (liker: TestMember, member: TestMember, kind = 'like') =>
   server.request(liker).post('/likes').send({ kind, intent: 'friends', profileId: member.id });
 
 async function createLikedMember() {
@@ -29,10 +31,15 @@ async function createLikedMember() {
 }
 
 describe('stored notifications', () => {
-  it('lists and counts a like', async () => {
+  it('lists a like', async () => {
     const { liker, member } = await createLikedMember();
 
     expect(await listNotifications(member)).toMatchObject([{ kind: 'like', actor: { id: liker.id }, isRead: false }]);
+  });
+
+  it('counts a like in the badges', async () => {
+    const { member } = await createLikedMember();
+
     expect(await getBadges(member)).toEqual({ unreadMessageCount: 0, interestedCount: 1, unreadNotificationCount: 1 });
   });
 
@@ -53,12 +60,19 @@ describe('stored notifications', () => {
     expect(await listNotifications(liker)).toMatchObject([{ kind: 'match', threadId: body.match.id }]);
   });
 
-  it('neither lists nor counts one whose actor is blocked', async () => {
+  it('does not list one whose actor is blocked', async () => {
     const { proposer, recipient } = await createTestProposal(server);
 
     await createTestBlock(server, proposer, recipient);
 
     expect(await listNotifications(recipient)).toEqual([]);
+  });
+
+  it('does not count one whose actor is blocked', async () => {
+    const { proposer, recipient } = await createTestProposal(server);
+
+    await createTestBlock(server, proposer, recipient);
+
     expect((await getBadges(recipient)).unreadNotificationCount).toBe(0);
   });
 
@@ -94,13 +108,20 @@ describe('stored notifications', () => {
 });
 
 describe('message notifications', () => {
-  it('pushes a message without storing it', async () => {
+  it('pushes a message', async () => {
     const { id: threadId, members } = await createTestMatch(server, { isUnlocked: true });
     const event = waitForEvent(await server.connectSocket(members[1]), 'notification:new');
 
     await createTestMessage(server, { threadId, sender: members[0] });
 
     expect(await event).toMatchObject({ kind: 'message', threadId, messagePreview: 'Hello' });
+  });
+
+  it('stores no notification for a message', async () => {
+    const { id: threadId, members } = await createTestMatch(server, { isUnlocked: true });
+
+    await createTestMessage(server, { threadId, sender: members[0] });
+
     expect(await listNotifications(members[1])).toEqual([]);
   });
 });
@@ -116,7 +137,17 @@ describe('notification settings', () => {
     expect(body).toEqual({ likes: true, matches: true, messages: true, proposals: true, meetups: true, events: false });
   });
 
-  it('stops the push of a category that is off, and still lists it', async () => {
+  it('still lists a category that is off', async () => {
+    const match = await createTestMatch(server, { isUnlocked: true });
+    const [, recipient] = match.members;
+    await updateSettings(recipient, { proposals: false });
+
+    await createTestProposal(server, { match });
+
+    expect(await listNotifications(recipient)).toMatchObject([{ kind: 'proposal_received' }]);
+  });
+
+  it('stops the push of a category that is off', async () => {
     const match = await createTestMatch(server, { isUnlocked: true });
     const [sender, recipient] = match.members;
     await updateSettings(recipient, { messages: false, proposals: false });
@@ -125,7 +156,6 @@ describe('notification settings', () => {
     await createTestMessage(server, { threadId: match.id, sender });
     await createTestProposal(server, { match });
 
-    expect(await listNotifications(recipient)).toMatchObject([{ kind: 'proposal_received' }]);
     expect(await listPayloads('notification:new')).toEqual([]);
   });
 });

@@ -1,23 +1,21 @@
 import { describe, expect, it } from 'vitest';
 import { createTestOffer } from '../../../test/factories/offers.ts';
-import { createTestPlace } from '../../../test/factories/places.ts';
+import { createTestPlace, type PlaceOverrides } from '../../../test/factories/places.ts';
 import { createTestProfile } from '../../../test/factories/profiles.ts';
-import { repeatConcurrently } from '../../../test/requests.ts';
+import { getIds, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 
 const server = setUpTestServer();
 
-async function createOfferAt(placeFields, offerFields = {}) {
+async function createOfferAt(placeFields: PlaceOverrides, offerFields = {}) {
   const place = await createTestPlace(server, placeFields);
   return createTestOffer(server, { placeId: place.id, ...offerFields });
 }
 
-async function getPage(path, query = {}) {
+async function getPage(path: string, query = {}) {
   const member = await createTestProfile(server);
   return (await server.request(member).get(path).query(query).expect(200)).body;
 }
-
-const getIds = (offers) => offers.map(({ id }) => id);
 
 describe('GET /offers', () => {
   it("sorts by great-circle distance from the member's home", async () => {

@@ -37,6 +37,11 @@ describe('creating an offer', () => {
     await createOffer().expect(201);
 
     expect(await listOffersAsMember()).toMatchObject([FIELDS]);
+  });
+
+  it('is recorded in the audit log', async () => {
+    await createOffer().expect(201);
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'create_offer', actorEmail: partner.email });
   });
 
@@ -89,15 +94,29 @@ describe('changing an offer', () => {
     await updateOffer(id).expect(204);
 
     expect(await listOffersAsMember()).toMatchObject([FIELDS]);
+  });
+
+  it('records an edit in the audit log', async () => {
+    const { id } = await createTestOffer(server, { placeId: partner.placeId });
+
+    await updateOffer(id).expect(204);
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'update_offer', subjectName: FIELDS.title });
   });
 
   it('hides an ended offer from members', async () => {
-    const { id, title } = await createTestOffer(server, { placeId: partner.placeId });
+    const { id } = await createTestOffer(server, { placeId: partner.placeId });
 
     await endOffer(id).expect(204);
 
     expect(await listOffersAsMember()).toEqual([]);
+  });
+
+  it('records the ending in the audit log', async () => {
+    const { id, title } = await createTestOffer(server, { placeId: partner.placeId });
+
+    await endOffer(id).expect(204);
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'end_offer', subjectName: title });
   });
 

@@ -15,7 +15,7 @@ import { lockProfiles } from '../profiles/profile.service.ts';
 
 const server = setUpTestServer();
 
-async function submitOnboarding(overrides = {}, email = undefined) {
+async function submitOnboarding(overrides = {}, email?: string) {
   const account = await createTestAccount(server, email);
   const body = { ...(await buildProfileCreation(server, account)), ...overrides };
   return server.request(account).post('/me').send(body);

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createTestPhoto } from '../../../test/factories/media.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 
 const server = setUpTestServer();
 const PREFERENCES = { friendGenders: ['woman'], datingGenders: ['man'], minAge: 25, maxAge: 35 };
 
-const updateProfile = (member, body) => server.request(member).patch('/me').send(body);
+const updateProfile = (member: TestMember, body: object) => server.request(member).patch('/me').send(body);
 
 describe('PATCH /me', () => {
   it('changes only the given fields', async () => {
@@ -23,7 +23,7 @@ describe('PATCH /me', () => {
 
     const { body } = await updateProfile(member, { photos });
 
-    expect(body.profile.photos.map(({ key }) => key)).toEqual(photos);
+    expect(body.profile.photos).toMatchObject(photos.map((key) => ({ key })));
   });
 
   it('returns 400 for a birth date', async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { assert, describe, expect, it } from 'vitest';
 import { writeOverpassFile } from '../../../test/osmFiles.ts';
 import type { OsmElement } from './osm.schemas.ts';
 import { extractPlaces } from './placeExtraction.ts';
@@ -22,8 +22,9 @@ async function extractPoint(overrides: Partial<OsmElement>, ...otherElements: Os
   const type = overrides.members ? 'relation' : 'way';
   const element = { type, id: 100, tags: { leisure: 'park', name: 'Puisto' }, ...overrides };
   const { places } = await extractPlaces(await writeOverpassFile([element, ...otherElements]));
-  expect(places).toHaveLength(1);
-  return { lat: places[0].lat, lng: places[0].lng };
+  const [place] = places;
+  assert(place);
+  return { lat: place.lat, lng: place.lng };
 }
 
 describe("a place's point", () => {

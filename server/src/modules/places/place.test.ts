@@ -2,13 +2,15 @@ import { describe, expect, it } from 'vitest';
 import { createTestCity } from '../../../test/factories/cities.ts';
 import { createTestPlace } from '../../../test/factories/places.ts';
 import { createTestPlan } from '../../../test/factories/plans.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import type { PlaceSummary } from './place.schemas.ts';
 import { setPlaceStatus, updatePlace } from './place.service.ts';
 
 const server = setUpTestServer();
 
-const getPlace = (viewer, place, query = {}) => server.request(viewer).get(`/places/${place.id}`).query(query);
+const getPlace = (viewer: TestMember, place: PlaceSummary, query = {}) =>
+  server.request(viewer).get(`/places/${place.id}`).query(query);
 
 describe('GET /places/:id', () => {
   it('returns the city, the rounded distance and the default activity', async () => {
@@ -68,7 +70,13 @@ describe('GET /places/:id', () => {
 });
 
 describe('updatePlace', () => {
-  const fields = { name: 'A Brasileira', category: 'cafe', address: 'Rua Garrett 120', lat: 38.7107, lng: -9.1421 };
+  const fields = {
+    name: 'A Brasileira',
+    category: 'cafe',
+    address: 'Rua Garrett 120',
+    lat: 38.7107,
+    lng: -9.1421,
+  } as const;
 
   it('derives the time zone from the new position', async () => {
     const place = await createTestPlace(server);

@@ -5,12 +5,12 @@ import { createTestAttendee, createTestEvent } from '../../../test/factories/eve
 import { createTestLike, createTestMatch } from '../../../test/factories/matches.ts';
 import { createTestPlace } from '../../../test/factories/places.ts';
 import { createTestPlan } from '../../../test/factories/plans.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 
 const server = setUpTestServer();
 
-const getCard = (viewer, member) => server.request(viewer).get(`/profiles/${member.id}`);
+const getCard = (viewer: TestMember, member: { id: string }) => server.request(viewer).get(`/profiles/${member.id}`);
 
 async function createViewerAndPlanner(viewerFields = {}, memberFields = {}) {
   const viewer = await createTestProfile(server, viewerFields);

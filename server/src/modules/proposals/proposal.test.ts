@@ -1,27 +1,29 @@
+import type { Duration } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { createTestMatch } from '../../../test/factories/matches.ts';
-import { createTestMeetup, createTestProposal } from '../../../test/factories/meetups.ts';
+import { createTestMatch, type TestMatch } from '../../../test/factories/matches.ts';
+import { createTestMeetup, createTestProposal, type TestProposal } from '../../../test/factories/meetups.ts';
 import { createTestPlace } from '../../../test/factories/places.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { countStatuses } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
+import type { PlaceSummary } from '../places/place.schemas.ts';
 
 const server = setUpTestServer();
 
-const buildTerms = ({ place }, lead = { hours: 2 }) => ({
+const buildTerms = ({ place }: { place: PlaceSummary }, lead: Duration = { hours: 2 }) => ({
   placeId: place.id,
   startsAt: server.clock.getTimeAfter(lead),
   bill: 'treat',
 });
-const createProposal = (member, match, lead) =>
+const createProposal = (member: TestMember, match: TestMatch, lead?: Duration) =>
   server
     .request(member)
     .post('/proposals')
     .send({ matchId: match.id, ...buildTerms(match, lead) });
-const sendAction = (member, proposal, action, body) =>
+const sendAction = (member: TestMember, proposal: TestProposal, action: string, body?: object) =>
   server.request(member).post(`/proposals/${proposal.id}/${action}`).send(body);
-const listMessages = async ({ proposer, match }) =>
+const listMessages = async ({ proposer, match }: TestProposal) =>
   (await server.request(proposer).get(`/threads/${match.id}/messages`)).body.items;
 const createUnlockedMatch = (options = {}) => createTestMatch(server, { isUnlocked: true, ...options });
 
@@ -40,14 +42,23 @@ describe('GET /threads/:id', () => {
 });
 
 describe('POST /proposals', () => {
-  it('words the bill and the actions for each member', async () => {
+  it("answers from the proposer's side", async () => {
     const match = await createUnlockedMatch();
-    const event = waitForEvent(await server.connectSocket(match.members[1]), 'message:new');
 
     const { body } = await createProposal(match.members[0], match);
 
     expect(body).toMatchObject({ isOwn: true, bill: 'treat', allowedActions: ['withdraw'] });
-    expect((await event).proposal).toMatchObject({ bill: 'invited', allowedActions: ['accept', 'counter', 'decline'] });
+  });
+
+  it('sends the recipient the proposal from their side', async () => {
+    const match = await createUnlockedMatch();
+    const event = waitForEvent(await server.connectSocket(match.members[1]), 'message:new');
+
+    await createProposal(match.members[0], match);
+
+    expect(await event).toMatchObject({
+      proposal: { bill: 'invited', allowedActions: ['accept', 'counter', 'decline'] },
+    });
   });
 
   it.each([
@@ -108,7 +119,7 @@ describe('answering a proposal', () => {
     ['accept', 'recipient', 'accepted'],
     ['decline', 'recipient', 'declined'],
     ['withdraw', 'proposer', 'withdrawn'],
-  ])('records %s by the %s as a system message', async (action, role, status) => {
+  ] as const)('records %s by the %s as a system message', async (action, role, status) => {
     const proposal = await createTestProposal(server);
 
     await sendAction(proposal[role], proposal, action);
@@ -152,7 +163,7 @@ describe('answering a proposal', () => {
   it.each([
     ['accept', 'proposer'],
     ['withdraw', 'recipient'],
-  ])('returns 403 for %s by the %s', async (action, role) => {
+  ] as const)('returns 403 for %s by the %s', async (action, role) => {
     const proposal = await createTestProposal(server);
 
     expect((await sendAction(proposal[role], proposal, action)).status).toBe(403);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestMatch } from '../../../test/factories/matches.ts';
+import { createTestMatch, type TestMatch } from '../../../test/factories/matches.ts';
 import { createTestPlace } from '../../../test/factories/places.ts';
 import { createTestPlan } from '../../../test/factories/plans.ts';
 import { createTestProfile } from '../../../test/factories/profiles.ts';
@@ -7,7 +7,7 @@ import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 
 const server = setUpTestServer();
 
-const getDefaults = async ({ id, members }) =>
+const getDefaults = async ({ id, members }: TestMatch) =>
   (await server.request(members[0]).get(`/matches/${id}/proposal-defaults`)).body;
 
 describe('GET /matches/:id/proposal-defaults', () => {
@@ -44,11 +44,10 @@ describe('GET /matches/:id/proposal-defaults', () => {
     ['invited', 'treat', 'invited'],
     ['treat', 'treat', 'split'],
     ['invited', 'split', 'split'],
-  ])('turns the preferences %s and %s into %s', async (viewerBill, partnerBill, expected) => {
-    const members = await Promise.all(
-      [viewerBill, partnerBill].map((billPref) => createTestProfile(server, { billPref })),
-    );
+  ] as const)('turns the preferences %s and %s into %s', async (viewerBill, partnerBill, expected) => {
+    const viewer = await createTestProfile(server, { billPref: viewerBill });
+    const partner = await createTestProfile(server, { billPref: partnerBill });
 
-    expect((await getDefaults(await createTestMatch(server, { members }))).bill).toBe(expected);
+    expect((await getDefaults(await createTestMatch(server, { members: [viewer, partner] }))).bill).toBe(expected);
   });
 });

@@ -75,6 +75,13 @@ describe('PUT /admin/api/staff/:id', () => {
       .send({ role: 'partner', placeIds: [id] });
 
     expect((await requestAsStaff(server, partner).get('/admin/api/session')).body.places).toMatchObject([{ id }]);
+  });
+
+  it('is recorded in the audit log', async () => {
+    const partner = await createTestPartner(server);
+
+    await moderator.request().put(`/admin/api/staff/${partner.id}`).send({ role: 'partner', placeIds: [] });
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'update_staff', subjectName: partner.email });
   });
 
@@ -104,6 +111,13 @@ describe('DELETE /admin/api/staff/:id', () => {
     await moderator.request().delete(`/admin/api/staff/${partner.id}`).expect(204);
 
     await requestAsStaff(server, partner).get('/admin/api/session').expect(401);
+  });
+
+  it('is recorded in the audit log', async () => {
+    const partner = await createTestPartner(server);
+
+    await moderator.request().delete(`/admin/api/staff/${partner.id}`).expect(204);
+
     expect(await getLatestAuditEntry(server)).toMatchObject({ action: 'remove_staff', subjectName: partner.email });
   });
 

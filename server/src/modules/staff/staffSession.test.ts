@@ -19,7 +19,7 @@ function submitCode(email: string, code = server.mailer.getLatestCode(email)) {
 
 async function signIn(): Promise<string> {
   await requestCode(moderator.account.email);
-  return (await submitCode(moderator.account.email).expect(204)).headers['set-cookie'][0];
+  return String((await submitCode(moderator.account.email).expect(204)).headers['set-cookie']);
 }
 
 describe('POST /admin/api/code', () => {

@@ -1,16 +1,19 @@
 import { describe, expect, it } from 'vitest';
 import { createTestCity } from '../../../test/factories/cities.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { timeCursorSchema } from '../../http/pagination.ts';
+import type { MapPlace } from '../map/map.schemas.ts';
 import { approveSuggestion, createSuggestion, listSuggestions, rejectSuggestion } from './suggestion.service.ts';
 
 const server = setUpTestServer();
 
-const creation = { name: 'Hietaniemi beach', category: 'beach', lat: 60.1737, lng: 24.9065 };
+const creation = { name: 'Hietaniemi beach', category: 'beach', lat: 60.1737, lng: 24.9065 } as const;
 const placeFields = { ...creation, address: 'Hiekkarannantie 11' };
 
-const postSuggestion = (member, body = creation) => server.request(member).post('/place-suggestions').send(body);
+const postSuggestion = (member: TestMember, body: object = creation) =>
+  server.request(member).post('/place-suggestions').send(body);
 
 async function createPendingSuggestion() {
   const member = await createTestProfile(server);
@@ -18,9 +21,9 @@ async function createPendingSuggestion() {
   return { member, suggestion };
 }
 
-async function listMarkerNames(member) {
+async function listMarkerNames(member: TestMember) {
   const { body } = await server.request(member).get('/places').query({ bbox: '24.9,60.17,24.91,60.18' });
-  return body.places.map(({ name }) => name);
+  return body.places.map(({ name }: MapPlace) => name);
 }
 
 describe('POST /place-suggestions', () => {
@@ -96,8 +99,8 @@ describe('listSuggestions', () => {
     const names = Array.from({ length: 21 }, (_, index) => `Beach ${index}`);
     for (const name of names) await createSuggestion(server.context, member.id, { ...creation, name });
 
-    const { items } = await listSuggestions('pending');
-    const secondPage = await listSuggestions('pending', { time: items.at(-1).createdAt, id: items.at(-1).id });
+    const { items, nextCursor } = await listSuggestions('pending');
+    const secondPage = await listSuggestions('pending', timeCursorSchema.parse(nextCursor));
 
     expect([...items, ...secondPage.items].map(({ name }) => name)).toEqual(names);
   });

@@ -4,8 +4,7 @@ import { createEventRequests } from '../../../test/eventRequests.ts';
 import { createTestBlock } from '../../../test/factories/blocks.ts';
 import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
 import { createTestMatch } from '../../../test/factories/matches.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
-import { repeatConcurrently } from '../../../test/requests.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { creditCoins, debitCoins } from '../coins/coin.service.ts';
 import { rewardReferral } from '../coins/referral.service.ts';
@@ -13,8 +12,9 @@ import { rewardReferral } from '../coins/referral.service.ts';
 const server = setUpTestServer();
 const { cancelEvent, createCheckin } = createEventRequests(server);
 
-const getLedger = async (member, query = {}) => (await server.request(member).get('/wallet/ledger').query(query)).body;
-const getLatestEntry = async (member) => (await getLedger(member)).items[0];
+const getLedger = async (member: TestMember, query = {}) =>
+  (await server.request(member).get('/wallet/ledger').query(query)).body;
+const getLatestEntry = async (member: TestMember) => (await getLedger(member)).items[0];
 
 it('returns the balance, the invite code and the remaining referrals', async () => {
   const member = await createTestProfile(server);
@@ -77,7 +77,7 @@ describe('GET /wallet/ledger', () => {
   });
 
   it('omits the name of an invitee who has blocked the member', async () => {
-    const [member, invitee] = await repeatConcurrently(2, () => createTestProfile(server));
+    const [member, invitee] = [await createTestProfile(server), await createTestProfile(server)];
     await rewardReferral(server.context, member.id, invitee.id);
     await createTestBlock(server, invitee, member);
 
