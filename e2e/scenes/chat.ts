@@ -125,6 +125,16 @@ export const scenes: Scene[] = [
     ready: (page) => getButton(page, 'Send suggestion'),
   },
   {
+    name: 'proposal-discard',
+    path: getMatchPath('jonas'),
+    async steps(page) {
+      await getButton(page, 'Counter').click();
+      await page.getByRole('radio', { name: 'Split' }).click();
+      await getButton(page, 'Close').click();
+    },
+    ready: (page) => getButton(page, 'Keep editing'),
+  },
+  {
     name: 'proposal-decline',
     path: getMatchPath('jonas'),
     steps: (page) => getButton(page, 'Not this time').click(),

@@ -3,7 +3,7 @@ import type { DemoData } from '../../server/dev/demo/demoData.ts';
 import { removeAttendee } from '../../server/src/modules/events/attendance.service.ts';
 import { createTestAttendee, createTestEvent } from '../../server/test/factories/events.ts';
 import { createTestProfile } from '../../server/test/factories/profiles.ts';
-import { pickPhotos } from '../harness/device.ts';
+import { pickPhotos, restartApp } from '../harness/device.ts';
 import type { Scene } from '../harness/scene.ts';
 
 function buildEventPath(key: keyof DemoData['events'], suffix = '') {
@@ -124,6 +124,16 @@ export const scenes: Scene[] = [
     path: '/new-event',
     steps: pressControls('button', 'Increase group size', 'Close'),
     ready: findText('Save your draft?'),
+  },
+  {
+    name: 'restart-dialog',
+    path: '/new-event',
+    async steps(page) {
+      await page.getByLabel('Title').fill('Portrait sketching');
+      await restartApp(page, '/new-event');
+      await page.getByRole('button', { name: 'Start over' }).click();
+    },
+    ready: findText('Discard this draft?'),
   },
   {
     name: 'published',

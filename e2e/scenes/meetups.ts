@@ -43,6 +43,13 @@ export const scenes: Scene[] = [
     ready: (page) => page.getByText('Not checked in yet'),
   },
   {
+    name: 'calendar-refusal',
+    path: getUpcomingMeetupPath,
+    device: { calendarPermission: 'denied' },
+    steps: (page) => page.getByRole('button', { name: 'Calendar' }).click(),
+    ready: (page) => page.getByText('Calendar access is off'),
+  },
+  {
     name: 'cancel-dialog',
     path: getUpcomingMeetupPath,
     steps: pressCancel,

@@ -19,6 +19,12 @@ export const scenes: Scene[] = [
     loadsData: true,
   },
   {
+    name: 'reminders-off',
+    path: '/settings/notifications',
+    device: { reminderPermission: 'denied' },
+    ready: (page) => page.getByText('Meetup reminders are off'),
+  },
+  {
     name: 'banner',
     path: '/interested',
     // A push that precedes the socket's connection is not delivered, so it is repeated until one arrives.

@@ -30,7 +30,7 @@ export function ListRow({ leading, title, subtitle, trailing, onPress, children 
     <Row isWrapping justify="flex-end" style={styles.row}>
       {leading}
       <Column isFlexible style={{ gap: 1, minWidth: scaleWithText(MIN_TEXT_WIDTH) }}>
-        <Text variant="bodyBold" numberOfLines={2}>
+        <Text variant="bodyBold" numberOfLines={3}>
           {title}
         </Text>
         <Subtitle>{subtitle}</Subtitle>

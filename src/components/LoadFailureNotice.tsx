@@ -1,7 +1,7 @@
 import { useIsOnline } from '@/api/useIsOnline';
-import { Notice } from '@/components/Notice';
-import type { QueryState } from '@/components/QueryView';
-import { TextButton } from '@/components/TextButton';
+import { Notice } from './Notice';
+import type { QueryState } from './QueryView';
+import { TextButton } from './TextButton';
 
 /** Reports a failed `query` whose screen stays usable without it. */
 export function LoadFailureNotice({ query, title }: { query: QueryState<unknown>; title: string }) {

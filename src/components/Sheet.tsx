@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, SCREEN_GUTTER, spacing } from '@/design/tokens';
@@ -15,8 +15,6 @@ import { SheetBackground, SheetHandle } from './SheetParts';
 import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
-
-export const IsInSheetContext = createContext(false);
 
 export interface SheetProps {
   isOpen: boolean;

@@ -3,13 +3,14 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createThemedStyles } from '@/design/theme';
-import { FLOATING_SHADOW, MOTION_DURATION_MS, radii, SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { FLOATING_SHADOW, MOTION_DURATION_MS, radii, SCREEN_GUTTER, sizes, spacing } from '@/design/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
+const HEADER_HEIGHT = spacing.sm + sizes.touchTarget + spacing.md;
 
 const useToast = create<{ message: string; isError: boolean } | null>(() => null);
 
@@ -21,7 +22,7 @@ export function showErrorToast(message: string): void {
   useToast.setState({ message, isError: true }, true);
 }
 
-/** Shows the latest toast at the top, where neither the keyboard nor a sheet covers it. */
+/** Shows the latest toast below the header's buttons, where the keyboard does not cover it. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -44,7 +45,7 @@ export function ToastHost() {
       role="alert"
       pointerEvents="none"
       entering={FadeInUp.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, { top: insets.top + spacing.xs }]}
+      style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}
     >
       <Icon
         name={toast.isError ? 'alert-circle' : 'checkmark-circle'}

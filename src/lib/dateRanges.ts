@@ -1,4 +1,6 @@
-import { eachDayOfInterval, formatISO, parseISO } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Every `YYYY-MM-DD` date from `firstDate` to `lastDate`, inclusive. */
 export function listDates(firstDate: string, lastDate: string): string[] {

@@ -1,5 +1,9 @@
-import { addDays, differenceInCalendarDays, format, isSameMonth, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { daysInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 import { getLocalDateTime, type Instant, type LocalDateTime } from './timeZones';
 
@@ -67,7 +71,12 @@ export function appendTimeZone(text: string, instant: Instant, timeZone: string)
   return local.date === device.date && local.time === device.time ? text : `${text} (${formatTimeZone(timeZone)})`;
 }
 
+/** "10:30", with the zone's name when the phone's differs. */
+export function formatZonedTime(instant: Instant, timeZone: string): string {
+  return appendTimeZone(formatTime(instant, timeZone), instant, timeZone);
+}
+
 /** "Tomorrow, 10:30", with the zone's name when the phone's differs. */
 export function formatDateTime(instant: Instant, timeZone: string): string {
-  return appendTimeZone(`${formatInstantDay(instant, timeZone)}, ${formatTime(instant, timeZone)}`, instant, timeZone);
+  return `${formatInstantDay(instant, timeZone)}, ${formatZonedTime(instant, timeZone)}`;
 }

@@ -24,8 +24,8 @@ it('joins only the details that are present', () => {
 });
 
 it.each([
-  [0.5, '0.5 km'],
-  [120.5, '121 km'],
+  [0.5, '0.5\u00A0km'],
+  [120.5, '121\u00A0km'],
 ])('formats the distance %d as %s', (distanceKm, expected) => {
   expect(formatDistance(distanceKm)).toBe(expected);
 });

@@ -12,7 +12,7 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
-/** `distanceKm` is already rounded by the server. */
+/** `distanceKm` is already rounded by the server. The space does not break. */
 export function formatDistance(distanceKm: number): string {
-  return `${distanceKm < 100 ? distanceKm : Math.round(distanceKm)} km`;
+  return `${distanceKm < 100 ? distanceKm : Math.round(distanceKm)}\u00A0km`;
 }

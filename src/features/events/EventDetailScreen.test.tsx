@@ -3,6 +3,7 @@ import type { EventDetail } from '@/api/generated';
 import { API_URL, createErrorResponse, mockApi } from '@test/api';
 import { buildEvent, buildHostedEvent, buildJoinedEvent } from '@test/builders/event';
 import { buildPage } from '@test/builders/page';
+import { buildPlaceSummary } from '@test/builders/place';
 import { buildProfileSummary } from '@test/builders/profile';
 import { NOW } from '@test/clock';
 import { advanceTime } from '@test/device';
@@ -99,6 +100,16 @@ describe('visitor', () => {
     expect(services.shareSheet.shareText).toHaveBeenCalledWith(
       expect.stringContaining(`${API_URL}/link/event/event-1`),
     );
+  });
+
+  it("shares the place's time zone when it differs from the phone's", async () => {
+    const { pressButton, services } = await renderEvent(
+      buildEvent({ place: buildPlaceSummary({ timeZone: 'Europe/London' }) }),
+    );
+
+    await pressButton('Share event');
+
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith(expect.stringContaining('16:00 (London time)'));
   });
 
   it('reports the event', async () => {

@@ -88,7 +88,7 @@ export function EventsScreen() {
       <Column gap="xs" style={styles.filters}>
         <SegmentedControl label="Events to show" options={SEGMENTS} value={segment} onChange={setSegment} />
         {segment !== 'nearby' && (
-          <ChipRadioGroup label="Period" options={PERIODS} value={period} onChange={setPeriod} isWrapping />
+          <ChipRadioGroup label="Period" options={PERIODS} value={period} onChange={setPeriod} />
         )}
       </Column>
       {segment === 'nearby' ? (

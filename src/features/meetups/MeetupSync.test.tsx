@@ -5,6 +5,7 @@ import { mockApi } from '@test/api';
 import { setAppState } from '@test/appState';
 import { buildMeetup } from '@test/builders/meetup';
 import { buildPage } from '@test/builders/page';
+import { buildPlaceSummary } from '@test/builders/place';
 import { advanceTime } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { emitServerEvent } from '@test/socket';
@@ -25,6 +26,14 @@ it('schedules a reminder one hour before a meetup', async () => {
 
   expect(reminders.replaceReminders).toHaveBeenLastCalledWith([
     expect.objectContaining({ firesAt: new Date('2027-01-14T16:00:00Z'), path: '/meetup/meetup-1' }),
+  ]);
+});
+
+it("names the place's time zone in a reminder when it differs from the phone's", async () => {
+  const reminders = await renderSync({ place: buildPlaceSummary({ timeZone: 'Europe/London' }) });
+
+  expect(reminders.replaceReminders).toHaveBeenLastCalledWith([
+    expect.objectContaining({ body: expect.stringContaining('17:00 (London time)') }),
   ]);
 });
 

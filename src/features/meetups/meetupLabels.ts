@@ -1,4 +1,5 @@
-import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Bill, MeetupSummary, PlaceSummary } from '@/api/generated';
 
 /** `bill` is from the viewer's side. */

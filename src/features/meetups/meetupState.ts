@@ -1,4 +1,4 @@
-import { isFuture } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
 import type { MeetupDetail } from '@/api/generated';
 
 /** The meetup is ahead of the viewer or under way. Two check-ins complete an event's meetup while the event goes on. */

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { PlaceSummary } from '@/api/generated';
 import { confirmAction } from '@/components/ConfirmationHost';
 import { showErrorToast } from '@/components/ToastHost';

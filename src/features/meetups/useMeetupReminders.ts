@@ -1,7 +1,8 @@
-import { isFuture, subHours } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
+import { subHours } from 'date-fns/subHours';
 import { useEffect } from 'react';
 import type { MeetupSummary } from '@/api/generated';
-import { formatTime } from '@/lib/dates';
+import { formatZonedTime } from '@/lib/dates';
 import { useServices, type Reminder } from '@/platform/services';
 import { formatMeetupTitle, formatPlaceWithAddress } from './meetupLabels';
 import { useUpcomingMeetups } from './meetupQueries';
@@ -14,7 +15,7 @@ function buildReminder(meetup: MeetupSummary): Reminder {
   return {
     id,
     title: formatMeetupTitle(meetup),
-    body: `In an hour, at ${formatTime(startsAt, place.timeZone)}. ${formatPlaceWithAddress(place)}`,
+    body: `In an hour, at ${formatZonedTime(startsAt, place.timeZone)}. ${formatPlaceWithAddress(place)}`,
     firesAt: subHours(startsAt, REMINDER_LEAD_HOURS),
     path: `/meetup/${id}`,
   };

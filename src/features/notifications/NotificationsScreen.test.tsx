@@ -20,7 +20,7 @@ function renderNotification(overrides: Partial<MemberNotification> = {}) {
 it('shows the place and time of a cancelled meetup', async () => {
   await renderNotification({ kind: 'meetup_cancelled', startsAt: '2027-01-14T17:00:00Z' });
 
-  expect(await screen.findByText('Café Aalto · Tomorrow, 19:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Tomorrow, 19:00 · Café Aalto')).toBeOnTheScreen();
 });
 
 it.each([

@@ -35,6 +35,7 @@ export function describeNotification(notification: MemberNotification): Notifica
     event_spot_opened: { icon: 'ticket', tone: 'success', title: `A spot opened at ${event}` },
     event_attendee_joined: { icon: 'person-add', tone: 'friends', title: `${name} joined ${event}` },
   };
-  const placeAndTime = joinDetails(place?.name, place && startsAt && formatDateTime(startsAt, place.timeZone));
-  return { ...styleByKind[kind], detail: messagePreview ?? placeAndTime };
+  // The time comes first, because a long place name is truncated.
+  const timeAndPlace = joinDetails(place && startsAt && formatDateTime(startsAt, place.timeZone), place?.name);
+  return { ...styleByKind[kind], detail: messagePreview ?? timeAndPlace };
 }

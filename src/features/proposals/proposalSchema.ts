@@ -1,4 +1,6 @@
-import { addHours, addMinutes, formatDistanceStrict } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { mixed, object, string } from 'yup';
 import type { Bill, PlaceSummary, Rules } from '@/api/generated';
 import { parseLocalDateTime, type LocalDateTime } from '@/lib/timeZones';

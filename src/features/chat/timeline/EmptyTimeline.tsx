@@ -11,7 +11,7 @@ export function EmptyTimeline({ thread }: { thread: ThreadDetail }) {
   const { openStep } = useProposalFlowContext();
   const { kind, place, allowedActions } = thread;
   if (!allowedActions.includes('send')) {
-    return <EmptyState icon="chatbubbles" title="No messages" message="Nobody wrote here before the chat closed." />;
+    return <EmptyState icon="chatbubbles" title="No messages" message="This chat closed before it got going." />;
   }
   if (kind === 'event') {
     return (

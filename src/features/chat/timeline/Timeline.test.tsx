@@ -23,6 +23,15 @@ it('leads from a newly unlocked chat to the proposal form', async () => {
   expect(await screen.findByRole('heading', { name: 'Suggest a meetup' })).toBeOnTheScreen();
 });
 
+it('invites the first message of a group that has only system messages', async () => {
+  await renderChat({
+    thread: buildEventThread(),
+    messages: [buildMessage({ kind: 'system', body: null, systemCode: 'event_joined' })],
+  });
+
+  expect(screen.getByRole('heading', { name: 'Say hello' })).toBeOnTheScreen();
+});
+
 it('shows one separator for each day', async () => {
   const yesterday = buildMessage({ sequence: 1, createdAt: addToNow({ days: -1 }) });
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { KeyboardChatScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardChatScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Message, ThreadDetail } from '@/api/generated';
 import { Column } from '@/components/layout';
@@ -29,6 +29,7 @@ const NO_MESSAGES: Message[] = [];
  */
 export function Timeline({ thread }: { thread: ThreadDetail }) {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const viewerId = useOwnProfile().id;
   const query = useMessageHistory(thread.id);
   const history = query.data ?? NO_MESSAGES;
@@ -42,7 +43,7 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
   useReadReceipt(thread, history, isAtEnd);
   useMessageAnnouncements(thread, viewerId);
 
-  const isEmpty = outbox.length === 0 && history.every(({ systemCode }) => systemCode === 'chat_unlocked');
+  const isEmpty = outbox.length === 0 && !query.hasNextPage && history.every(({ kind }) => kind === 'system');
 
   return (
     <Column isFlexible>
@@ -69,6 +70,8 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
             {() => (isEmpty ? <EmptyTimeline thread={thread} /> : <NextPageStatus query={query} />)}
           </QueryView>
         }
+        // A placeholder is centred, except above the keyboard, which would lift it out of view.
+        ListFooterComponentStyle={{ flexGrow: isKeyboardVisible ? 0 : 1 }}
         onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={0.3}
         onScroll={trackScroll}
@@ -94,6 +97,6 @@ export function Timeline({ thread }: { thread: ThreadDetail }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.md },
   endButton: { position: 'absolute', right: SCREEN_GUTTER, bottom: spacing.md },
 });

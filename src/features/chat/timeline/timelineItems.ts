@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Message, ReadReceipt } from '@/api/generated';
 import { formatDay, formatLocalTime, getDeviceTimeZone } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';

@@ -4,12 +4,14 @@ import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/layout';
 import { Chevron, ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
+import { scaleWithText } from '@/design/typography';
 import { formatNameAndAge } from '@/features/profiles/profileLabels';
 import { IntentTag } from '@/features/profiles/ProfileTags';
 import { useRemoveAttendee } from '../eventMutations';
 import { useOpenAttendee } from '../hooks/useOpenAttendee';
 
 export const ATTENDEE_AVATAR_SIZE = 56;
+const MIN_PROFILE_WIDTH = 120;
 
 interface AttendeeRowProps {
   event: EventDetail;
@@ -22,8 +24,8 @@ export function AttendeeRow({ event, attendee }: AttendeeRowProps) {
   const isHost = attendee.id === event.host.id;
   const canRemove = event.actions.canRemoveAttendees && !isHost;
   return (
-    <Row gap="xs">
-      <Column isFlexible>
+    <Row gap="xs" justify="flex-end" isWrapping>
+      <Column isFlexible style={{ minWidth: scaleWithText(MIN_PROFILE_WIDTH) }}>
         <ListRow
           leading={<Avatar photo={attendee.photo} size={ATTENDEE_AVATAR_SIZE} />}
           title={formatNameAndAge(attendee)}

@@ -11,7 +11,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { radii, spacing } from '@/design/tokens';
 import { IntentTag } from '@/features/profiles/ProfileTags';
-import { appendTimeZone, formatTime } from '@/lib/dates';
+import { formatZonedTime } from '@/lib/dates';
 import { formatDistance, joinDetails } from '@/lib/text';
 import { formatAvailability, getStartDate } from '../eventLabels';
 import { EventCover } from './EventCover';
@@ -32,7 +32,7 @@ export function EventCard({ event, showsDistance }: { event: EventSummary; shows
   const navigation = useNavigation();
   const { place, startsAt } = event;
   const tag = TAGS[event.status] ?? TAGS[event.role];
-  const startTime = appendTimeZone(formatTime(startsAt, place.timeZone), startsAt, place.timeZone);
+  const startTime = formatZonedTime(startsAt, place.timeZone);
   return (
     <Card onPress={() => navigation.navigate('EventDetail', { eventId: event.id })} style={styles.card}>
       <Row gap="xs" align="flex-start" justify="space-between" style={styles.cover}>

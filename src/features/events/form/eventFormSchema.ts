@@ -1,4 +1,5 @@
-import { addHours, addMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { mixed, number, object, string, type ObjectSchema } from 'yup';
 import type { Bill, EventDetail, Intent, Photo, PlaceSummary, Rules } from '@/api/generated';
 import { countCharacters } from '@/lib/text';

@@ -1,5 +1,6 @@
-import { addMinutes, differenceInMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { daysInWeek } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type {
   Bill,
   EventChanges,

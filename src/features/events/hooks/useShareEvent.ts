@@ -1,5 +1,5 @@
 import type { EventSummary } from '@/api/generated';
-import { formatTime } from '@/lib/dates';
+import { formatZonedTime } from '@/lib/dates';
 import { useServices } from '@/platform/services';
 import { formatEventDate } from '../eventLabels';
 
@@ -7,7 +7,7 @@ export function useShareEvent(event: EventSummary) {
   const { apiUrl, shareSheet } = useServices();
   const { id, title, place, startsAt } = event;
   return () => {
-    const start = `${formatEventDate(event)}, ${formatTime(startsAt, place.timeZone)}`;
+    const start = `${formatEventDate(event)}, ${formatZonedTime(startsAt, place.timeZone)}`;
     void shareSheet.shareText(`${title}\n${start} at ${place.name}\n${apiUrl}/link/event/${id}`);
   };
 }
