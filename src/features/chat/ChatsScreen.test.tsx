@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { ThreadSummary } from '@/api/generated';
 import { mockApi } from '@test/api';
 import {
   buildEventThread,
   buildLockedThread,
   buildMessage,
+  buildMessagePage,
   buildOwnMessage,
   buildProposal,
   buildThread,
@@ -117,4 +118,12 @@ it('leads a member without chats to the map', async () => {
   await user.press(await screen.findByRole('button', { name: 'Explore the map' }));
 
   expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Map' });
+});
+
+it('loads the messages of a recent chat before it is opened', async () => {
+  const requests = mockApi('listMessages', buildMessagePage([]));
+
+  await renderChats([buildThread()]);
+
+  await waitFor(() => expect(requests[0]?.path).toEqual({ id: THREAD_ID }));
 });

@@ -40,6 +40,20 @@ it('loads the previous page at the top of the history', async () => {
   expect(requests.at(-1)?.query).toEqual({ beforeSequence: '9999' });
 });
 
+it('keeps only the newest page after the chat is left', async () => {
+  mockLongHistory();
+  const { user, unmount } = await renderChat({ messages: null });
+  await fireEventAsync(screen.getByTestId('timeline'), 'endReached');
+  await screen.findByText('Message 9997');
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await advanceTime(5000);
+  await unmount();
+  await renderChat({ messages: null, isOffline: true });
+
+  expect(getMessageTexts()).toEqual(['Message 9999', 'Message 10000']);
+});
+
 it('does not repeat a failed request for the previous page by itself', async () => {
   mockLongHistory();
   await renderChat({ messages: null });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, mockApi } from '@test/api';
+import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
 import { buildHostedEvent } from '@test/builders/event';
 import { buildPlaceSummary } from '@test/builders/place';
 import { buildPhoto } from '@test/builders/profile';
@@ -80,6 +80,26 @@ describe('publishing', () => {
     await renderForm({ isOffline: true });
 
     expect(screen.getByRole('button', { name: PUBLISH_LABEL })).toBeDisabled();
+  });
+
+  it('is disabled while the cover uploads', async () => {
+    mockApi('uploadImage', createPendingResponse);
+    const { pressButton } = await renderForm();
+
+    await pressButton('Add a cover');
+
+    await screen.findByText('Uploading your cover');
+    expect(screen.getByRole('button', { name: PUBLISH_LABEL })).toBeDisabled();
+  });
+
+  it('repeats a dating event for friends when the host has become friends-only', async () => {
+    mockApi('getEvent', buildHostedEvent({ intent: 'dating' }));
+    const requests = mockApi('createEvent', createPendingResponse);
+    const { pressButton } = await renderForm({ params: { sourceEventId: event.id }, profile: { intent: 'friends' } });
+
+    await pressButton(PUBLISH_LABEL);
+
+    await waitFor(() => expect(requests[0]?.body.intent).toBe('friends'));
   });
 
   it('keeps the input after insufficient_coins', async () => {

@@ -228,6 +228,14 @@ describe('host', () => {
     await waitFor(() => expect(cancelItem).not.toBeOnTheScreen());
   });
 
+  it('is offered invitations right after publishing', async () => {
+    mockApi('getEvent', buildHostedEvent());
+
+    await renderScreen(EventDetailScreen, { params: { eventId: 'event-1', isJustPublished: true } });
+
+    expect(await screen.findByRole('heading', { name: 'Your event is live' })).toBeOnTheScreen();
+  });
+
   it('invites a match', async () => {
     const requests = mockApi('createEventInvitations');
     mockApi('listInvitableMatches', () =>

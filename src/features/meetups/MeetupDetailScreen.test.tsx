@@ -22,10 +22,14 @@ async function renderMeetup(overrides: Partial<MeetupDetail> = {}, options: Devi
 
 const getCheckinButton = () => screen.getByRole('button', { name: 'Check in and earn 10 coins' });
 
-it('counts down to the start', async () => {
-  await renderMeetup();
+it.each([
+  [12, 'Starts in 12 minutes'],
+  [0, 'Starts now'],
+  [-5, 'Started 5 minutes ago'],
+])('describes a start in %i minutes as "%s"', async (minutes, expectedText) => {
+  await renderMeetup({ startsAt: addToNow({ minutes }) });
 
-  expect(screen.getByText('Starts in 12 minutes')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it("shows the partner's check-in", async () => {
@@ -73,6 +77,16 @@ it('cancels after a confirmation', async () => {
   await user.press(screen.getByRole('button', { name: 'Cancel meetup' }));
 
   expect(requests).toHaveLength(1);
+});
+
+it('keeps the meetup when the confirmation is declined', async () => {
+  const requests = mockApi('cancelMeetup', buildMeetup({ status: 'cancelled' }));
+  const { user } = await renderMeetup();
+
+  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await user.press(screen.getByRole('button', { name: 'Keep it' }));
+
+  expect(requests).toEqual([]);
 });
 
 describe("an event's meetup", () => {

@@ -7,7 +7,7 @@ import { NotificationHost } from './NotificationHost';
 
 const MESSAGE = buildTestNotification({ kind: 'message', threadId: 'thread-1', messagePreview: 'On my way' });
 
-async function renderHost(params?: { threadId: string }) {
+async function renderHost(params?: { threadId?: string; meetupId?: string }) {
   const pushGateway = new FakePushGateway();
   const result = await renderScreen<typeof params>(NotificationHost, { services: { pushGateway }, params });
   act(() => pushGateway.emitNotification(MESSAGE));
@@ -42,12 +42,19 @@ it('shows no banner for the open thread', async () => {
   expect(screen.queryByText('On my way')).not.toBeOnTheScreen();
 });
 
-it('marks a notification about the open thread as read', async () => {
-  const requests = mockApi('markNotificationsRead');
-  const { pushGateway } = await renderHost({ threadId: 'thread-1' });
-  const notification = buildTestNotification({ kind: 'proposal_received', threadId: 'thread-1' });
+it.each([{ threadId: 'thread-1' }, { meetupId: 'meetup-1' }])(
+  'marks a notification about the open screen %j as read',
+  async (params) => {
+    const requests = mockApi('markNotificationsRead');
+    const { pushGateway } = await renderHost(params);
+    const notification = buildTestNotification({
+      kind: 'proposal_accepted',
+      threadId: 'thread-1',
+      meetupId: 'meetup-1',
+    });
 
-  await act(async () => pushGateway.emitNotification(notification));
+    await act(async () => pushGateway.emitNotification(notification));
 
-  await waitFor(() => expect(requests).toMatchObject([{ body: { ids: [notification.id] } }]));
-});
+    await waitFor(() => expect(requests).toMatchObject([{ body: { ids: [notification.id] } }]));
+  },
+);

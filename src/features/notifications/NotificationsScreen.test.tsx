@@ -24,6 +24,7 @@ it('shows the place and time of a cancelled meetup', async () => {
 });
 
 it.each([
+  [{ kind: 'like' }, ['Tabs', { screen: 'Interested' }]],
   [{ kind: 'match', threadId: 'thread-1' }, ['Chat', { threadId: 'thread-1' }]],
   [
     { kind: 'proposal_accepted', threadId: 'thread-1', meetupId: 'meetup-1' },
