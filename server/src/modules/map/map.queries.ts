@@ -65,7 +65,7 @@ function buildCandidateQuery(filters: MapFilters): string {
 
 const GOING_PLACE_QUERY = `
   SELECT ${MAP_PLACE_COLUMNS}, counted.going_count AS "goingCount",
-    ARRAY(SELECT unnest(photos[:1]) FROM profiles WHERE has_card AND id = ANY (preview_ids)) AS "photoKeys",
+    ARRAY(SELECT unnest(photos[:1]) FROM profiles WHERE has_card AND id = ANY (preview_ids) ORDER BY id) AS "photoKeys",
     (SELECT title FROM offers offer
      WHERE has_card AND offer.place_id = place.id AND ${buildActiveOfferCondition('offer', 'place')}
      ORDER BY offer.valid_to, offer.id LIMIT 1) AS "offerTitle"
@@ -95,6 +95,7 @@ export async function selectCityContent(context: Context, viewerId: string, filt
      going AS (
        SELECT DISTINCT plan.place_id, plan.profile_id
        FROM ${buildGoingSource('ARRAY(SELECT place_id FROM candidate WHERE is_counted)', filters)}
+       ORDER BY plan.place_id, plan.profile_id
      ),
      going_place AS (${GOING_PLACE_QUERY}),
      cell AS (${buildCellQuery(filters, zoom)}),
