@@ -5,6 +5,7 @@ export interface Coordinates {
   lng: number;
 }
 
+export const KM_PER_DEGREE = 111.195;
 const DISTANCE_STEP_KM = 0.5;
 
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {

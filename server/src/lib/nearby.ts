@@ -1,7 +1,6 @@
-import type { Coordinates } from './geo.ts';
+import { KM_PER_DEGREE, type Coordinates } from './geo.ts';
 
 const NEARBY_RADIUS_KM = 50;
-const KM_PER_DEGREE = 111.195;
 const NEARBY_RADIUS_DEGREES = NEARBY_RADIUS_KM / KM_PER_DEGREE;
 
 /** The values of the parameters in this file's SQL. */

@@ -1,6 +1,8 @@
 import type { Context } from '../../context.ts';
 import { buildTimeKeysetClauses, getTimeKeysetBindings } from '../../db/timeKeyset.ts';
 import type { Event } from '../events/event.model.ts';
+import { buildAttendanceCount } from '../events/event.queries.ts';
+import { ACTIVE_CONDITION } from '../events/eventList.queries.ts';
 import type { NameMatcher } from '../geocode/nameMatcher.ts';
 import { buildPlaceSummarySubquery } from '../places/placeSummarySubquery.ts';
 import type { ManagedEvent, ManagedEventQuery } from './managedEvent.schemas.ts';
@@ -16,7 +18,7 @@ export interface ManagedEventRow
 const MANAGED_EVENT_QUERY = `
   SELECT event.id, event.title, event.description, event.cover_key AS "coverKey", event.starts_at AS "startsAt",
     event.ends_at AS "endsAt", event.intent, event.status, event.capacity,
-    (SELECT count(*)::int FROM event_attendees WHERE event_id = event.id AND status = 'joined') AS "attendeeCount",
+    ${buildAttendanceCount('joined')} AS "attendeeCount",
     ${buildPlaceSummarySubquery('event.place_id')} AS place, ${buildMemberSubquery('event.host_id')} AS host
   FROM events event`;
 
@@ -32,7 +34,7 @@ export function selectActiveEvents(
 ) {
   return database.selectRows<ManagedEventRow>(
     `${MANAGED_EVENT_QUERY}
-     WHERE event.status = 'published' AND event.ends_at > $now
+     WHERE ${ACTIVE_CONDITION}
        ${hostId ? 'AND event.host_id = $hostId' : ''}
        ${placeId ? 'AND event.place_id = $placeId' : ''}
        ${matcher ? `AND ${matcher.exactIndexCondition} AND ${matcher.exactCondition}` : ''}

@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { buildTimeKeysetClauses, getTimeKeysetBindings } from '../../db/timeKeyset.ts';
 import type { TimeCursor } from '../../http/pagination.ts';
+import { ACTIVE_CONDITION } from '../events/eventList.queries.ts';
 import type { Report } from '../reports/report.model.ts';
 import type { ReportStatus } from '../reports/report.schemas.ts';
 import { buildMemberSubquery, type MemberRow } from './member.queries.ts';
@@ -48,7 +49,7 @@ export async function selectReportDetail({ database, clock }: Context, reportId:
          WHERE profiles.id = report.reported_id AND is_attached
        ) AS "removablePhotoKeys",
        report.target_type = 'event' AND EXISTS (
-         SELECT FROM events WHERE id = report.target_id AND status = 'published' AND ends_at > $now
+         SELECT FROM events event WHERE event.id = report.target_id AND ${ACTIVE_CONDITION}
        ) AS "canCancelEvent"
      FROM reports report WHERE report.id = $reportId`,
     { reportId, now: clock.now() },

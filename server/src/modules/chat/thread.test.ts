@@ -3,25 +3,28 @@ import { createTestBlock } from '../../../test/factories/blocks.ts';
 import { createTestMessage, createTestMessageHistory } from '../../../test/factories/chat.ts';
 import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
 import { createTestMatch } from '../../../test/factories/matches.ts';
-import { createTestProfile } from '../../../test/factories/profiles.ts';
+import { createTestProfile, type TestMember } from '../../../test/factories/profiles.ts';
 import { repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { recordSocketEvents } from '../../../test/socketRecorder.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
 import { suspendProfile } from '../account/suspension.service.ts';
+import type { ChatMessage } from './message.schemas.ts';
 
 const server = setUpTestServer();
 
-const listThreads = async (member, query = {}) => (await server.request(member).get('/threads').query(query)).body;
-const getThread = async (member, threadId) => (await server.request(member).get(`/threads/${threadId}`)).body;
-const markRead = (member, threadId, sequence) =>
+const listThreads = async (member: TestMember, query = {}) =>
+  (await server.request(member).get('/threads').query(query)).body;
+const getThread = async (member: TestMember, threadId: string) =>
+  (await server.request(member).get(`/threads/${threadId}`)).body;
+const markRead = (member: TestMember, threadId: string, sequence: number) =>
   server.request(member).post(`/threads/${threadId}/read`).send({ sequence });
 
-async function createMatchOf(member, isUnlocked = true) {
+async function createMatchOf(member: TestMember, isUnlocked = true) {
   return createTestMatch(server, { members: [member, await createTestProfile(server)], isUnlocked });
 }
 
-async function createUnreadChat(reader, count) {
+async function createUnreadChat(reader: TestMember, count: number) {
   const { id: threadId, members } = await createMatchOf(reader);
   await createTestMessageHistory(server, { threadId, sender: members[1], count });
   return { threadId, reader, sender: members[1] };
@@ -82,17 +85,25 @@ describe('GET /threads/:id', () => {
 });
 
 describe('POST /threads/:id/read', () => {
-  it('lowers the row count and the badge alike', async () => {
+  it("lowers the thread's unread count", async () => {
     const { threadId, reader } = await createUnreadChat(await createTestProfile(server), 3);
     await createUnreadChat(reader, 4);
 
     await markRead(reader, threadId, 2);
 
     expect((await getThread(reader, threadId)).unreadCount).toBe(1);
+  });
+
+  it('lowers the badge', async () => {
+    const { threadId, reader } = await createUnreadChat(await createTestProfile(server), 3);
+    await createUnreadChat(reader, 4);
+
+    await markRead(reader, threadId, 2);
+
     expect((await server.request(reader).get('/me/badges')).body.unreadMessageCount).toBe(5);
   });
 
-  it.each(['reader', 'sender'])("sends chat:read to the %s's sockets", async (role) => {
+  it.each(['reader', 'sender'] as const)("sends chat:read to the %s's sockets", async (role) => {
     const chat = await createUnreadChat(await createTestProfile(server), 1);
     const event = waitForEvent(await server.connectSocket(chat[role]), 'chat:read');
 
@@ -164,7 +175,7 @@ describe('a block between two attendees', () => {
 
     const { body } = await server.request(group.blocker).get(`/threads/${group.threadId}/messages`);
 
-    expect(body.items.map(({ sender }) => sender.id)).toEqual([group.blocker.id]);
+    expect(body.items.map(({ sender }: ChatMessage) => sender?.id)).toEqual([group.blocker.id]);
   });
 
   it("leaves the blocker's thread unchanged by a hidden message", async () => {

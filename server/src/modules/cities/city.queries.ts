@@ -1,12 +1,11 @@
 import type { InferAttributes } from 'sequelize';
 import type { Database } from '../../db/database.ts';
-import type { Coordinates } from '../../lib/geo.ts';
+import { KM_PER_DEGREE, type Coordinates } from '../../lib/geo.ts';
 import type { City } from './city.model.ts';
 
 export type CityRow = InferAttributes<City>;
 
 const CANDIDATE_COUNT = 20;
-const KM_PER_DEGREE = 111.2;
 const URBAN_POPULATION_PER_SQUARE_KM = 6000;
 const MIN_PARENT_POPULATION = 100_000;
 const MIN_PARENT_POPULATION_RATIO = 2;

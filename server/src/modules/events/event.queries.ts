@@ -39,7 +39,8 @@ const VISIBLE_GUEST_CONDITION = `CASE attendance.status
   ELSE ${buildDiscoveryCondition('viewer', 'guest')}
 END`;
 
-function buildAttendanceCount(status: AttendanceStatus): string {
+/** SQL that counts the attendance rows of the event at the alias `event`. */
+export function buildAttendanceCount(status: AttendanceStatus): string {
   return `(SELECT count(*)::int FROM event_attendees WHERE event_id = event.id AND status = '${status}')`;
 }
 

@@ -13,7 +13,7 @@ import { buildEventAccessCondition, buildParticipantCondition } from './eventVis
 export const PREVIEW_GUEST_COUNT = 2;
 
 export const UPCOMING_CONDITION = "(event.status = 'published' AND event.starts_at > $now)";
-const ACTIVE_CONDITION = "(event.status = 'published' AND event.ends_at > $now)";
+export const ACTIVE_CONDITION = "(event.status = 'published' AND event.ends_at > $now)";
 const ATTENDED_CONDITION = 'event.id IN (SELECT event_id FROM event_attendees WHERE profile_id = $viewerId)';
 
 /** Holds for the upcoming events that are offered nearby, on the map and at a place. */

@@ -9,7 +9,7 @@ import { PlacePlan } from './placePlan.model.ts';
 import { planErrors } from './plan.errors.ts';
 import type { OwnPlan, PlanCreation, PlanUpdate } from './plan.schemas.ts';
 import { serializeOwnPlan } from './plan.serializer.ts';
-import { buildPlanFields, getWindowEnd } from './planFields.ts';
+import { buildPlanFields } from './planFields.ts';
 import { assertWindowAllowed } from './planWindow.ts';
 
 /** The member's unexpired plans at published places, soonest first. */
@@ -66,16 +66,6 @@ export function updatePlan(context: Context, profileId: string, planId: string, 
 export async function deletePlan(profileId: string, planId: string): Promise<void> {
   const deletedCount = await PlacePlan.destroy({ where: { id: planId, profileId } });
   if (deletedCount === 0) throw createNotFoundError('plan');
-}
-
-/** A window is a local time, so its end is another instant once the place lies in another time zone. */
-export async function recomputePlanExpiries(
-  { clock }: Context,
-  { id: placeId, timeZone }: PlaceSummary,
-): Promise<void> {
-  for (const plan of await PlacePlan.findAll({ where: { placeId, expiresAt: { [Op.gt]: clock.now() } } })) {
-    await plan.update({ expiresAt: getWindowEnd(plan, timeZone) });
-  }
 }
 
 /** A locked plan is left to the next run: waiting could deadlock with a profile update, which locks all of its plans. */

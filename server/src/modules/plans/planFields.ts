@@ -27,7 +27,7 @@ function getDayPeriod(windowStart: string): DayPeriod {
   return hour < LIMITS.eveningStartHour ? 'afternoon' : 'evening';
 }
 
-export function getWindowEnd({ date, windowStart, windowEnd }: PlanUpdate, timeZone: string): Date {
+function getWindowEnd({ date, windowStart, windowEnd }: PlanUpdate, timeZone: string): Date {
   const endDate = windowEnd < windowStart ? addCalendarDays(date, 1) : date;
   return parseLocalDateTime(endDate, windowEnd, timeZone);
 }
