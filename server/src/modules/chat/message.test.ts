@@ -6,6 +6,7 @@ import { createTestMatch } from '../../../test/factories/matches.ts';
 import { createTestProfile } from '../../../test/factories/profiles.ts';
 import { repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { recordSocketEvents } from '../../../test/socketRecorder.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
 import { removeMessage } from './messageRemoval.service.ts';
 
@@ -169,6 +170,18 @@ describe('message removal', () => {
       { body: null, removalReason: 'moderated' },
       { body: 'Hello', removalReason: null },
     ]);
+  });
+
+  it("announces a deleted member's removed messages only to the members of each thread", async () => {
+    const chat = await createChat();
+    const otherMembers = [chat.sender, await createTestProfile(server)];
+    const otherMatch = await createTestMatch(server, { members: otherMembers, isUnlocked: true });
+    for (const threadId of [chat.threadId, otherMatch.id]) await createTestMessage(server, { ...chat, threadId });
+    const listPayloads = await recordSocketEvents(server, chat.recipient);
+
+    await server.request(chat.sender).delete('/me');
+
+    expect(await listPayloads('message:removed')).toEqual([{ threadId: chat.threadId }]);
   });
 
   it("leaves a deleted member's chat read-only, with markers and no identity", async () => {

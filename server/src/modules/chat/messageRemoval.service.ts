@@ -2,7 +2,7 @@ import type { WhereOptions } from 'sequelize';
 import type { Context } from '../../context.ts';
 import { messageRemovedEvent } from './chat.events.ts';
 import { Message } from './message.model.ts';
-import { listThreadMemberIds } from './thread.service.ts';
+import { ThreadMember } from './threadMember.model.ts';
 
 async function replaceWithMarker(
   context: Context,
@@ -11,8 +11,12 @@ async function replaceWithMarker(
 ): Promise<void> {
   const affectedThreads = await Message.findAll({ where, attributes: ['threadId'], group: 'threadId' });
   await Message.update({ body: null, proposalId: null, removalReason }, { where });
-  for (const { threadId } of affectedThreads) {
-    context.realtime.emit(messageRemovedEvent, await listThreadMemberIds(threadId), { threadId });
+
+  const threadIds = affectedThreads.map(({ threadId }) => threadId);
+  const members = await ThreadMember.findAll({ where: { threadId: threadIds }, attributes: ['threadId', 'profileId'] });
+  for (const threadId of threadIds) {
+    const memberIds = members.filter((member) => member.threadId === threadId).map(({ profileId }) => profileId);
+    context.realtime.emit(messageRemovedEvent, memberIds, { threadId });
   }
 }
 
