@@ -11,8 +11,10 @@ import { createTestAccount, createTestProfile, type TestAccount } from '../../..
 import { createTestReport } from '../../../test/factories/reports.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { createBlock } from '../blocks/block.service.ts';
+import { updateNotificationSettings } from '../notifications/notificationSettings.service.ts';
 import { updateProfile } from '../ownProfile/ownProfile.service.ts';
 import { createPlan } from '../plans/plan.service.ts';
+import { createSuggestion } from '../suggestions/suggestion.service.ts';
 
 const server = setUpTestServer();
 
@@ -39,6 +41,9 @@ async function createActiveMember() {
   await createTestAttendee(server, event);
   const blocker = await createTestProfile(server);
   await createBlock(server.context, blocker.id, { targetType: 'profile', targetId: member.id });
+
+  await updateNotificationSettings(server.context, member.id, { likes: false });
+  await createSuggestion(server.context, member.id, { name: MARKER, category: 'cafe', lat: 60.17, lng: 24.94 });
   await server.request().post('/auth/code').send({ email: member.email }).expect(200);
   return { member, partner, match, coverKey };
 }

@@ -88,6 +88,14 @@ describe('POST /events/:id/join', () => {
     expect((await joinEvent(member, event)).body.code).toBe('event_ends_after_adult_age');
   });
 
+  it('notifies the host', async () => {
+    const event = await createTestEvent(server);
+
+    const { id } = await createTestAttendee(server, event);
+
+    expect(await listNotifications(event.host, 'event_attendee_joined')).toMatchObject([{ actor: { id } }]);
+  });
+
   it('emits event:update to the host', async () => {
     const event = await createTestEvent(server);
     const update = waitForEvent(await server.connectSocket(event.host), 'event:update');
@@ -152,6 +160,12 @@ describe('DELETE /events/:id/attendees/:profileId', () => {
     const { event, attendee } = await createRemovedAttendee();
 
     expect((await joinEvent(attendee, event)).body.code).toBe('removed_from_event');
+  });
+
+  it("takes the event off the attendee's nearby list", async () => {
+    const { attendee } = await createRemovedAttendee();
+
+    expect((await server.request(attendee).get('/events')).body.items).toEqual([]);
   });
 
   it('prevents a check-in', async () => {

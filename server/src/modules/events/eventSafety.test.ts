@@ -63,6 +63,12 @@ describe.each([
   });
 });
 
+it('tells an attendee whom the host blocks of a removal, without an actor', async () => {
+  await blockMember(event.host, attendee);
+
+  expect(await listNotifications(attendee, 'event_removed')).toMatchObject([{ actor: null }]);
+});
+
 it('removes a member whom the host blocks from the waitlist', async () => {
   await blockMember(event.host, await createTestWaitlistedMember(server, event));
 
@@ -113,6 +119,12 @@ describe('a suspension', () => {
     await suspendMember(event.host);
 
     expect(await listNotifications(attendee, 'event_cancelled')).toMatchObject([{ startsAt: event.startsAt }]);
+  });
+
+  it('takes the member off a waitlist', async () => {
+    await suspendMember(await createTestWaitlistedMember(server, event));
+
+    expect((await getEvent(event.host, event)).waitlistCount).toBe(0);
   });
 
   it("frees an attendee's spot for the waitlist", async () => {

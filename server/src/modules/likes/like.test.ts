@@ -170,6 +170,15 @@ describe('GET /interested', () => {
     expect(await listItems(attendee, '/interested')).toEqual([]);
   });
 
+  it("omits a minor's like once its recipient has turned 18", async () => {
+    const { first, second } = await createPlanners({ age: 17 }, { birthDate: '2009-01-14', intent: 'friends' });
+    await sendLike(first, second).expect(200);
+
+    server.clock.advanceBy({ days: 1 });
+
+    expect(await listItems(second, '/interested')).toEqual([]);
+  });
+
   it.each([
     ['a pass', sendPass],
     ['a like back', sendLike],

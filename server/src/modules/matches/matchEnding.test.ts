@@ -98,6 +98,15 @@ describe.each([
     expect(JSON.stringify(meetup)).not.toContain(proposer.id);
   });
 
+  it('leaves a meetup missed whose window has closed before the job runs', async () => {
+    const { id, match, proposer, recipient } = await createTestMeetup(server);
+    server.clock.advanceBy({ hours: 5 });
+
+    await endRelationship(proposer, match);
+
+    expect((await getBody(recipient, `/meetups/${id}`)).status).toBe('missed');
+  });
+
   it('lists the ended match by date and place only', async () => {
     const match = await createTestMatch(server);
     const now = server.clock.now().toISOString();

@@ -101,6 +101,15 @@ describe('POST /meetups/:id/checkin', () => {
     expect(await getBalance(meetup.proposer.id)).toBe(30);
   });
 
+  it('notifies the other member', async () => {
+    const meetup = await createMeetupAt();
+
+    await sendCheckin(meetup.proposer, meetup);
+
+    const { body } = await server.request(meetup.recipient).get('/notifications');
+    expect(body.items[0]).toMatchObject({ kind: 'meetup_checkin', meetupId: meetup.id });
+  });
+
   it('refuses a cancelled meetup', async () => {
     const meetup = await createMeetupAt();
     await server.request(meetup.recipient).post(`/meetups/${meetup.id}/cancel`);
@@ -142,6 +151,15 @@ describe("an event's check-in", () => {
     for (const member of members) statuses.push((await sendCheckin(member, meetup)).body.status);
 
     expect(statuses).toEqual(['scheduled', 'completed', 'completed']);
+  });
+
+  it('keeps a completed meetup upcoming for an attendee who has not checked in', async () => {
+    const { members, meetup } = await createStartedEvent();
+
+    for (const member of members.slice(0, 2)) await sendCheckin(member, meetup);
+
+    const { body } = await server.request(members[2]).get('/meetups');
+    expect(body.items).toMatchObject([{ id: meetup.id, status: 'completed' }]);
   });
 
   it('rewards a check-in after the meetup has completed', async () => {

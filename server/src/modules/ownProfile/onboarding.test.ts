@@ -42,6 +42,16 @@ describe('POST /me', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'underage' } });
   });
 
+  it('returns underage at age 17 when MINIMUM_AGE is 18', async ({ onTestFinished }) => {
+    const { config } = server.context;
+    onTestFinished(() => void (server.context.config = config));
+    server.context.config = { ...config, MINIMUM_AGE: 18 };
+
+    const { body } = await submitOnboarding({ birthDate: getBirthDate(server, { years: 17 }), intent: 'friends' });
+
+    expect(body).toMatchObject({ code: 'underage', details: { minimumAge: 18 } });
+  });
+
   it.each(['dating', 'both'])('returns adults_only for intent %s at age 17', async (intent) => {
     const { body } = await submitOnboarding({ birthDate: getBirthDate(server, { years: 17 }), intent });
 

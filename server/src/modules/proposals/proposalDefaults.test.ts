@@ -39,6 +39,12 @@ describe('GET /matches/:id/proposal-defaults', () => {
     });
   });
 
+  it("suggests no place when the match's place is hidden", async () => {
+    const match = await createTestMatch(server, { place: await createTestPlace(server, { status: 'hidden' }) });
+
+    expect(await getDefaults(match)).toMatchObject({ place: null, startsAt: null });
+  });
+
   it.each([
     ['treat', 'invited', 'treat'],
     ['invited', 'treat', 'invited'],

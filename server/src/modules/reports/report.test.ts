@@ -149,6 +149,17 @@ describe('snapshot retention', () => {
     expect(await getSnapshotPhotoStatus(report)).toBe(status);
   });
 
+  it('keeps a new report about a member who was deleted long ago', async () => {
+    const { matchId, reporter, reported } = await createConversation();
+    await server.request(reported).delete('/me');
+    server.clock.advanceBy({ days: 40 });
+    await sendReport(reporter, 'match', matchId, { details: 'He followed me home' }).expect(204);
+
+    await server.runScheduledJob('delete_expired_snapshots');
+
+    expect(await listReports()).toMatchObject([{ details: 'He followed me home' }]);
+  });
+
   it('deletes the snapshot and details 180 days after the resolution', async () => {
     const { report } = await createReportedMember();
     await resolveReport(server.context, report.id, 'dismissed');
