@@ -19,6 +19,19 @@ it('changes the day, intent and bill before anyone has joined', async () => {
   expect((await updateEvent(await createTestEvent(server), changes)).body).toMatchObject(changes);
 });
 
+it.each([
+  [{ startsAt: '2027-01-13T08:59:00Z', endsAt: '2027-01-13T10:00:00Z' }, 'event_start_out_of_range'],
+  [{ endsAt: '2027-01-15T08:01:00Z' }, 'event_duration_out_of_range'],
+])('rejects the change %j with %s', async (changes, expectedCode) => {
+  expect((await updateEvent(await createTestEvent(server), changes)).body.code).toBe(expectedCode);
+});
+
+it('returns adults_only when a minor changes the intent to dating', async () => {
+  const event = await createTestEvent(server, { host: await createTestProfile(server, { age: 17 }) });
+
+  expect((await updateEvent(event, { intent: 'dating' })).body.code).toBe('adults_only');
+});
+
 it("rejects an end after an attendee's 18th birthday", async () => {
   const event = await createTestEvent(server, { host: await createTestProfile(server, { age: 17 }) });
   await createTestAttendee(server, event, { birthDate: '2009-01-15', intent: 'friends' });

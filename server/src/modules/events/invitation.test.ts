@@ -74,6 +74,14 @@ it('does not notify a member who declined again', async () => {
   expect(await listNotifications(invitee, 'event_invitation')).toHaveLength(1);
 });
 
+it('returns event_started from the start', async () => {
+  const event = await createTestEvent(server);
+  const member = await createHostMatch(event);
+  server.clock.setTime(event.startsAt);
+
+  expect((await inviteMember(event, member)).body.code).toBe('event_started');
+});
+
 it('reserves no spot', async () => {
   const event = await createTestEvent(server, { capacity: 2 });
   const invitee = await createTestInvitee(server, event);

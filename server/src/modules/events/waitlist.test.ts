@@ -36,6 +36,13 @@ it('returns event_not_full while a spot is free', async () => {
   expect((await joinWaitlist(member, await createTestEvent(server))).body.code).toBe('event_not_full');
 });
 
+it('returns removed_from_event to a removed attendee', async () => {
+  await removeAttendee(event, attendee);
+  await joinEvent(member, event).expect(200);
+
+  expect((await joinWaitlist(attendee, event)).body.code).toBe('removed_from_event');
+});
+
 it.each([
   ['an attendee leaves', () => leaveEvent(attendee, event)],
   ['an attendee is removed', () => removeAttendee(event, attendee)],

@@ -126,6 +126,17 @@ describe('referrals', () => {
     expect(await getBalance(id)).toBe(30);
   });
 
+  it('does not reward a mailbox that registers again after its deletion', async () => {
+    const { id, inviteCode } = await createTestProfile(server, { balance: 0 });
+    const invitee = await createTestProfile(server);
+    await server.request(invitee).delete('/me');
+    await server.runQueuedJobs();
+
+    const { status } = await submitOnboarding({ inviteCode }, invitee.email);
+
+    expect([status, await getBalance(id)]).toEqual([201, 0]);
+  });
+
   it('creates no ledger entry for the 21st referral of a month', async () => {
     const { id, inviteCode } = await createTestProfile(server, { balance: 0 });
 
