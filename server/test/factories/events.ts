@@ -7,6 +7,7 @@ import { inviteMatches } from '../../src/modules/events/invitation.service.ts';
 import { publishEvent } from '../../src/modules/events/publishing.service.ts';
 import { joinWaitlist } from '../../src/modules/events/waitlist.service.ts';
 import type { PlaceSummary } from '../../src/modules/places/place.schemas.ts';
+import { repeatConcurrently } from '../requests.ts';
 import type { FactoryTarget } from './factoryTarget.ts';
 import { createTestMatch } from './matches.ts';
 import { createTestPlace } from './places.ts';
@@ -48,6 +49,14 @@ export async function createTestEvent(
   await publishEvent(server.context, { accountId: host.accountId, viewer: host }, creation);
   const { place, meetupId } = await getEventRow(server.context, host.id, creation.id);
   return { ...creation, host, place, meetupId };
+}
+
+/** `count` events at different places, soonest first, each an hour after the previous one. */
+export function createHourlyTestEvents(server: FactoryTarget, count: number): Promise<TestEvent[]> {
+  const now = server.context.clock.now();
+  return repeatConcurrently(count, (index) =>
+    createTestEvent(server, { startsAt: addHours(now, 2 + index).toISOString() }),
+  );
 }
 
 /** A new member who has paid to join `event`. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
-import { createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
+import { createHourlyTestEvents, createTestAttendee, createTestEvent } from '../../../test/factories/events.ts';
 import { createTestProfile } from '../../../test/factories/profiles.ts';
-import { getIds, repeatConcurrently } from '../../../test/requests.ts';
+import { getIds } from '../../../test/requests.ts';
 import { setUpModerator } from '../../../test/setUpModerator.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
@@ -25,9 +25,7 @@ const searchEventIds = async (query?: object) => getIds((await searchEvents(quer
 
 describe('GET /admin/api/events', () => {
   it('pages soonest first', async () => {
-    const events = await repeatConcurrently(PAGE_SIZE + 1, (index) =>
-      createTestEvent(server, { startsAt: server.clock.getTimeAfter({ hours: 2 + index }).toISOString() }),
-    );
+    const events = await createHourlyTestEvents(server, PAGE_SIZE + 1);
 
     const { items, nextCursor } = await searchEvents();
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createEventRequests } from '../../../test/eventRequests.ts';
 import {
+  createHourlyTestEvents,
   createTestAttendee,
   createTestEvent,
   createTestInvitee,
@@ -66,10 +67,15 @@ describe('GET /events', () => {
     expect(await listIds(event.host, '/events', { lat: 51.5, lng: -0.1 })).toEqual([event.id]);
   });
 
+  it('omits an event over 50 km away in a corner of the bounding square', async () => {
+    const event = await createEventAt({ lat: 60.57, lng: 24.94 });
+    await createEventAt({ lat: 60.57, lng: 25.74 });
+
+    expect(await listIds(event.host, '/events')).toEqual([event.id]);
+  });
+
   it('pages soonest first', async () => {
-    const events = await repeatConcurrently(23, (index) =>
-      createTestEvent(server, { startsAt: server.clock.getTimeAfter({ hours: 2 + index }).toISOString() }),
-    );
+    const events = await createHourlyTestEvents(server, 23);
     const member = await createTestProfile(server);
 
     const { body } = await server.request(member).get('/events');
@@ -110,6 +116,14 @@ describe('GET /event-markers', () => {
     await createTestEvent(server, { placeId: event.placeId, startsAt: '2027-01-20T10:00:00Z' });
 
     expect(await listIds(event.host, MARKER_PATH)).toEqual([event.id]);
+  });
+
+  it('returns only the 20 soonest events', async () => {
+    const events = await createHourlyTestEvents(server, 21);
+
+    const markerIds = await listIds(await createTestProfile(server), MARKER_PATH);
+
+    expect(markerIds.toSorted()).toEqual(getIds(events.slice(0, 20)).toSorted());
   });
 
   it('covers a viewport across the antimeridian', async () => {

@@ -35,6 +35,13 @@ describe('GET /offers', () => {
     expect(getIds((await getPage('/offers', { lat: 51.5, lng: -0.1 })).items)).toEqual([offer.id]);
   });
 
+  it('omits an offer over 50 km away in a corner of the bounding square', async () => {
+    const offer = await createOfferAt({ lat: 60.57, lng: 24.94 });
+    await createOfferAt({ lat: 60.57, lng: 25.74 });
+
+    expect(getIds((await getPage('/offers')).items)).toEqual([offer.id]);
+  });
+
   it('finds an offer across the antimeridian', async () => {
     const offer = await createOfferAt({ lat: -16.8, lng: -179.98 });
 
