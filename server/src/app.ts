@@ -21,7 +21,7 @@ export function createApp(context: Context): Express {
   app.use(createRequestLogger(logger));
   app.use(createRequestTimer(metrics));
   // Every resource is same-origin, so upgrading protects nothing, and it would break the pages over plain HTTP.
-app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   app.use(cors({ origin: config.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_CACHE_SECONDS }));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
 

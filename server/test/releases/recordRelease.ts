@@ -24,7 +24,12 @@ try {
     deletedProfileId,
     reads: await Promise.all(reads),
   };
-  const dump = execFileSync('pg_dump', ['--inserts', '--no-owner', '--no-comments', server.context.config.DATABASE_URL]);
+  const dump = execFileSync('pg_dump', [
+    '--inserts',
+    '--no-owner',
+    '--no-comments',
+    server.context.config.DATABASE_URL,
+  ]);
 
   const basePath = path.join(RECORD_DIRECTORY, packageJson.version);
   // The flag keeps the record of an earlier release from being replaced.

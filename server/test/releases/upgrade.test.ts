@@ -34,7 +34,9 @@ function selectAllRows(databaseUrl: string): Promise<{ tableName: string; column
       "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($excludedNames)",
       { excludedNames: DERIVED_TABLE_NAMES },
     );
-    const selects = tables.map(({ name }) => `SELECT '${name}' AS "tableName", to_json(${name}) AS columns FROM ${name}`);
+    const selects = tables.map(
+      ({ name }) => `SELECT '${name}' AS "tableName", to_json(${name}) AS columns FROM ${name}`,
+    );
     return database.selectRows(selects.join(' UNION ALL '), {});
   });
 }

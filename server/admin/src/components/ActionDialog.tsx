@@ -45,8 +45,8 @@ export function ActionDialog(props: ActionDialogProps) {
     onSuccess() {
       showToast(successMessage);
       closeDialog();
- },
- });
+    },
+  });
   const hasUnsavedInput = (form?.isDirty() ?? false) && !mutation.isPending;
   const discardPrompt = useDiscardPrompt(hasUnsavedInput, cancelAction);
 
@@ -58,7 +58,7 @@ export function ActionDialog(props: ActionDialogProps) {
 
   function requestClose() {
     if (hasUnsavedInput) discardPrompt.openPrompt();
- else if (!mutation.isPending) cancelAction();
+    else if (!mutation.isPending) cancelAction();
   }
 
   function handleSubmit(event: SubmitEvent) {

@@ -21,5 +21,5 @@ export function IconTile({ icon: Icon, tone = 'neutral', size = 48, ...styleProp
 export function CategoryTile({ category, size }: { category: PlaceCategory; size?: number }) {
   const { icon, color } = CATEGORY_STYLES[category];
   const iconColor = `light-dark(${color}, color-mix(in srgb, ${color} 65%, white))`;
- return <IconTile icon={icon} size={size} c={iconColor} bg={`color-mix(in srgb, ${color} 16%, transparent)`} />;
+  return <IconTile icon={icon} size={size} c={iconColor} bg={`color-mix(in srgb, ${color} 16%, transparent)`} />;
 }

@@ -35,7 +35,11 @@ export function Page({ title, subtitle, parent, leading, tags, actions, children
           </Group>
           <Text c="dimmed">{subtitle}</Text>
         </Box>
-        {actions && <Group className={classes.actions} gap="xs">{actions}</Group>}
+        {actions && (
+          <Group className={classes.actions} gap="xs">
+            {actions}
+          </Group>
+        )}
       </Group>
       {children}
     </Stack>

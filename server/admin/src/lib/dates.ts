@@ -8,7 +8,7 @@ export function formatDate(value: string, pattern = 'd MMM yyyy'): string {
 
 /** Without `timeZone`, the time is shown in the browser's. */
 export function formatDateTime(timestamp: string, timeZone?: string): string {
- return new Date(timestamp).toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone });
+  return new Date(timestamp).toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone });
 }
 
 export function formatElapsedTime(timestamp: string): string {

@@ -1,7 +1,15 @@
 import { NavLink } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { IconType } from 'react-icons';
-import { IoBulbOutline, IoCalendarOutline, IoFlagOutline, IoKeyOutline, IoLocationOutline, IoPeopleOutline, IoTimeOutline } from 'react-icons/io5';
+import {
+  IoBulbOutline,
+  IoCalendarOutline,
+  IoFlagOutline,
+  IoKeyOutline,
+  IoLocationOutline,
+  IoPeopleOutline,
+  IoTimeOutline,
+} from 'react-icons/io5';
 import { NavLink as RouterLink } from 'react-router';
 import { getQueueCounts, type AssignedPlace } from '../api/generated';
 import { Tag } from '../components/Tag.tsx';
@@ -39,7 +47,7 @@ export function ModeratorLinks() {
     <>
       <NavigationLink path="/reports" label="Reports" icon={IoFlagOutline} count={counts?.openReportCount} />
       <NavigationLink path="/members" label="Members" icon={IoPeopleOutline} />
-<NavigationLink path="/events" label="Events" icon={IoCalendarOutline} />
+      <NavigationLink path="/events" label="Events" icon={IoCalendarOutline} />
       <NavigationLink
         path="/suggestions"
         label="Suggestions"

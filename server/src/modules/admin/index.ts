@@ -12,7 +12,7 @@ export const adminModule: Module = {
   routes: [
     ...reportReviewRoutes,
     ...memberRoutes,
-...managedEventRoutes,
+    ...managedEventRoutes,
     ...suggestionReviewRoutes,
     ...managedPlaceRoutes,
     ...weeklyTotalRoutes,

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { createPageSchema, timeCursorSchema } from '../../http/pagination.ts';
-import { createSingleLineSchema, createTextSchema, idSchema, originQuerySchema, timestampSchema } from '../../lib/schemas.ts';
+import {
+  createSingleLineSchema,
+  createTextSchema,
+  idSchema,
+  originQuerySchema,
+  timestampSchema,
+} from '../../lib/schemas.ts';
 import { photoSchema } from '../media/media.schemas.ts';
 import { placeSummarySchema } from '../places/place.schemas.ts';
 import { billSchema, intentSchema, profileSummarySchema } from '../profiles/profile.schemas.ts';

@@ -50,7 +50,7 @@ function buildEventContent(eventId: string): LandingContent {
 
 /** `segments` is the path after `/link`. */
 export async function findLandingContent(segments: string[]): Promise<LandingContent | undefined> {
- const [kind, value = ''] = segments;
+  const [kind, value = ''] = segments;
   if (kind === 'invite') return buildInviteContent(value);
   const { data: id } = idSchema.safeParse(value);
   if (id && kind === 'place') return findPlaceContent(id);

@@ -61,7 +61,10 @@ describe('landing pages', () => {
     await server.request().get(`/link/place/${id}`).expect(404);
   });
 
-  it.each(['invite/%3Cb%3E', 'place/1', 'event/1', 'person/1', 'place', ''])('returns a 404 page for %s', async (path) => {
-    await server.request().get(`/link/${path}`).expect(404).expect('Content-Type', /html/);
-  });
+  it.each(['invite/%3Cb%3E', 'place/1', 'event/1', 'person/1', 'place', ''])(
+    'returns a 404 page for %s',
+    async (path) => {
+      await server.request().get(`/link/${path}`).expect(404).expect('Content-Type', /html/);
+    },
+  );
 });

@@ -37,12 +37,12 @@ export async function createPlace(context: Context, fields: PlaceFields): Promis
 
 /** Later imports leave an edited place unchanged. */
 export async function updatePlace(context: Context, placeId: string, fields: PlaceFields): Promise<void> {
- const place = await getPlace(placeId);
- await place.update(await buildEditedFields(context, fields));
+  const place = await getPlace(placeId);
+  await place.update(await buildEditedFields(context, fields));
 }
 
 /** A hidden place keeps its plans, which nobody sees until it is published again. */
 export async function setPlaceStatus(placeId: string, status: PlaceStatus): Promise<void> {
- const place = await getPlace(placeId);
- await place.update({ status });
+  const place = await getPlace(placeId);
+  await place.update({ status });
 }

@@ -18,7 +18,13 @@ export function SignInPage({ previousEmail = '' }: { previousEmail?: string }) {
         <Stack w="100%" maw={380} gap="xl">
           <Logo />
           {previousEmail && (
-            <Notice role="status" icon={IoTime} tone="accent" title="Your session has ended" subtitle="Sign in again to carry on. Anything you typed is kept." />
+            <Notice
+              role="status"
+              icon={IoTime}
+              tone="accent"
+              title="Your session has ended"
+              subtitle="Sign in again to carry on. Anything you typed is kept."
+            />
           )}
           {isCodeSent ? (
             <CodeForm email={email} onBack={() => setStep({ email, isCodeSent: false })} />

@@ -33,7 +33,9 @@ function EventDetails({ event }: { event: ManagedEvent }) {
     <SectionCard title="Details">
       <DetailGrid valueByLabel={valueByLabel} />
       {description ? <UserText>{description}</UserText> : <Text c="dimmed">The host wrote no description.</Text>}
-      {cover && <PhotoGrid memberId={event.host.id} items={[{ photo: cover, sourceKey: cover.key, isRemovable: true }]} />}
+      {cover && (
+        <PhotoGrid memberId={event.host.id} items={[{ photo: cover, sourceKey: cover.key, isRemovable: true }]} />
+      )}
     </SectionCard>
   );
 }

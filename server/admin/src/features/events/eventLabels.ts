@@ -8,7 +8,11 @@ export const STATUS_TAGS: Record<EventStatus, TagProps> = {
   finished: { label: 'Over' },
 };
 
-export const INTENT_LABELS: Record<Intent, string> = { friends: 'Friends', dating: 'Dating', both: 'Friends or dating' };
+export const INTENT_LABELS: Record<Intent, string> = {
+  friends: 'Friends',
+  dating: 'Dating',
+  both: 'Friends or dating',
+};
 
 export function formatAttendance({ attendeeCount, capacity }: ManagedEvent): string {
   return `${attendeeCount} of ${capacity} spots taken`;

@@ -19,7 +19,8 @@ import { formatPlaceDetails } from './placeLabels.ts';
 const STATUS_DIALOGS = {
   hidden: {
     title: 'Hide this place?',
-    description: "It leaves the map and search, with its plans and offers. Meetups and events there aren't cancelled. You can show it again at any time.",
+    description:
+      "It leaves the map and search, with its plans and offers. Meetups and events there aren't cancelled. You can show it again at any time.",
     submitLabel: 'Hide place',
     successMessage: 'The place is hidden',
   },

@@ -18,12 +18,19 @@ function SnapshotPhotos({ report, photos }: { report: ReportDetail; photos: Snap
 }
 
 function EventSnapshot({ report, event }: { report: ReportDetail; event: NonNullable<ReportSnapshot['event']> }) {
-  const cancelButton = <CancelEventButton variant="light" size="sm" onSubmit={() => cancelReportedEvent({ path: { id: report.id } })} />;
+  const cancelButton = (
+    <CancelEventButton variant="light" size="sm" onSubmit={() => cancelReportedEvent({ path: { id: report.id } })} />
+  );
 
-return (
-<SectionCard title="Event when reported" trailing={report.canCancelEvent ? cancelButton : <Tag label="Cancelled or over" />}>
+  return (
+    <SectionCard
+      title="Event when reported"
+      trailing={report.canCancelEvent ? cancelButton : <Tag label="Cancelled or over" />}
+    >
       <div>
-        <Anchor component={Link} to={`/events/${report.targetId}`}>{event.title}</Anchor>
+        <Anchor component={Link} to={`/events/${report.targetId}`}>
+          {event.title}
+        </Anchor>
         <Text size="sm" c="dimmed">
           {joinDetails(event.placeName, `${formatDateTime(event.startsAt)} your time`)}
         </Text>

@@ -31,10 +31,10 @@ function Legend() {
 }
 
 interface WeekBarsProps {
-week: WeeklyTotal;
-label: string;
-maxCount: number;
-isRecent: boolean;
+  week: WeeklyTotal;
+  label: string;
+  maxCount: number;
+  isRecent: boolean;
 }
 
 function WeekBars({ week, label, maxCount, isRecent }: WeekBarsProps) {
@@ -72,7 +72,8 @@ function WeeklyChart({ weeks }: { weeks: WeeklyTotal[] }) {
             key={week.weekStart}
             week={week}
             label={week === weeks.at(-1) ? 'This week' : formatDate(week.weekStart, 'd MMM')}
-            maxCount={maxCount} isRecent={index >= weeks.length - NARROW_WEEK_COUNT}
+            maxCount={maxCount}
+            isRecent={index >= weeks.length - NARROW_WEEK_COUNT}
           />
         ))}
       </SimpleGrid>
