@@ -60,8 +60,7 @@ test('a report reaches the moderators and leads to a block', async ({ server, op
   const { aino, mateo, chatPath } = await createMatchWithPlans(server);
   const page = await openApp({ member: aino, path: chatPath });
 
-  await clickButtons(page, 'More options', /^Report/);
-  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await clickButtons(page, 'More options', /^Report/, /^Spam or a scam/);
   await page.getByRole('textbox', { name: 'What happened?' }).fill('Asked for money');
   await clickButtons(page, 'Send report', 'Block Mateo', 'Block');
 

@@ -22,7 +22,7 @@ async function blockMembers({ server, demo: { members, matches } }: SceneContext
 
 async function chooseReportReason(page: Page) {
   await openReport(page);
-  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await clickButton(page, 'Spam or a scam');
 }
 
 export const scenes: Scene[] = [
@@ -66,7 +66,7 @@ export const scenes: Scene[] = [
     loadsData: true,
     hasEmptyState: true,
   },
-  { name: 'report', path: ENDED_MATCHES_PATH, steps: openReport, ready: (page) => page.getByRole('radiogroup') },
+  { name: 'report', path: ENDED_MATCHES_PATH, steps: openReport, ready: (page) => page.getByText("What's wrong?") },
   {
     name: 'report-details',
     path: ENDED_MATCHES_PATH,

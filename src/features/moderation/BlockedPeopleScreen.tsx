@@ -8,13 +8,12 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { SkeletonCards } from '@/components/Skeleton';
+import { CardListSkeleton } from './CardListSkeleton';
 import { formatPastDate } from './formatPastDate';
 import { ListHint } from './ListHint';
 import { useBlocks, useUnblock } from './moderationQueries';
 
 const AVATAR_SIZE = 48;
-const CARD_HEIGHT = 78;
 
 function BlockCard({ block }: { block: Block }) {
   const unblock = useUnblock(block);
@@ -53,7 +52,7 @@ export function BlockedPeopleScreen() {
         // The key keeps a pending unblock from carrying over to the next item of a recycled cell.
         renderItem={(block) => <BlockCard key={block.id} block={block} />}
         header={blocks.data?.length ? <ListHint icon="eye-off-outline" text={hint} /> : undefined}
-        skeleton={<SkeletonCards height={CARD_HEIGHT} />}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             icon="ban"

@@ -11,14 +11,14 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { SkeletonCards } from '@/components/Skeleton';
+import { Skeleton } from '@/components/Skeleton';
+import { sizes } from '@/design/tokens';
 import { joinDetails } from '@/lib/text';
 import { BlockDialog } from './BlockDialog';
+import { CardListSkeleton } from './CardListSkeleton';
 import { formatPastDate } from './formatPastDate';
 import { ListHint } from './ListHint';
 import { useEndedMatches, type BlockTarget } from './moderationQueries';
-
-const CARD_HEIGHT = 132;
 
 function EndedMatchCard({ match, onBlock }: { match: EndedMatch; onBlock: (target: BlockTarget) => void }) {
   const navigation = useNavigation();
@@ -72,7 +72,11 @@ export function EndedMatchesScreen() {
         keyExtractor={({ id }) => id}
         renderItem={(match) => <EndedMatchCard match={match} onBlock={setBlockTarget} />}
         header={matches.data?.length ? <ListHint icon="eye-off-outline" text={hint} /> : undefined}
-        skeleton={<SkeletonCards height={CARD_HEIGHT} />}
+        skeleton={
+          <CardListSkeleton>
+            <Skeleton height={sizes.touchTarget} />
+          </CardListSkeleton>
+        }
         emptyState={
           <EmptyState
             icon="people"

@@ -1,5 +1,4 @@
 import { Card } from '@/components/Card';
-import { RadioGroup } from '@/components/ChoiceSheet';
 import { SubmitBar } from '@/components/form/SubmitBar';
 import { TextField } from '@/components/form/TextField';
 import { Hint } from '@/components/Hint';
@@ -9,11 +8,10 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionHeader } from '@/components/SectionHeader';
+import { SettingsRow } from '@/components/SettingsRow';
 import { TextButton } from '@/components/TextButton';
 import { REASON_OPTIONS } from './reportReasons';
 import type { ReportFormState, ReportTarget } from './useReportForm';
-
-const QUESTION = "What's wrong?";
 
 function ReasonStep({ form }: { form: ReportFormState }) {
   return (
@@ -24,9 +22,11 @@ function ReasonStep({ form }: { form: ReportFormState }) {
         title="In danger right now?"
         subtitle="Call your local emergency number first."
       />
-      <Column gap="xxs">
-        <SectionHeader title={QUESTION} />
-        <RadioGroup label={QUESTION} options={REASON_OPTIONS} value={form.reason} onChange={form.setReason} />
+      <Column>
+        <SectionHeader title="What's wrong?" />
+        {REASON_OPTIONS.map(({ reason, ...row }) => (
+          <SettingsRow key={reason} {...row} onPress={() => form.setReason(reason)} />
+        ))}
       </Column>
     </ScrollBody>
   );
@@ -34,7 +34,7 @@ function ReasonStep({ form }: { form: ReportFormState }) {
 
 /** Asks for the reason, then for details. */
 export function ReportForm({ form, targetType }: { form: ReportFormState; targetType: ReportTarget['targetType'] }) {
-  const reasonOption = REASON_OPTIONS.find(({ value }) => value === form.reason);
+  const reasonOption = REASON_OPTIONS.find(({ reason }) => reason === form.reason);
   if (!reasonOption) return <ReasonStep form={form} />;
 
   const evidence = targetType === 'event' ? 'this event' : 'their profile and your recent messages with them';

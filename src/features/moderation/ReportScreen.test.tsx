@@ -19,7 +19,7 @@ async function renderReport({ params = MESSAGE_PARAMS, reason = 'Spam or a scam'
   const pressButton = async (name: string) =>
     view.user.press(await screen.findByRole('button', { name, disabled: false }));
   const enterDetails = (text: string) => view.user.paste(screen.getByLabelText('What happened?'), text);
-  const chooseReason = (name: string) => view.user.press(screen.getByRole('radio', { name }));
+  const chooseReason = (name: string) => view.user.press(screen.getByRole('button', { name }));
   await chooseReason(reason);
   return { ...view, requests, pressButton, enterDetails, chooseReason, sendReport: () => pressButton('Send report') };
 }
@@ -83,6 +83,15 @@ it('leaves without a question after sending', async () => {
   await pressButton('Done');
 
   expect(hasGoneBack()).toBe(true);
+});
+
+it('links to the safety tips after sending', async () => {
+  const { sendReport, pressButton, onNavigate } = await renderReport();
+  await sendReport();
+
+  await pressButton('Safety tips');
+
+  expect(onNavigate).toHaveBeenCalledWith('SafetyTips');
 });
 
 it('disables sending while offline', async () => {

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { PageTitle } from '@/components/PageTitle';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useDisclosure } from '@/components/useDisclosure';
@@ -24,12 +27,27 @@ export function ReportSent({ blockTarget }: { blockTarget: BlockTarget | undefin
   return (
     <>
       <ScrollBody>
-        <EmptyState
-          isCompact
-          icon="shield-checkmark"
-          title={TITLE}
-          message="A moderator will review your report. We never tell anyone who reported them."
-        />
+        <PageTitle title={TITLE}>Reports like yours keep Samespot safe for everyone.</PageTitle>
+        <Card>
+          <ListRow
+            leading={<IconTile icon="shield-checkmark" tone="success" />}
+            title="A moderator will review it"
+            subtitle="They can remove content or suspend an account."
+          />
+          <ListRow
+            leading={<IconTile icon="lock-closed" tone="success" />}
+            title="It stays confidential"
+            subtitle="We never tell anyone who reported them."
+          />
+        </Card>
+        <Card>
+          <ListRow
+            leading={<IconTile icon="bulb" tone="accent" />}
+            title="Safety tips"
+            subtitle="For before, during and after a meetup"
+            onPress={() => navigation.navigate('SafetyTips')}
+          />
+        </Card>
       </ScrollBody>
       <ActionBar note={blockTarget && 'Want to block them too?'}>
         {blockTarget && (

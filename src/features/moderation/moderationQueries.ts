@@ -72,7 +72,7 @@ export function useUnblock({ id, firstName }: Block) {
   return useConfirmedMutation(
     {
       title: `Unblock ${name}?`,
-      message: "You'll be able to see each other again. Your match and chat won't come back on their own.",
+      message: "You'll be able to see each other again. Any match you had stays ended.",
       confirmLabel: 'Unblock',
     },
     {
