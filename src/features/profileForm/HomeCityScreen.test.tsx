@@ -33,6 +33,15 @@ it('saves the coordinates of the selected city', async () => {
   await waitFor(() => expect(requests[0]?.body).toEqual({ home: TAMPERE_CENTER }));
 });
 
+it('closes the search without a change', async () => {
+  const { user } = await searchCity('Tam');
+
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.queryByLabelText('City')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
 it('shows an empty state for a search without results', async () => {
   mockApi('searchLocations', { places: [], cities: [] });
 

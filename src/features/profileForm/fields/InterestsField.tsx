@@ -7,6 +7,7 @@ import { Row } from '@/components/layout';
 import { spacing } from '@/design/tokens';
 import { toggleItem } from '@/lib/arrays';
 import type { ProfileFormValues } from '../profileSchema';
+import { INTEREST_ICONS } from './interestIcons';
 
 export function InterestsField() {
   const { interests, limits } = useRules();
@@ -20,6 +21,7 @@ export function InterestsField() {
           <Chip
             key={code}
             role="checkbox"
+            icon={INTEREST_ICONS[code]}
             label={label}
             isSelected={field.value.includes(code)}
             onPress={() => field.onChange(toggleItem(field.value, code))}

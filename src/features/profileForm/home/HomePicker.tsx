@@ -8,11 +8,8 @@ import { Column, Row } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { Logo } from '@/components/Logo';
 import { MapIllustration } from '@/components/MapIllustration';
-import { Notice } from '@/components/Notice';
-import { TextButton } from '@/components/TextButton';
 import { spacing } from '@/design/tokens';
-import { useServices, type PositionFailure } from '@/platform/services';
-import { CitySearch } from './CitySearch';
+import { CitySearchModal } from './CitySearchModal';
 import type { HomeChoice } from './homeChoice';
 import { useHomePicker } from './useHomePicker';
 
@@ -44,26 +41,11 @@ function HomeCard({ choice }: Pick<HomePickerProps, 'choice'>) {
   );
 }
 
-function PositionFailureNotice({ failure }: { failure: PositionFailure }) {
-  const { openSettings } = useServices();
-  const isDenied = failure === 'permission_denied';
-  return (
-    <Notice
-      icon="navigate-circle-outline"
-      tone="accent"
-      title={isDenied ? 'Location is off' : "We couldn't find you"}
-      subtitle="Choose your city instead."
-      trailing={isDenied && <TextButton label="Settings" onPress={() => void openSettings()} />}
-    />
-  );
-}
-
 export function HomePicker({ choice, error, onChange }: HomePickerProps) {
   const { citySearch, isLocating, positionFailure, selectHome, requestPosition } = useHomePicker(onChange);
   return (
     <Column gap="md">
-      {positionFailure && <PositionFailureNotice failure={positionFailure} />}
-      {citySearch.isOpen ? <CitySearch onSelect={selectHome} /> : <HomeCard choice={choice} />}
+      <HomeCard choice={choice} />
       <FieldError message={error} />
       <Row gap="xs" isWrapping>
         <Button
@@ -75,19 +57,20 @@ export function HomePicker({ choice, error, onChange }: HomePickerProps) {
           onPress={requestPosition}
           style={styles.button}
         />
-        {!citySearch.isOpen && (
-          <Button
-            label="Choose a city"
-            icon="search"
-            variant="secondary"
-            isCompact
-            isDisabled={isLocating}
-            onPress={citySearch.open}
-            style={styles.button}
-          />
-        )}
+        <Button
+          label="Choose a city"
+          icon="search"
+          variant="secondary"
+          isCompact
+          isDisabled={isLocating}
+          onPress={citySearch.open}
+          style={styles.button}
+        />
       </Row>
       <Hint icon="lock-closed-outline" text="We keep only your rough area. No one sees it, or how far away you are." />
+      {citySearch.isOpen && (
+        <CitySearchModal positionFailure={positionFailure} onSelect={selectHome} onClose={citySearch.close} />
+      )}
     </Column>
   );
 }
