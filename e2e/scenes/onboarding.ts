@@ -48,6 +48,12 @@ export const scenes: Scene[] = [
   { ...newAccount, name: 'basics', ready: (page) => page.getByLabel('First name') },
   {
     ...newAccount,
+    name: 'leave',
+    steps: (page) => page.getByRole('button', { name: 'Leave' }).click(),
+    ready: (page) => page.getByText('Delete my account'),
+  },
+  {
+    ...newAccount,
     name: 'underage',
     steps: (page) => fillBasics(page, '2011-03-02'),
     ready: (page) => page.getByText('You need to be 17 or older'),

@@ -56,7 +56,7 @@ export function IntroductionHost() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hero: { height: 190, overflow: 'hidden', borderTopLeftRadius: radii.xxl, borderTopRightRadius: radii.xxl },
+  hero: { height: 190, overflow: 'hidden' },
   dots: { marginBottom: spacing.sm },
   dot: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
   currentDot: { width: 22, backgroundColor: colors.brand },

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { useIsSignedIn } from '@/api/sessionStore';
 import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
 import { buildOnboardingValues } from '@test/builders/onboarding';
 import { HELSINKI_CENTER } from '@test/builders/place';
@@ -15,6 +16,11 @@ const STEP_INDEXES = { basics: 0, photos: 1, interests: 2, intent: 3, location: 
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const renderOnboarding = (options?: DeviceOptions) => renderScreen(OnboardingScreen, { profile: null, ...options });
+
+/** The app's navigator removes the screen on sign-out. */
+function SignedInOnboardingScreen() {
+  return useIsSignedIn() ? <OnboardingScreen /> : null;
+}
 
 function renderStep(step: keyof typeof STEP_INDEXES, values?: Partial<OnboardingValues>, options?: DeviceOptions) {
   useOnboardingDraftStore.setState({ stepIndex: STEP_INDEXES[step], values: buildOnboardingValues(values) });
@@ -71,14 +77,18 @@ describe('steps', () => {
     expect(screen.getByRole('heading', { name: 'Add your photos' })).toBeVisible();
   });
 
-  it('signs out from the first step', async () => {
-    mockApi('deleteSession');
-    const { user, services } = await renderOnboarding();
-    await user.press(getButton('Leave and sign out'));
+  it.each([
+    { item: 'Sign out', answer: 'Sign out', operationId: 'deleteSession' },
+    { item: 'Delete my account', answer: 'Delete for good', operationId: 'deleteOwnAccount' },
+  ] as const)('offers "$item" on the first step', async ({ item, answer, operationId }) => {
+    const requests = mockApi(operationId);
+    const { user } = await renderScreen(SignedInOnboardingScreen, { profile: null });
+    await user.press(getButton('Leave'));
+    await user.press(screen.getByText(item));
 
-    await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+    await user.press(screen.getByLabelText(answer));
 
-    await waitFor(() => expect(services.tokenStorage.writeToken).toHaveBeenCalledWith(null));
+    await waitFor(() => expect(requests).toHaveLength(1));
   });
 });
 

@@ -2,7 +2,6 @@ import { FormProvider } from 'react-hook-form';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { SubmitBar } from '@/components/form/SubmitBar';
-import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/layout';
 import { PageTitle } from '@/components/PageTitle';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -11,7 +10,7 @@ import { BackButton, HeaderBar } from '@/components/ScreenHeader';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { confirmSignOut } from '@/features/account/confirmSignOut';
+import { LeaveButton } from './LeaveButton';
 import { ONBOARDING_STEPS } from './steps/onboardingSteps';
 import { useOnboarding } from './useOnboarding';
 
@@ -21,11 +20,7 @@ function StepHeader({ stepIndex, onBack }: { stepIndex: number; onBack: () => vo
   const progressText = `${stepIndex + 1} of ${STEP_COUNT}`;
   return (
     <HeaderBar>
-      {stepIndex === 0 ? (
-        <IconButton icon="close" label="Leave and sign out" onPress={confirmSignOut} />
-      ) : (
-        <BackButton onBack={onBack} />
-      )}
+      {stepIndex === 0 ? <LeaveButton /> : <BackButton onBack={onBack} />}
       <Column isFlexible>
         <ProgressBar fraction={(stepIndex + 1) / STEP_COUNT} label={`Step ${progressText}`} />
       </Column>

@@ -1,4 +1,5 @@
-import { differenceInYears, parseISO } from 'date-fns';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { parseISO } from 'date-fns/parseISO';
 import { mixed, string, type InferType } from 'yup';
 import type { Intent, ProfileCreation, Rules } from '@/api/generated';
 import type { HomeChoice } from '@/features/profileForm/home/homeChoice';

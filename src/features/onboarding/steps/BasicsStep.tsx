@@ -1,4 +1,5 @@
-import { format, subYears } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subYears } from 'date-fns/subYears';
 import { useController } from 'react-hook-form';
 import { useRules } from '@/api/rulesQuery';
 import { DateTimeField } from '@/components/form/DateTimeField';
