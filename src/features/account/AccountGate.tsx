@@ -1,14 +1,31 @@
 import { useQuery } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { rulesQuery } from '@/api/rulesQuery';
 import { useIsSignedIn } from '@/api/sessionStore';
 import { Column } from '@/components/layout';
 import { Logo } from '@/components/Logo';
 import { QueryPlaceholder } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { useTheme } from '@/design/theme';
+import { spacing } from '@/design/tokens';
 import { ownAccountQuery } from './ownAccountQueries';
 
 const LOGO_SIZE = 88;
+
+/** Keeps the logo where the splash screen has it, with the spinner below. */
+function StartupProgress() {
+  const { colors } = useTheme();
+  return (
+    <Column isFlexible align="center">
+      <Column isFlexible />
+      <Logo size={LOGO_SIZE} />
+      <Column isFlexible>
+        <ActivityIndicator aria-hidden color={colors.brandText} style={{ marginTop: spacing.xxl }} />
+      </Column>
+    </Column>
+  );
+}
 
 function SignedInGate({ children }: PropsWithChildren) {
   const queries = [useQuery({ ...ownAccountQuery, refetchOnMount: 'always' }), useQuery(rulesQuery)];
@@ -20,11 +37,7 @@ function SignedInGate({ children }: PropsWithChildren) {
     <Screen>
       <QueryPlaceholder
         query={{ ...unloadedQuery, refetch: () => Promise.all(unloadedQueries.map((query) => query.refetch())) }}
-        skeleton={
-          <Column isFlexible align="center" justify="center">
-            <Logo size={LOGO_SIZE} />
-          </Column>
-        }
+        skeleton={<StartupProgress />}
       />
     </Screen>
   );

@@ -17,16 +17,17 @@ function LegalLink({ label, path }: { label: string; path: string }) {
   );
 }
 
+/** Non-breaking spaces separate the parts, because a gap would not grow with the text size. */
 export function LegalNotice() {
   return (
-    <Row isWrapping justify="center" style={styles.words}>
+    <Row isWrapping justify="center" style={styles.sentence}>
       <Text variant="small" color="textSecondary" align="center">
-        By continuing you accept the
+        By continuing you accept the&nbsp;
       </Text>
-      <Row isWrapping justify="center" style={styles.words}>
+      <Row isWrapping justify="center" style={styles.links}>
         <LegalLink label="Terms" path="/terms" />
         <Text variant="small" color="textSecondary">
-          and
+          &nbsp;and&nbsp;
         </Text>
         <LegalLink label="Privacy Policy" path="/privacy" />
       </Row>
@@ -35,11 +36,14 @@ export function LegalNotice() {
 }
 
 const styles = StyleSheet.create({
-  words: { flexShrink: 1, columnGap: 3 },
+  sentence: { paddingVertical: spacing.sm },
+  // The links' touch targets would otherwise push a second line away from the first.
+  links: { flexShrink: 1, marginVertical: -spacing.sm },
   // The padding widens the touch target, and the margin keeps the words evenly spaced.
   link: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xxs,
     marginHorizontal: -spacing.xxs,
   },

@@ -8,9 +8,10 @@ import { MapIllustration } from '@/components/MapIllustration';
 import { applyOpacity } from '@/design/colors';
 import { PORTRAITS } from '@/design/portraits';
 import { createThemedStyles, useTheme } from '@/design/theme';
-import { FLOATING_SHADOW, radii, SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { FLOATING_SHADOW, getTileRadius, SCREEN_GUTTER, spacing } from '@/design/tokens';
 
 const FRAME_WIDTH = 3;
+const PORTRAIT_RADIUS = `${getTileRadius(100)}%`;
 
 /** In percentages, so that the picture shrinks on a small phone and above the keyboard. */
 const PORTRAIT_MARKERS = [
@@ -37,7 +38,9 @@ export function SignInHero() {
       <Column isFlexible>
         {PORTRAIT_MARKERS.map(({ portrait, category, frame }) => (
           <View key={category} style={[styles.marker, frame]}>
-            <Image source={portrait} accessibilityLabel="" style={styles.portrait} />
+            <View style={styles.portrait}>
+              <Image source={portrait} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+            </View>
             <View style={styles.pin}>
               <CategoryPin category={category} size={28} />
             </View>
@@ -52,13 +55,13 @@ const useStyles = createThemedStyles((colors) => ({
   hero: { flexGrow: 1, minHeight: 170, marginHorizontal: -SCREEN_GUTTER, marginBottom: -spacing.sm },
   marker: {
     position: 'absolute',
-    minHeight: 48,
+    minHeight: 54,
     aspectRatio: 1,
     padding: FRAME_WIDTH,
-    borderRadius: radii.xl,
+    borderRadius: PORTRAIT_RADIUS,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  portrait: { flex: 1, borderRadius: radii.xl - FRAME_WIDTH },
-  pin: { position: 'absolute', right: -spacing.sm, bottom: -spacing.xxs },
+  portrait: { flex: 1, overflow: 'hidden', borderRadius: PORTRAIT_RADIUS },
+  pin: { position: 'absolute', right: -spacing.sm, bottom: -spacing.xs },
 }));
