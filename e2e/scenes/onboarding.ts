@@ -5,7 +5,7 @@ import { pickPhotos } from '../harness/device.ts';
 import type { Scene } from '../harness/scene.ts';
 
 const newAccount = {
-  setUp: async ({ server }) => ({ member: await createTestAccount(server) }),
+  setUp: async ({ server }) => ({ member: await createTestAccount(server, 'maya@example.com') }),
 } satisfies Partial<Scene>;
 
 async function addPendingAndFailedPhotos(page: Page): Promise<void> {
@@ -87,11 +87,8 @@ export const scenes: Scene[] = [
     ...newAccount,
     name: 'location-denied',
     device: { locationAccess: 'denied' },
-    async steps(page) {
-      await fillSteps(page);
-      await page.getByRole('textbox', { name: 'City' }).fill('Hels');
-    },
-    ready: (page) => page.getByRole('button', { name: 'Helsinki' }),
+    steps: (page) => fillSteps(page),
+    ready: (page) => page.getByText('Location is off'),
   },
   ...introductionScenes,
 ];

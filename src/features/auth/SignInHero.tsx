@@ -10,6 +10,7 @@ import { PORTRAITS } from '@/design/portraits';
 import { createThemedStyles, useTheme } from '@/design/theme';
 import { FLOATING_SHADOW, getTileRadius, SCREEN_GUTTER, spacing } from '@/design/tokens';
 
+const MIN_PICTURE_HEIGHT = 160;
 const FRAME_WIDTH = 3;
 const PORTRAIT_RADIUS = `${getTileRadius(100)}%`;
 
@@ -28,7 +29,7 @@ export function SignInHero() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View aria-hidden style={[styles.hero, { paddingTop: insets.top }]}>
+    <View aria-hidden style={[styles.hero, { minHeight: insets.top + MIN_PICTURE_HEIGHT, paddingTop: insets.top }]}>
       <MapIllustration />
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
@@ -52,7 +53,7 @@ export function SignInHero() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hero: { flexGrow: 1, minHeight: 170, marginHorizontal: -SCREEN_GUTTER, marginBottom: -spacing.sm },
+  hero: { flexGrow: 1, marginHorizontal: -SCREEN_GUTTER, marginBottom: -spacing.sm },
   marker: {
     position: 'absolute',
     minHeight: 54,

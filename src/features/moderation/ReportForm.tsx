@@ -22,7 +22,7 @@ function ReasonStep({ form }: { form: ReportFormState }) {
         title="In danger right now?"
         subtitle="Call your local emergency number first."
       />
-      <Column>
+      <Column gap="xxs">
         <SectionHeader title="What's wrong?" />
         {REASON_OPTIONS.map(({ reason, ...row }) => (
           <SettingsRow key={reason} {...row} onPress={() => form.setReason(reason)} />

@@ -30,7 +30,7 @@ it('sends the target, reason and details', async () => {
 
   await sendReport();
 
-  await screen.findByText('Thanks for telling us');
+  await screen.findByText('Report sent');
   const body = { targetType: 'message', targetId: 'message-1', reason: 'spam', details: 'Asked for money' };
   expect(requests).toMatchObject([{ body }]);
 });
@@ -43,7 +43,7 @@ it('keeps the details when the reason is changed', async () => {
   await chooseReason('Fake or misleading');
   await sendReport();
 
-  await screen.findByText('Thanks for telling us');
+  await screen.findByText('Report sent');
   expect(requests).toMatchObject([{ body: { reason: 'fake_profile', details: 'Asked for money' } }]);
 });
 
@@ -127,6 +127,6 @@ it('does not offer to block a member who is already blocked', async () => {
 
   await sendReport();
 
-  await screen.findByText('Thanks for telling us');
+  await screen.findByText('Report sent');
   expect(screen.queryByRole('button', { name: /^Block/ })).not.toBeOnTheScreen();
 });

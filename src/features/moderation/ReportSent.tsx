@@ -4,19 +4,19 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { PageTitle } from '@/components/PageTitle';
 import { ScrollBody } from '@/components/ScrollBody';
+import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useDisclosure } from '@/components/useDisclosure';
 import { BlockDialog } from './BlockDialog';
 import type { BlockTarget } from './moderationQueries';
 
-const TITLE = 'Thanks for telling us';
+const MESSAGE = "Thanks for telling us. Here's what happens next.";
 
 export function ReportSent({ blockTarget }: { blockTarget: BlockTarget | undefined }) {
   const navigation = useNavigation();
   const blockDialog = useDisclosure();
-  useAnnouncement(TITLE);
+  useAnnouncement(MESSAGE);
 
   function leaveAfterBlock() {
     // Except for the list of ended matches, the previous screen shows the blocked member.
@@ -27,12 +27,12 @@ export function ReportSent({ blockTarget }: { blockTarget: BlockTarget | undefin
   return (
     <>
       <ScrollBody>
-        <PageTitle title={TITLE}>Reports like yours keep Samespot safe for everyone.</PageTitle>
+        <Text color="textSecondary">{MESSAGE}</Text>
         <Card>
           <ListRow
             leading={<IconTile icon="shield-checkmark" tone="success" />}
             title="A moderator will review it"
-            subtitle="They can remove content or suspend an account."
+            subtitle="They can remove content or suspend people."
           />
           <ListRow
             leading={<IconTile icon="lock-closed" tone="success" />}

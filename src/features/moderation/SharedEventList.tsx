@@ -3,6 +3,7 @@ import { Card } from '@/components/Card';
 import { CategoryTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { spacing } from '@/design/tokens';
 import { formatDateTime } from '@/lib/dates';
 
 /** A block separates a host from a guest. Two guests both stay, unless one leaves. */
@@ -18,7 +19,7 @@ function describeOutcome(event: EventSummary, memberId: string): string {
 export function SharedEventList({ events, memberId }: { events: EventSummary[]; memberId: string }) {
   if (events.length === 0) return null;
   return (
-    <Card>
+    <Card style={{ marginTop: spacing.xs }}>
       <Text variant="overline" color="textSecondary">
         {"You're both going to"}
       </Text>

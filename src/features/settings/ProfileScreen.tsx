@@ -4,6 +4,7 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SettingsRow } from '@/components/SettingsRow';
+import { useTabScrollRef } from '@/components/useTabScrollRef';
 import { confirmSignOut } from '@/features/account/confirmSignOut';
 import { useOwnProfile } from '@/features/account/ownAccountQueries';
 import { useOwnPlans } from '@/features/plans/planQueries';
@@ -66,13 +67,14 @@ function AppSection() {
 }
 
 export function ProfileScreen() {
+  const scrollRef = useTabScrollRef();
   const profile = useOwnProfile();
   return (
     <Screen>
       <TabHeader title="Profile" subtitle={profile.homeCity?.name}>
         <CoinPill />
       </TabHeader>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <OwnProfileCard profile={profile} />
         <MeetingSection />
         <AppSection />

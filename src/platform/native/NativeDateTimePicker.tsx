@@ -1,5 +1,8 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { clamp, differenceInYears, format, parseISO } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { maxTime, minTime } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent, useState } from 'react';

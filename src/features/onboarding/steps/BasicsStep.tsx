@@ -5,6 +5,7 @@ import { useRules } from '@/api/rulesQuery';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { Hint } from '@/components/Hint';
 import { Column } from '@/components/layout';
+import { BioField } from '@/features/profileForm/fields/BioField';
 import { FirstNameField } from '@/features/profileForm/fields/FirstNameField';
 import { GenderField } from '@/features/profileForm/fields/GenderField';
 import { formatDate, getToday } from '@/lib/dates';
@@ -45,6 +46,7 @@ export function BasicsStep() {
       <FirstNameField />
       <BirthDateField />
       <GenderField />
+      <BioField />
     </>
   );
 }

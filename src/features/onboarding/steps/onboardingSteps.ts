@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
+import { InterestsField } from '@/features/profileForm/fields/InterestsField';
 import { PhotosField } from '@/features/profileForm/photos/PhotosField';
 import type { OnboardingValues } from '../onboardingSchema';
 import { BasicsStep } from './BasicsStep';
 import { IntentStep } from './IntentStep';
-import { InterestsStep } from './InterestsStep';
 import { LocationStep } from './LocationStep';
 
 interface OnboardingStep {
@@ -18,7 +18,7 @@ export const ONBOARDING_STEPS: [OnboardingStep, ...OnboardingStep[]] = [
   {
     title: "Let's start with you",
     subtitle: 'A few basics, so people know who to look for.',
-    fields: ['firstName', 'birthDate', 'gender'],
+    fields: ['firstName', 'birthDate', 'gender', 'bio'],
     Content: BasicsStep,
   },
   {
@@ -30,8 +30,8 @@ export const ONBOARDING_STEPS: [OnboardingStep, ...OnboardingStep[]] = [
   {
     title: 'What are you into?',
     subtitle: 'Shared interests make the first hello easier.',
-    fields: ['interests', 'bio'],
-    Content: InterestsStep,
+    fields: ['interests'],
+    Content: InterestsField,
   },
   {
     title: 'What brings you here?',
