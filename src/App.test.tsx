@@ -1,7 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, ScrollView } from 'react-native';
 import { startSession } from '@/api/sessionStore';
+import { useOnboardingDraftStore } from '@/features/onboarding/onboardingStores';
 import { createErrorResponse, mockApi } from '@test/api';
+import { buildOnboardingValues } from '@test/builders/onboarding';
+import { buildOwnAccount } from '@test/builders/profile';
 import { renderApp } from '@test/renderApp';
 import { disconnectSockets } from '@test/socket';
 import * as tabBarModule from './navigation/TabBar';
@@ -12,6 +15,33 @@ it('switches tabs', async () => {
   const { user } = await renderApp();
   await user.press(await screen.findByRole('tab', { name: 'Events' }));
   expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+});
+
+it('scrolls the current tab to the top when it is pressed', async () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  const { user } = await renderApp();
+  await user.press(await screen.findByRole('tab', { name: 'Profile' }));
+
+  await user.press(screen.getByRole('tab', { name: 'Profile' }));
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: true }));
+});
+
+it('shows a suspended member the suspension', async () => {
+  await renderApp({ account: { suspensionReason: 'Spam' } });
+  expect(await screen.findByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
+});
+
+it('leaves onboarding when the profile was created and its response was lost', async () => {
+  useOnboardingDraftStore.setState({ stepIndex: 4, values: buildOnboardingValues() });
+  const { user } = await renderApp({ profile: null });
+  const submitButton = await screen.findByRole('button', { name: 'Start exploring' });
+  mockApi('createProfile', createErrorResponse('network_error'));
+  mockApi('getOwnAccount', buildOwnAccount());
+
+  await user.press(submitButton);
+
+  expect(await screen.findByRole('heading', { name: 'Start with a place' })).toBeVisible();
 });
 
 it('opens the map on a cold start without a connection', async () => {

@@ -93,6 +93,10 @@ describe('signing out', () => {
     expect((await signOut()).reminders.clearReminders).toHaveBeenCalledTimes(1);
   });
 
+  it('deletes picked photos and downloads', async () => {
+    expect((await signOut()).deleteLocalFiles).toHaveBeenCalledTimes(1);
+  });
+
   it('removes the account from the stored cache', async () => {
     const { keyValueStorage } = await signOut();
     expect(await keyValueStorage.getItem('queryCache')).not.toContain('maya@example.com');

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Linking, type EmitterSubscription } from 'react-native';
 import { endSession, startSession } from '@/api/sessionStore';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -13,8 +14,10 @@ import { renderApp } from '@test/renderApp';
 jest.mock('@/features/places/PlaceDetailScreen', () => ({ PlaceDetailScreen: MockDetailScreen }));
 jest.mock('@/features/events/EventDetailScreen', () => ({ EventDetailScreen: MockDetailScreen }));
 
+/** Keeps its first params, as a screen's state would. */
 function MockDetailScreen({ route }: StaticScreenProps<Record<string, string>>) {
-  return <ScreenHeader title={Object.values(route.params).join()} />;
+  const [title] = useState(Object.values(route.params).join());
+  return <ScreenHeader title={title} />;
 }
 
 const urlListeners = new Set<(event: { url: string }) => void>();
@@ -53,6 +56,23 @@ it.each([
   await launchApp(url);
 
   expect(await screen.findByRole('heading', { name: expectedId })).toBeVisible();
+});
+
+it("resets the current screen's state for a link to another entity", async () => {
+  await launchApp('samespot://place/place-1');
+  await screen.findByRole('heading', { name: 'place-1' });
+
+  await openLink('samespot://place/place-2');
+
+  expect(screen.getByRole('heading', { name: 'place-2' })).toBeVisible();
+});
+
+it('does not defer a link that members do not share', async () => {
+  await launchApp('samespot://wallet', { isSignedOut: true });
+
+  await signIn();
+
+  expect(await findMapTab()).toBeVisible();
 });
 
 it('opens the link of a second launch in the same process', async () => {

@@ -107,3 +107,14 @@ it('restarts the countdown after a resend', async () => {
   expect(await screen.findByText('Send a new code in 0:30')).toBeVisible();
   expect(requests.map(({ body }) => body)).toEqual([{ email: EMAIL }]);
 });
+
+it('clears the typed digits after a resend', async () => {
+  mockApi('requestCode', SENT_CODE);
+  const { user } = await renderCodeScreen();
+  await user.paste(getCodeInput(), '481');
+  await advanceTime(30_000);
+
+  await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+
+  await waitFor(() => expect(getCodeInput()).toHaveDisplayValue(''));
+});

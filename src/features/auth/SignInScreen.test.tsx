@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { API_URL, createErrorResponse, createPendingResponse, mockApi } from '@test/api';
+import { advanceTime } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -37,6 +38,17 @@ it('marks the button as busy while the request is pending', async () => {
   await submitEmail();
 
   expect(await screen.findByRole('button', { name: 'Email me a code', busy: true })).toBeDisabled();
+});
+
+it("ignores the keyboard's send key while the request is pending", async () => {
+  const requests = mockApi('requestCode', createPendingResponse);
+  await submitEmail();
+  await screen.findByRole('button', { busy: true });
+
+  await fireEventAsync(screen.getByLabelText('Email'), 'submitEditing');
+  await advanceTime(1000);
+
+  expect(requests).toHaveLength(1);
 });
 
 it('keeps the email and offers a retry when the server is unreachable', async () => {

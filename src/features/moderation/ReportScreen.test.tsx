@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { createErrorResponse, mockApi } from '@test/api';
 import { buildPage } from '@test/builders/page';
@@ -120,6 +120,18 @@ it.each<{ params: ReportParams; label: string; body: object }>([
 
   await screen.findByText(/^You blocked/);
   expect(blockRequests).toMatchObject([{ body }]);
+});
+
+it("goes back to the ended matches after blocking a match's partner", async () => {
+  mockApi('createBlock');
+  const params: ReportParams = { targetType: 'match', targetId: 'match-1' };
+  const { sendReport, pressButton, hasGoneBack } = await renderReport({ params });
+  await sendReport();
+
+  await pressButton('Block this person');
+  await pressButton('Block');
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
 });
 
 it('does not offer to block a member who is already blocked', async () => {

@@ -172,6 +172,15 @@ describe('submission', () => {
     await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([expectedBody]));
   });
 
+  it('deletes the draft', async () => {
+    mockApi('createProfile', buildOwnAccount());
+    const { user } = await renderStep('location');
+
+    await user.press(getButton('Start exploring'));
+
+    await waitFor(() => expect(useOnboardingDraftStore.getState().values).toEqual({}));
+  });
+
   it('reports an unknown invite code and keeps it', async () => {
     mockApi('createProfile', createErrorResponse('invalid_invite_code'));
     const { user } = await renderStep('location', { inviteCode: 'WRONG' });

@@ -30,6 +30,16 @@ describe('form', () => {
     expect(hasGoneBack()).toBe(true);
   });
 
+  it('closes without a request when nothing has changed', async () => {
+    const requests = mockApi('updateProfile', buildOwnAccount());
+    const { user, hasGoneBack } = await renderScreen(EditProfileScreen);
+
+    await user.press(getButton('Save'));
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(requests).toEqual([]);
+  });
+
   it('reports an interest above the limit', async () => {
     const { interests, limits } = buildRules();
     const codes = interests.slice(0, limits.maxInterestCount).map(({ code }) => code);

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, mockApi } from '@test/api';
+import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
 import { buildOwnPlan } from '@test/builders/plan';
 import { buildOwnAccount, buildOwnProfile } from '@test/builders/profile';
+import { advanceTime } from '@test/device';
 import { renderScreen } from '@test/renderScreen';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -44,6 +45,30 @@ it('turns visibility off', async () => {
 
   await waitFor(() => expect(requests[0]?.body).toEqual({ visible: false }));
   expect(getVisibilitySwitch()).not.toBeChecked();
+});
+
+it('ignores the visibility switch while a change is being saved', async () => {
+  const requests = mockApi('updateProfile', createPendingResponse);
+  const { user } = await renderScreen(ProfileScreen);
+  await user.press(getVisibilitySwitch());
+  await waitFor(() => expect(getVisibilitySwitch()).not.toBeChecked());
+
+  await user.press(getVisibilitySwitch());
+  await advanceTime(1000);
+
+  expect(requests).toHaveLength(1);
+});
+
+it('refetches other data after a change of the profile', async () => {
+  mockApi('updateProfile', buildOwnAccount());
+  mockApi('listOwnPlans', { items: [buildOwnPlan()] });
+  const { user } = await renderScreen(ProfileScreen);
+  await screen.findByText('1 upcoming');
+  const requests = mockApi('listOwnPlans', { items: [] });
+
+  await user.press(getVisibilitySwitch());
+
+  await waitFor(() => expect(requests).toHaveLength(1));
 });
 
 it('restores the visibility switch after a failed save', async () => {
