@@ -61,3 +61,8 @@ body:has(.system-bars) > [style*='safe-area-inset'] {
 textarea {
   field-sizing: content;
 }
+
+/* A clipped view cannot scroll on a phone. A browser would scroll a sheet's container to reveal an element. */
+#root [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

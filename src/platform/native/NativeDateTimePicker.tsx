@@ -1,9 +1,9 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { clamp } from 'date-fns/clamp';
+import { maxTime, minTime } from 'date-fns/constants';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { maxTime, minTime } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
