@@ -47,6 +47,17 @@ test('a category hides the other places', async ({ server, openApp }) => {
   await expect(getButton(page, PARK.name)).toBeVisible();
 });
 
+test('the locate button does not cover a marker', async ({ server, openApp }) => {
+  const position = { lat: 60.17, lng: 24.94 };
+  await createTestPlace(server, { lat: 60.16665, lng: 24.94665 });
+  const page = await openApp({ member: await createTestProfile(server), position });
+
+  const marker = await getButton(page, 'Café Aalto').boundingBox();
+  const button = await getButton(page, 'Show my location').boundingBox();
+
+  expect(marker.y + marker.height / 2).toBeLessThan(button.y);
+});
+
 test('search opens a place despite a typo', async ({ server, openApp }) => {
   await createTestCity(server);
   const place = await createTestPlace(server, { name: 'Café Ekberg' });

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { createTestPlace } from '../../server/test/factories/places.ts';
 import type { Scene } from '../harness/scene.ts';
 
@@ -34,7 +35,9 @@ export const scenes: Scene[] = [
     name: 'plan-sheet',
     path,
     async steps(page) {
-      await page.getByRole('button', { name: /I'm going|Add a day/ }).click();
+      await page.getByRole('button', { name: 'Add a day' }).click();
+      // While the sheet rises, a click would scroll its clipped container.
+      await expect(page.getByRole('button', { name: 'Add my plan' })).toBeInViewport({ ratio: 1 });
       await page.getByRole('radio', { name: 'Thursday 14 January' }).click();
     },
     ready: (page) => page.getByRole('button', { name: 'Add my plan' }),

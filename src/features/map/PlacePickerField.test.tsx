@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { PlaceSummary } from '@/api/generated';
 import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
 import { buildMapContent, buildPlaceMarker, buildPlaceSearchResult } from '@test/builders/map';
@@ -54,6 +54,15 @@ it('cannot choose the previous place while the next one loads', async () => {
   await user.press(await screen.findByRole('button', { name: 'Café Regatta, Café' }));
 
   expect(screen.getByRole('button', { name: 'Choose this place' })).toBeDisabled();
+});
+
+it('requests the chosen category', async () => {
+  const { user } = await openPicker();
+  const requests = mockApi('getMapContent', buildMapContent());
+
+  await user.press(screen.getByRole('checkbox', { name: 'Parks' }));
+
+  await waitFor(() => expect(requests.at(-1)?.query.category).toBe('park'));
 });
 
 it('opens at the current value', async () => {

@@ -57,6 +57,15 @@ it('moves the map to a city', async () => {
   expect(getMapState().camera.center).toEqual({ lat: 38.72, lng: -9.13 });
 });
 
+it('filters the map by a category shortcut', async () => {
+  const { user } = await renderApp();
+
+  await user.press(await screen.findByRole('button', { name: 'Search places or cities' }));
+  await user.press(await screen.findByRole('button', { name: 'Parks' }));
+
+  expect(await screen.findByRole('checkbox', { name: 'Parks' })).toBeChecked();
+});
+
 it('lists a chosen result after a restart', async () => {
   const { user, unmount } = await renderSearch('lisboa', { cities: [LISBON] });
   await user.press(await screen.findByRole('button', { name: 'Lisbon' }));

@@ -46,7 +46,7 @@ export function GoingMemberCard({ member, place, detail }: GoingMemberCardProps)
       <Column isFlexible gap="xxs">
         <Column>
           <Row isWrapping style={styles.nameRow}>
-            <Text variant="bodyBold" style={styles.name}>
+            <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
               {formatNameAndAge(profile)}
             </Text>
             {relationTag && <Tag {...relationTag} />}

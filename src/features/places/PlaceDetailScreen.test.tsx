@@ -125,6 +125,22 @@ describe('Going list', () => {
     expect(await screen.findByText('Tomorrow morning, like you')).toBeOnTheScreen();
   });
 
+  it('tags a member whom the viewer has liked', async () => {
+    mockGoingMembers([buildGoingMember({ relation: 'liked' })]);
+
+    await renderPlace();
+
+    expect(await screen.findByText('Liked')).toBeOnTheScreen();
+  });
+
+  it('starts a plan on the day that the list shows', async () => {
+    const { user } = await renderPlace({}, { date: '2027-01-15' });
+
+    await user.press(screen.getByRole('button', { name: "I'm going" }));
+
+    expect(await screen.findByRole('radio', { name: 'Friday 15 January' })).toBeChecked();
+  });
+
   it('filters by the pressed day chip', async () => {
     mockGoingMembers();
     const { user } = await renderPlace();

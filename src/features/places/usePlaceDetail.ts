@@ -1,12 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { isMatch } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import type { SingleIntent } from '@/api/generated';
 import { invalidateOperations } from '@/api/queryClient';
 import { useHasIntentFilter } from '@/features/map/mapFilters';
 import { useGoingMembers, usePlace } from './placeQueries';
 
-const DATE_PATTERN = 'yyyy-MM-dd';
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 export type GoingFilters = {
   date?: string;
@@ -21,7 +22,7 @@ export function usePlaceDetail({ placeId, date, intent }: PlaceDetailParams) {
   const hasIntentFilter = useHasIntentFilter();
   // A deep link can carry any value.
   const [filters, setFilters] = useState<GoingFilters>({
-    date: date?.length === DATE_PATTERN.length && isMatch(date, DATE_PATTERN) ? date : undefined,
+    date: date && DATE_PATTERN.test(date) && isValid(parseISO(date)) ? date : undefined,
     intent: hasIntentFilter && (intent === 'friends' || intent === 'dating') ? intent : undefined,
   });
 

@@ -17,8 +17,8 @@ function renderPlans(plans = [PLAN], meetups: MeetupSummary[] = []) {
   return renderScreen(MyPlansScreen);
 }
 
-async function choosePlanOption(name: string) {
-  const view = await renderPlans();
+async function choosePlanOption(name: string, plan = PLAN) {
+  const view = await renderPlans([plan]);
   await view.user.press(await screen.findByRole('button', { name: /Plan options/ }));
   await view.user.press(screen.getByRole('button', { name }));
   return view;
@@ -67,6 +67,14 @@ it('updates an edited plan', async () => {
   expect(requests).toMatchObject([
     { path: { id: 'plan-1' }, body: { date: TOMORROW, windowStart: '14:00', windowEnd: '16:00' } },
   ]);
+});
+
+it("keeps yesterday's date when editing an overnight plan", async () => {
+  mockApi('getPlace', buildPlaceDetail());
+
+  await choosePlanOption('Edit plan', buildOwnPlan({ date: '2027-01-12', windowStart: '23:00', windowEnd: '03:00' }));
+
+  expect(await screen.findByRole('radio', { name: 'Tuesday 12 January' })).toBeChecked();
 });
 
 it('removes a plan after a confirmed deletion', async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { ProfileCard } from '@/api/generated';
-import { createErrorResponse, mockApi } from '@test/api';
+import { RemotePhoto } from '@/components/RemotePhoto';
+import { createErrorResponse, createPendingResponse, mockApi } from '@test/api';
 import { buildProfileCard, buildSharedPlan } from '@test/builders/like';
 import { TOMORROW } from '@test/builders/plan';
 import { buildPhoto } from '@test/builders/profile';
@@ -31,6 +32,14 @@ describe('card', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it('loads one photo ahead', async () => {
+    const photos = ['first', 'second', 'third'].map((key) => buildPhoto(key));
+
+    await renderPerson({ photos });
+
+    expect(screen.UNSAFE_getAllByType(RemotePhoto)).toHaveLength(2);
+  });
+
   it('has no paging buttons for one photo', async () => {
     await renderPerson();
 
@@ -49,6 +58,12 @@ describe('card', () => {
     await user.press(getButton(/Café Regatta/));
 
     expect(onNavigate).toHaveBeenCalledWith('PlaceDetail', { placeId: 'place-1', date: TOMORROW });
+  });
+
+  it("notes a shared place whose day differs from the viewer's", async () => {
+    await renderPerson({ sharedPlans: [buildSharedPlan({ isSameDay: false })] });
+
+    expect(screen.getByText(/you go another day/)).toBeOnTheScreen();
   });
 
   it('shows a friends-only viewer no other intent', async () => {
@@ -110,6 +125,16 @@ describe('actions', () => {
 
     expect(await screen.findByText(/You liked Aino as a friend/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Like/ })).toBeNull();
+  });
+
+  it('ignores Pass while a like is being sent', async () => {
+    const requests = mockApi('createLike', createPendingResponse);
+    const { user } = await renderPerson();
+    await user.press(getButton('Like as a friend'));
+
+    await user.press(getButton('Pass'));
+
+    expect(requests).toMatchObject([{ body: { kind: 'like' } }]);
   });
 
   it('leaves the screen after a pass', async () => {

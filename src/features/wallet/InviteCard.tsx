@@ -38,7 +38,13 @@ export function InviteCard({ wallet: { inviteCode, remainingReferralCount } }: {
           </Text>
           <Icon name="copy-outline" size={18} color="textSecondary" />
         </Touchable>
-        <Button label="Share" icon="share-outline" isCompact onPress={() => shareInvite(inviteCode)} />
+        <Button
+          label="Share"
+          icon="share-outline"
+          isCompact
+          onPress={() => shareInvite(inviteCode)}
+          style={styles.shareButton}
+        />
       </Row>
       {!canEarn && (
         <Hint
@@ -52,6 +58,7 @@ export function InviteCard({ wallet: { inviteCode, remainingReferralCount } }: {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  codeFrame: { flexGrow: 1, justifyContent: 'space-between', minHeight: sizes.touchTarget },
+  codeFrame: { flexGrow: 10, justifyContent: 'space-between', minHeight: sizes.touchTarget },
   code: { letterSpacing: 2 },
+  shareButton: { flexGrow: 1 },
 });

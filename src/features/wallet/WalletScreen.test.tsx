@@ -93,6 +93,15 @@ it('shows claimed activities only after See all', async () => {
   expect(screen.getByText('Claimed')).toBeOnTheScreen();
 });
 
+it('shows every claimable activity without See all', async () => {
+  const codes = ['write_bio', 'create_first_plan', 'get_first_match'] as const;
+  mockApi('listActivities', { items: codes.map((code) => buildActivity({ code })) });
+
+  await renderScreen(WalletScreen);
+
+  expect(await screen.findAllByRole('button', { name: /^Claim/ })).toHaveLength(3);
+});
+
 it('disables Claim offline', async () => {
   const { setOnline } = await renderScreen(WalletScreen);
   const claimButton = await screen.findByRole('button', { name: /^Claim 5 coins/ });

@@ -22,6 +22,7 @@ export function WindowFields({ value, dayPeriod, error, onChange }: WindowFields
         options={DAY_PERIOD_OPTIONS}
         value={dayPeriod}
         onChange={(period) => onChange(PRESET_WINDOWS[period])}
+        isWrapping
       />
       <Row gap="sm" align="flex-end">
         <Column isFlexible>

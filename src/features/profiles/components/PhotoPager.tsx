@@ -22,7 +22,6 @@ export function PhotoPager({ photos, firstName, minHeight, children }: PropsWith
   const [requestedIndex, setRequestedIndex] = useState(0);
   // A refetch can remove photos.
   const photoIndex = Math.min(requestedIndex, photos.length - 1);
-  const photo = photos[photoIndex];
   const describePhoto = (index: number) => `${firstName}, photo ${index + 1} of ${photos.length}`;
 
   function movePhotoIndex(offset: number) {
@@ -33,7 +32,15 @@ export function PhotoPager({ photos, firstName, minHeight, children }: PropsWith
 
   return (
     <View style={[styles.frame, { minHeight }]}>
-      {photo && <RemotePhoto photo={photo} label={describePhoto(photoIndex)} style={StyleSheet.absoluteFill} />}
+      {/* The next photo loads unseen, so that paging never shows an empty frame. */}
+      {photos.slice(0, photoIndex + 2).map((photo, index) => (
+        <RemotePhoto
+          key={photo.key}
+          photo={photo}
+          label={index === photoIndex ? describePhoto(index) : undefined}
+          style={[StyleSheet.absoluteFill, index !== photoIndex && styles.hiddenPhoto]}
+        />
+      ))}
       {photos.length > 1 && (
         <>
           <Row gap="xxs" style={styles.indicator}>
@@ -63,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
+  hiddenPhoto: { opacity: 0 },
   indicator: { position: 'absolute', top: spacing.sm, left: spacing.md, right: spacing.md },
   segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: applyOpacity(colors.surfaceInverse, 0.25) },
   activeSegment: { backgroundColor: colors.textOnFill },
