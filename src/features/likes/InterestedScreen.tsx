@@ -6,6 +6,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SkeletonCards } from '@/components/Skeleton';
+import { useTabScrollRef } from '@/components/useTabScrollRef';
 import { useOwnProfile, useUpdateProfile } from '@/features/account/ownAccountQueries';
 import { useExploreMapAction } from '@/features/map/useExploreMapAction';
 import { CoinPill } from '@/features/wallet/CoinPill';
@@ -60,6 +61,7 @@ function InterestedEmptyState() {
 
 export function InterestedScreen() {
   const likes = useInterested();
+  const listRef = useTabScrollRef();
   const { interestedCount } = useBadgeCounts();
   const { fontScale } = useWindowDimensions();
   const countText = interestedCount > 0 ? `${formatCount(interestedCount, 'person', 'people')} liked you. ` : '';
@@ -70,6 +72,7 @@ export function InterestedScreen() {
         <CoinPill />
       </TabHeader>
       <PagedList
+        ref={listRef}
         query={likes}
         numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
         keyExtractor={({ profile }) => profile.id}

@@ -14,6 +14,11 @@ export function exploreArea(area: ExploredArea): void {
   useRequestedCamera.setState({ center: area.center, zoom: CITY_ZOOM }, true);
 }
 
+/** Events and offers follow the area that the Map tab shows, unless it has yet to move to a requested one. */
+export function reportShownArea(area: ExploredArea): void {
+  if (!useRequestedCamera.getState()) setExploredArea(area);
+}
+
 /** Moves the Map tab to an area passed to `exploreArea`, and to the member's home when that changes. */
 export function useCameraRequests(moveCamera: (camera: MapCamera) => void): void {
   const isFocused = useIsFocused();

@@ -3,6 +3,7 @@ import { mockApi } from '@test/api';
 import { buildMapContent, buildPlaceMarker } from '@test/builders/map';
 import { buildPage } from '@test/builders/page';
 import { advanceTime } from '@test/device';
+import { getMapState, moveMap } from '@test/fakes/FakeMapView';
 import { renderApp } from '@test/renderApp';
 import { exploreArea } from './cameraRequests';
 
@@ -42,4 +43,14 @@ it('keeps a requested area when the hidden map refetches its previous one', asyn
   await advanceTime(1000);
 
   expect(eventRequests.at(-1)?.query).toEqual({ lat: '61.5', lng: '23.79' });
+});
+
+it('keeps a requested area when the hidden map reports its previous viewport again', async () => {
+  await leaveLoadedMap();
+  await act(async () => exploreArea({ center: { lat: 61.5, lng: 23.79 }, cityName: 'Tampere' }));
+
+  moveMap({ ...getMapState().camera });
+  await advanceTime(1000);
+
+  expect(screen.getByText('Around Tampere')).toBeOnTheScreen();
 });

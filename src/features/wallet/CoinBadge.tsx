@@ -3,6 +3,7 @@ import { Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { createThemedStyles } from '@/design/theme';
 import { FLOATING_SHADOW, radii, sizes, spacing } from '@/design/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 
 /** Shows only the coin while `amount` is undefined. */
 export function CoinBadge({ amount, isFloating }: { amount: number | undefined; isFloating?: boolean }) {
@@ -11,7 +12,7 @@ export function CoinBadge({ amount, isFloating }: { amount: number | undefined; 
     <Row justify="center" style={[styles.badge, isFloating && styles.floating]}>
       <CoinIcon size={19} />
       {amount !== undefined && (
-        <Text variant="bodyBold" color={isFloating ? 'text' : 'accentText'} maxFontSizeMultiplier={1.4}>
+        <Text variant="bodyBold" color={isFloating ? 'text' : 'accentText'} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {amount}
         </Text>
       )}

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { OperationId } from '@/api/queryClient';
 import { useRefetchOnFocus } from '@/api/useRefetchOnFocus';
 import type { MapViewport } from '@/platform/mapView';
-import { setExploredArea } from '../exploredArea';
+import { reportShownArea } from '../cameraRequests';
 import { useMapFilters } from '../mapFilters';
 import { formatBbox } from '../mapGeometry';
 import { useMapContent } from '../mapQueries';
@@ -25,13 +25,8 @@ export function useMapArea(viewport: MapViewport | undefined) {
     if (!viewport || !data || isPlaceholderData) return;
     const { center, zoom } = viewport;
     saveMapSnapshot({ content: data, camera: { center, zoom }, loadedAt: dataUpdatedAt });
+    if (!data.isBeyondCity) reportShownArea({ center, cityName: data.cityName });
   }, [viewport, data, dataUpdatedAt, isPlaceholderData]);
-
-  // Independent of `data`, so that a refetch does not undo an `exploreArea` that the map has yet to follow.
-  const cityName = data && !isPlaceholderData && !data.isBeyondCity ? data.cityName : undefined;
-  useEffect(() => {
-    if (viewport && cityName !== undefined) setExploredArea({ center: viewport.center, cityName });
-  }, [viewport, cityName]);
 
   return { area, contentQuery: { data: data ?? snapshot?.content, error, refetch } };
 }

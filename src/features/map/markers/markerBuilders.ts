@@ -1,4 +1,4 @@
-import type { ClusterMarker, Coordinates, EventMarker, MapContent, MapPlace, PlaceMarker } from '@/api/generated';
+import type { ClusterMarker, Coordinates, EventMarker, MapContent, MapPlace } from '@/api/generated';
 import type { MapCamera, MapMarker, MapViewport } from '@/platform/mapView';
 import { STREET_ZOOM, ZOOM_STEP } from '../mapGeometry';
 import { layOutMarkers, type MapOverlays, type MarkerVariant } from './markerLayout';
@@ -37,18 +37,11 @@ function addZoomAction(dot: MarkerVariant, { viewport, onDotPress }: MarkerSourc
   return { ...dot, accessibilityLabel: `${dot.accessibilityLabel}, zoom in`, onPress: () => onDotPress(camera) };
 }
 
-/** Busiest first. A place can have a card without being in `places`. */
-function listPlaces({ places, busiestPlaces }: MapContent): PlaceMarker[] {
-  const cardPlaces = busiestPlaces.filter((card) => !places.some(({ id }) => id === card.id));
-  return [...places, ...cardPlaces.map((card) => ({ ...card, hasLabel: false }))].sort(
-    (first, second) => second.goingCount - first.goingCount,
-  );
-}
-
 function listPlaceCandidates(sources: MarkerSources): MarkerVariant[][] {
   const { content, highlight, onPlacePress } = sources;
-  const candidates = (content ? listPlaces(content) : [])
+  const candidates = (content?.places ?? [])
     .filter(({ id }) => id !== highlight?.place.id)
+    .sort((first, second) => second.goingCount - first.goingCount)
     .map((place) => {
       const pin = buildPlacePin(place, onPlacePress);
       const dot = addZoomAction(buildDot(pin, place.category), sources);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import type { GoingDay } from '@/api/generated';
 import { Column } from '@/components/layout';
@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { createThemedStyles } from '@/design/theme';
 import { radii, SCREEN_GUTTER, spacing } from '@/design/tokens';
+import { scaleWithText } from '@/design/typography';
 import { listDates } from '@/lib/dateRanges';
 import { formatDate } from '@/lib/dates';
 
@@ -55,7 +56,7 @@ function DayTile({ date, width, today, goingDays, value, onChange }: DayPickerPr
 /** One scrolling line of the days from `firstDate` to `lastDate`. A dot marks a day on which someone is going. */
 export function DayPicker(props: DayPickerProps) {
   const styles = useStyles();
-  const tileWidth = BASE_TILE_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
+  const tileWidth = scaleWithText(BASE_TILE_WIDTH);
   const itemLength = tileWidth + TILE_GAP;
   const dates = listDates(props.firstDate, props.lastDate);
   const [initialIndex] = useState(Math.max(dates.indexOf(props.value) - LEADING_TILE_COUNT, 0));
