@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const { importX } = require('eslint-plugin-import-x');
 const typescript = require('typescript-eslint');
 
 /** Each layer may import only from the layers after it. */
@@ -14,8 +15,10 @@ module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'ios', 'android', 'src/api/generated', 'test-results']),
   expoConfig,
   {
+    plugins: { 'import-x': importX },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The same rule in eslint-plugin-import takes minutes.
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         {
@@ -30,7 +33,11 @@ module.exports = defineConfig([
       // Text in React Native is not HTML.
       'react/no-unescaped-entities': 'off',
     },
-    settings: { 'import/internal-regex': '^@(test)?/' },
+    settings: {
+      'import/internal-regex': '^@(test)?/',
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver': { typescript: true },
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
