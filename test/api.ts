@@ -1,4 +1,5 @@
-import { http, HttpResponse } from 'msw';
+// The package's index also loads GraphQL.
+import { http } from 'msw/core/http';
 import { setupServer } from 'msw/node';
 import type { ErrorBody, ErrorCode } from '@/api/generated';
 import type * as operations from '@/api/generated/sdk.gen';
@@ -60,7 +61,7 @@ export function mockApi<Id extends OperationId>(operationId: Id, reply?: Reply<I
 
       const result = typeof reply === 'function' ? await (reply as Responder<Id>)(apiRequest) : reply;
       if (result instanceof Response) return result.clone();
-      return result === undefined ? new HttpResponse(null, { status: 204 }) : Response.json(result);
+      return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
     }),
   );
   return requests;

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
@@ -31,7 +32,9 @@ export default function exportPreview(): void {
   const sourceHash = hashSources();
   if (existsSync(HASH_PATH) && readFileSync(HASH_PATH, 'utf8') === sourceHash) return;
 
-  execFileSync('npx', ['expo', 'export', '--no-minify', '--platform', 'web'], {
+  // Metro's default is one worker on two cores.
+  const workerCount = String(availableParallelism());
+  execFileSync('npx', ['expo', 'export', '--no-minify', '--platform', 'web', '--max-workers', workerCount], {
     cwd: path.dirname(EXPORT_DIRECTORY),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
