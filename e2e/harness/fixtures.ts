@@ -1,5 +1,7 @@
 import { expect, test as base, type BrowserContextOptions, type Page, type ViewportSize } from '@playwright/test';
 import type { DeviceState } from '../../dev/preview/deviceState.ts';
+import { createTemporaryDatabase, dropDatabase } from '../../server/dev/databaseAdmin.ts';
+import { applyMigrations } from '../../server/src/db/migrator.ts';
 import { startSmtpInbox, type SmtpInbox } from '../../server/test/smtpInbox.ts';
 import type { TemporaryServer } from '../../server/test/temporaryServer.ts';
 import { initializeDevice } from './device.ts';
@@ -34,7 +36,7 @@ export interface TestFixtures {
 interface WorkerFixtures {
   previewUrl: string;
   inbox: SmtpInbox;
-  workerServer: TemporaryServer;
+  emptyTemplateUrl: string;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -57,18 +59,22 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker' },
   ],
-  workerServer: [
-    async ({ previewUrl, inbox }, provide) => {
-      const server = await startApiServer(previewUrl, inbox.url);
-      await provide(server);
-      await server.close();
+  emptyTemplateUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
+    async ({}, provide) => {
+      const databaseUrl = await createTemporaryDatabase();
+      await applyMigrations(databaseUrl);
+      await provide(databaseUrl);
+      await dropDatabase(databaseUrl);
     },
     { scope: 'worker' },
   ],
 
-  async server({ workerServer }, provide) {
-    await workerServer.resetState();
-    await provide(workerServer);
+  // Not shared between tests, because a request can still be writing after its page has closed.
+  async server({ emptyTemplateUrl, previewUrl, inbox }, provide) {
+    const server = await startApiServer(previewUrl, inbox.url, emptyTemplateUrl);
+    await provide(server);
+    await server.close();
   },
 
   async openPage({ browser, server, inbox }, provide) {

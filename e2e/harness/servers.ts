@@ -16,7 +16,7 @@ export async function startPreviewServer() {
   return { url: `http://127.0.0.1:${port}`, close: () => once(server.close(), 'close') };
 }
 
-export function startApiServer(previewUrl: string, smtpUrl: string, templateDatabaseUrl?: string) {
+export function startApiServer(previewUrl: string, smtpUrl: string, templateDatabaseUrl: string) {
   return startTemporaryServer({
     createMailer: createSmtpMailer,
     templateDatabaseUrl,
