@@ -68,11 +68,16 @@ export async function deletePlan(profileId: string, planId: string): Promise<voi
   if (deletedCount === 0) throw createNotFoundError('plan');
 }
 
-/** A locked plan is left to the next run: waiting could deadlock with a profile update, which locks all of its plans. */
+/**
+ * Leaves a plan to the next run if it or its place is locked. A profile update needs all of the member's plans, so
+ * waiting with some of them locked could deadlock with it, or delay it until an import ends.
+ */
 export function archiveExpiredPlans({ database, clock }: Context): Promise<void> {
-  return database.runInTransaction(async () => {
-    const where = { isArchived: false, expiresAt: { [Op.lte]: clock.now() } };
-    const plans = await PlacePlan.findAll({ where, attributes: ['id'], lock: true, skipLocked: true });
-    await PlacePlan.update({ isArchived: true }, { where: { id: plans.map(({ id }) => id) } });
-  });
+  return database.executeStatement(
+    `UPDATE place_plans SET is_archived = true WHERE id = ANY (ARRAY(
+       SELECT plan.id FROM place_plans plan JOIN places place ON place.id = plan.place_id
+       WHERE NOT is_archived AND expires_at <= $now FOR NO KEY UPDATE SKIP LOCKED
+     ))`,
+    { now: clock.now() },
+  );
 }
