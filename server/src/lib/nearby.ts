@@ -1,7 +1,7 @@
 import { KM_PER_DEGREE, type Coordinates } from './geo.ts';
 
 const NEARBY_RADIUS_KM = 50;
-const NEARBY_RADIUS_DEGREES = NEARBY_RADIUS_KM / KM_PER_DEGREE;
+export const NEARBY_RADIUS_DEGREES = NEARBY_RADIUS_KM / KM_PER_DEGREE;
 
 /** The values of the parameters in this file's SQL. */
 export function buildNearbyBindings({ lat, lng }: Coordinates) {

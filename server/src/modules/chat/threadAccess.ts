@@ -27,12 +27,15 @@ export const SEND_REFUSAL_EXPRESSION = `
     WHEN host.deleted_at IS NOT NULL THEN 'member_deleted'
   END`;
 
-/** The FROM and WHERE clauses for the messages of one thread that the viewer may see. */
+/**
+ * The FROM and WHERE clauses for the messages of one thread that the viewer may see. Without the inner SELECT,
+ * PostgreSQL would hash all of the viewer's blocks again for each thread.
+ */
 export const FROM_VISIBLE_MESSAGES = `
   FROM messages message
   JOIN profiles sender ON sender.id = message.sender_id
   WHERE message.thread_id = membership.thread_id
-    AND (message.removal_reason = 'deleted_user' OR ${buildVisibilityCondition('viewer', 'sender')})`;
+    AND (message.removal_reason = 'deleted_user' OR (SELECT ${buildVisibilityCondition('viewer', 'sender')}))`;
 
 /** SQL for the ids of the members of `$threadId` who may see the `profiles` row at `actor`, the actor included. */
 export function buildAudienceArray(actor: string): string {

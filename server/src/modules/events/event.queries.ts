@@ -27,7 +27,7 @@ export interface EventDetailRow extends EventRow, Pick<Event, 'description' | 'b
   hostedEventCount: number;
 }
 
-/** Joins what `buildEventColumns` and `buildEventAccessCondition('viewer')` read, but the viewer, to the alias `event`. */
+/** Joins what `buildEventColumns` and `buildEventAccessCondition` read to the alias `event`. The caller adds `viewer`. */
 export const EVENT_JOINS = `
   JOIN profiles host ON host.id = event.host_id
   JOIN places place ON place.id = event.place_id

@@ -102,7 +102,7 @@ function layOutCells(viewport: Viewport, cells: Cell[], placeFrames: PlaceFrame[
 
 /**
  * Chooses markers that do not overlap: `goingPlaces` in their order, then the rest of each cell, largest first.
- * `coveredPlaces` are the going places without room, which the app draws as dots.
+ * `coveredPlaces` are the going places without room. The app draws them as dots, and their clusters still count them.
  */
 export function layOutMarkers(viewport: Viewport, cells: Cell[], goingPlaces: MapPlace[]) {
   const placeFrames = layOutPlaces(viewport, goingPlaces);

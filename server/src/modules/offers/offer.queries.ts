@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import type { Coordinates } from '../../lib/geo.ts';
-import { buildNearbyBindings, buildNearbyCondition } from '../../lib/nearby.ts';
+import { buildNearbyBindings, buildNearbyCondition, NEARBY_RADIUS_DEGREES } from '../../lib/nearby.ts';
 import { buildPlaceSummaryJson } from '../places/place.serializer.ts';
 import type { ActiveOffer, NearbyOffer, NearbyOfferQuery, PlaceOfferQuery } from './offer.schemas.ts';
 
@@ -31,6 +31,10 @@ function buildChordExpression(lat: string, lng: string): string {
   return `get_unit_vector(${lat}, ${lng}) <-> get_unit_vector($originLat, $originLng)`;
 }
 
+/** Ends the index scan at the nearby radius. Without it, a category with few offers would read those of the whole world. */
+const NEARBY_INDEX_CONDITION = `get_unit_vector(offer.lat, offer.lng)
+  && cube_enlarge(get_unit_vector($originLat, $originLng), radians(${NEARBY_RADIUS_DEGREES}), 0)`;
+
 /** The index cannot also sort by id, so the subquery keeps every offer that is as near as its last. */
 export function selectNearbyOffers(
   { database, clock }: Context,
@@ -42,7 +46,7 @@ export function selectNearbyOffers(
     `SELECT ${OFFER_COLUMNS}, ${buildPlaceSummaryJson('place')} AS place
      FROM (
        SELECT offer.*, ${chord} AS chord FROM offers offer JOIN places place ON ${ACTIVE_AT_PLACE_CONDITION}
-       WHERE valid_to >= ${EARLIEST_LOCAL_DATE}
+       WHERE valid_to >= ${EARLIEST_LOCAL_DATE} AND ${NEARBY_INDEX_CONDITION}
          ${category ? 'AND place_category = $category' : ''}
          ${cursor ? `AND (${chord}, offer.id) > (${buildChordExpression('$lat', '$lng')}, $id)` : ''}
        ORDER BY chord FETCH FIRST ${PAGE_SIZE + 1} ROWS WITH TIES

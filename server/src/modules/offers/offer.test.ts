@@ -42,6 +42,12 @@ describe('GET /offers', () => {
     expect(getIds((await getPage('/offers')).items)).toEqual([offer.id]);
   });
 
+  it('lists an offer 49.9 km away along an axis of the index', async () => {
+    const offer = await createOfferAt({ lat: 0.449, lng: 0 });
+
+    expect(getIds((await getPage('/offers', { lat: 0, lng: 0 })).items)).toEqual([offer.id]);
+  });
+
   it('finds an offer across the antimeridian', async () => {
     const offer = await createOfferAt({ lat: -16.8, lng: -179.98 });
 
