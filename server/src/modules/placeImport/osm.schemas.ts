@@ -6,7 +6,8 @@ const pointSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
 export type OsmPoint = z.output<typeof pointSchema>;
 
 const shapeSchema = pointSchema.partial().extend({
-  type: z.string(),
+  /** Overpass adds the last two. Any other type would give a known place a new source id. */
+  type: z.enum(['node', 'way', 'relation', 'area', 'count']),
   /** `out geom(bbox)` writes null for a point outside the box. */
   geometry: z.array(pointSchema.nullable()).optional(),
 });

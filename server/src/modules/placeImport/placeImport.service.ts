@@ -46,6 +46,8 @@ async function savePlaces(database: Database, places: ExtractedPlace[], options:
     counts.unchangedCount += rows.length - writtenRows.length;
     onProgress?.('Saving places', offset + rows.length, places.length);
   }
+  // Running servers would keep the plans that they prepared for a smaller table until autovacuum analyzes it.
+  await database.executeStatement('ANALYZE places, place_cells', {});
   return counts;
 }
 

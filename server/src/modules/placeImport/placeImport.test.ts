@@ -138,6 +138,7 @@ describe('an invalid file', () => {
     ['timeout.json', 'Query timed out', JSON.stringify({ elements, remark: 'runtime error: Query timed out' })],
     ['array.json', 'unsupported JSON', '[]'],
     ['range.json', 'elements[1].lat', JSON.stringify({ elements: [...elements, { type: 'node', id: 2, lat: 91 }] })],
+    ['type.json', 'elements[0].type', JSON.stringify({ elements: [{ ...buildCafeNode(), type: 'Node' }] })],
     ['foreign.geojson', 'OpenStreetMap id', JSON.stringify({ features: [{ properties: {}, geometry: null }] })],
   ])('rejects %s with "%s" and writes no row', async (fileName, expectedMessage, content) => {
     await expect(importFile(await writeTemporaryFile(fileName, content))).rejects.toThrow(expectedMessage);
