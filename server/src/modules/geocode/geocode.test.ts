@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createTestCity } from '../../../test/factories/cities.ts';
-import { createTestPlace } from '../../../test/factories/places.ts';
+import { createTestPlace, createTestPlaces } from '../../../test/factories/places.ts';
 import { createTestAccount } from '../../../test/factories/profiles.ts';
 import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
@@ -111,6 +111,16 @@ describe('place search', () => {
     await createNamedPlaces('Café Aalto', 'Cake House');
     await createTestCity(server, { name: 'Cape Town' });
     expect(await getResult({ q: 'cafe', ...HELSINKI })).toMatchObject({ places: [{ name: 'Café Aalto' }], cities: [] });
+  });
+
+  it('puts a whole name first that lies beyond the first candidates and 400 longer matches', async () => {
+    await createNumberedCafes(1100);
+    const names = [...Array.from({ length: 400 }, (_, index) => `Regatta ${index}`), 'Regatta'];
+    await createTestPlaces(
+      server,
+      names.map((name) => ({ name })),
+    );
+    expect((await getResult({ q: 'regatta' })).places[0].name).toBe('Regatta');
   });
 
   it('finds a distant place despite a typo', async () => {

@@ -8,7 +8,6 @@ import type { NameMatcher } from './nameMatcher.ts';
 
 const RESULT_COUNT = 15;
 const CANDIDATE_COUNT = 1000;
-const WORLD_MATCH_COUNT = 200;
 const NEARBY_CITY_COUNT = 4;
 const POSITION = 'point(lng, lat)';
 
@@ -44,8 +43,7 @@ function buildMatchQuery(matcher: NameMatcher, hasOrigin: boolean): string {
   const selectMatches = (candidateQuery: string) =>
     `SELECT *, ${matcher.exactCondition} AS is_exact FROM (${candidateQuery}) candidate WHERE ${matcher.typoCondition}`;
   const selectCityMatches = (indexCondition: string) => selectMatches(buildCityCandidateQuery(indexCondition));
-  const selectWorldMatches = (indexCondition: string) =>
-    `${selectMatches(buildCandidateQuery(`AND ${indexCondition}`))} LIMIT ${WORLD_MATCH_COUNT}`;
+  const selectWorldMatches = (indexCondition: string) => selectMatches(buildCandidateQuery(`AND ${indexCondition}`));
 
   const citySteps = [
     { matchQuery: selectCityMatches(exactIndexCondition), precondition: NEEDS_EXACT_MATCHES },
@@ -58,7 +56,7 @@ function buildMatchQuery(matcher: NameMatcher, hasOrigin: boolean): string {
   const steps = [...(hasOrigin ? citySteps : []), ...worldSteps].map(
     ({ matchQuery, precondition }, index) => `step${index + 1} AS (
       SELECT * FROM step${index}
-      UNION SELECT * FROM (${matchQuery}) matches WHERE (SELECT ${precondition} FROM step${index})
+      UNION ${matchQuery} AND (SELECT ${precondition} FROM step${index})
     )`,
   );
   const nearestOrder = hasOrigin ? `ORDER BY ${POSITION} <-> point($originLng, $originLat)` : '';
