@@ -37,6 +37,7 @@ export function setUpTestServer(environment?: NodeJS.ProcessEnv) {
     },
     connectSocket: (caller: { token: string }) => connectTestSocket(server.url, caller.token),
     runScheduledJob: (name: string) => server.runScheduledJob(name),
+    hasPendingEvents: () => server.hasPendingEvents(),
     runQueuedJobs: () => server.runQueuedJobs(),
   };
 }

@@ -48,7 +48,7 @@ export async function startTemporaryServer({ createMailer, templateDatabaseUrl, 
   const clock = new TestClock();
   const logger = createLogger(config.LOG_LEVEL);
   const server = await startServer({ config, clock, logger, mailer: createMailer(config) });
-  const { context } = server;
+  const { context, libraryPool } = server;
 
   return {
     context,
@@ -59,7 +59,9 @@ export async function startTemporaryServer({ createMailer, templateDatabaseUrl, 
       if (!job?.schedule) throw new Error(`name (${name}) matches no scheduled job`);
       await job.run(context);
     },
-    runQueuedJobs: () => runOnce(buildWorkerOptions(context, server.libraryPool, jobs)),
+    runQueuedJobs: () => runOnce(buildWorkerOptions(context, libraryPool, jobs)),
+    /** The socket adapter publishes through this pool, and holds one of its connections to listen. */
+    hasPendingEvents: () => libraryPool.waitingCount > 0 || libraryPool.totalCount - libraryPool.idleCount > 1,
     async resetState() {
       clock.setTime(INITIAL_TEST_TIME);
       await deleteAllRows(context.database);
