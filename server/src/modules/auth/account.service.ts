@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns';
 import type { Context } from '../../context.ts';
 import { Account } from './account.model.ts';
 import { consumeLoginCode, deleteLoginCodes } from './loginCode.service.ts';
@@ -24,4 +25,16 @@ export async function deleteCredentials(context: Context, { id, email }: Pick<Ac
   await revokeAccountSessions(context, id);
   await deleteLoginCodes(email);
   await Account.destroy({ where: { id } });
+}
+
+/** Forgets the address of someone who has no profile and is signed in nowhere, such as one who was too young. */
+export function deleteAbandonedAccounts({ database, clock }: Context): Promise<void> {
+  return database.executeStatement(
+    `DELETE FROM accounts
+     WHERE created_at < $maxCreatedAt
+       AND NOT EXISTS (SELECT FROM profiles WHERE auth_id = accounts.id)
+       AND NOT EXISTS (SELECT FROM sessions WHERE account_id = accounts.id)`,
+    // A sign-in creates the account before its session.
+    { maxCreatedAt: subDays(clock.now(), 1) },
+  );
 }

@@ -3,6 +3,7 @@ import { createTestAccount, createTestProfile } from '../../../test/factories/pr
 import { countStatuses, repeatConcurrently } from '../../../test/requests.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
 import { waitForEvent } from '../../../test/sockets.ts';
+import { findAccount } from './account.service.ts';
 import { LoginCode } from './loginCode.model.ts';
 import { Session } from './session.model.ts';
 import { findSessionByToken } from './session.queries.ts';
@@ -176,5 +177,21 @@ describe('sessions', () => {
 
   it('refuses a socket with an unknown token', async () => {
     await expect(server.connectSocket({ token: 'unknown' })).rejects.toMatchObject({ data: { code: 'unauthorized' } });
+  });
+});
+
+describe('delete_abandoned_accounts', () => {
+  it.each([
+    ['deletes an account without a profile after its session expires', createTestAccount, 91, false],
+    ['keeps an account without a profile while it is signed in', createTestAccount, 89, true],
+    ["keeps a member's account after its session expires", createTestProfile, 91, true],
+  ])('%s', async (_title, createAccount, days, isKept) => {
+    const { email } = await createAccount(server);
+    server.clock.setTime(server.clock.getTimeAfter({ days }));
+    await server.runScheduledJob('revoke_expired_sessions');
+
+    await server.runScheduledJob('delete_abandoned_accounts');
+
+    expect((await findAccount(email)) !== null).toBe(isKept);
   });
 });

@@ -1,6 +1,7 @@
 import { defineScheduledJob } from '../../jobs/job.ts';
 import type { Module } from '../module.ts';
 import { accountModel } from './account.model.ts';
+import { deleteAbandonedAccounts } from './account.service.ts';
 import { authErrors } from './auth.errors.ts';
 import { authRoutes } from './auth.routes.ts';
 import { loginCodeModel } from './loginCode.model.ts';
@@ -15,5 +16,6 @@ export const authModule: Module = {
   jobs: [
     defineScheduledJob('delete_expired_login_codes', '5 * * * *', deleteExpiredLoginCodes),
     defineScheduledJob('revoke_expired_sessions', '10 * * * *', revokeExpiredSessions),
+    defineScheduledJob('delete_abandoned_accounts', '20 3 * * *', deleteAbandonedAccounts),
   ],
 };
