@@ -9,6 +9,8 @@ import { Column, Row } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 
+/** Beyond this, a one-word title breaks between two buttons at a width of 320 points. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 const BACK_LABELS = { 'chevron-back': 'Back', 'chevron-down': 'Close', close: 'Close' };
 
 interface BackButtonProps {
@@ -44,7 +46,7 @@ export function ScreenHeader({ title, children, ...back }: PropsWithChildren<Bac
     <HeaderBar>
       <BackButton {...back} />
       <Column isFlexible>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </Text>
       </Column>
