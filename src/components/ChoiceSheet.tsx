@@ -21,7 +21,7 @@ export function RadioMark({ isSelected }: { isSelected: boolean }) {
   );
 }
 
-export function RadioGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value> & { label: string }) {
+function RadioGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value> & { label: string }) {
   return (
     <Column role="radiogroup" aria-label={label}>
       {options.map((option) => (
