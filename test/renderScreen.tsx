@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNavigationContainerRef, NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync, userEvent, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { useSocketConnection } from '@/api/useSocketConnection';
 import { AppProviders } from '@/AppProviders';
+import { SheetProvider } from '@/components/SheetProvider';
 import { AccountGate } from '@/features/account/AccountGate';
 import { API_URL } from './api';
 import { advanceTime, setUpDevice, type DeviceOptions } from './device';
@@ -47,12 +47,12 @@ export async function renderScreen<Params extends object | undefined = undefined
           initialState={{ index: 1, routes: [{ name: 'Previous' }, { name: 'Current', params }] }}
           onUnhandledAction={recordNavigation}
         >
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Previous" component={PreviousScreen} />
               <Stack.Screen name="Current" component={Component as ComponentType} />
             </Stack.Navigator>
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </NavigationContainer>
       </AccountGate>
     </AppProviders>,

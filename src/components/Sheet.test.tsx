@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { renderScreen } from '@test/renderScreen';
@@ -30,6 +30,12 @@ it('closes with its Close button', async () => {
   const user = await openSheet();
   await user.press(screen.getByRole('button', { name: 'Close' }));
   expect(queryHeading()).not.toBeOnTheScreen();
+});
+
+it('hides the screen behind it from TalkBack', async () => {
+  await openSheet();
+  const hiddenView = screen.UNSAFE_getByProps({ importantForAccessibility: 'no-hide-descendants', collapsable: false });
+  expect(within(hiddenView).getByText('Open', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('opens again after closing', async () => {

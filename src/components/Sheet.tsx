@@ -12,6 +12,7 @@ import { MOTION_DURATION_MS, SCREEN_GUTTER, spacing } from '@/design/tokens';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { SheetBackground, SheetHandle } from './SheetParts';
+import { useModalAccessibility } from './SheetProvider';
 import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { useHardwareBack } from './useHardwareBack';
@@ -58,6 +59,7 @@ export function SheetModal({ isOpen, onClose, children }: PropsWithChildren<Pick
   }, [isVisible]);
 
   useHardwareBack(isVisible, onClose);
+  useModalAccessibility(isVisible);
 
   function handleDismiss() {
     if (!isPresented.current) return;

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 import { useSocketConnection } from '@/api/useSocketConnection';
+import { SheetProvider } from '@/components/SheetProvider';
 import { useAccountStatus } from '@/features/account/ownAccountQueries';
 import { ChatSync } from '@/features/chat/ChatSync';
 import { EventSync } from '@/features/events/EventSync';
@@ -33,9 +33,9 @@ function MemberServices() {
 export function RootLayout({ children }: PropsWithChildren) {
   const isMember = useAccountStatus() === 'member';
   return (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       {children}
       {isMember && <MemberServices />}
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }

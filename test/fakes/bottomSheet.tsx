@@ -1,3 +1,4 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
@@ -6,7 +7,7 @@ interface ModalProps {
   onDismiss?: () => void;
 }
 
-/** Unlike the library's own mock, shows its content only while presented. */
+/** Unlike the library's own mock, shows its content only while presented, and in a portal as the library does. */
 function BottomSheetModal({ ref, onDismiss, children }: PropsWithChildren<ModalProps>) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -16,7 +17,7 @@ function BottomSheetModal({ ref, onDismiss, children }: PropsWithChildren<ModalP
       onDismiss?.();
     },
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
 const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
@@ -27,5 +28,6 @@ module.exports = {
   ...libraryMock,
   __esModule: true,
   BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
   useBottomSheetScrollableCreator: () => renderScrollView,
 };
