@@ -34,3 +34,13 @@ test('shows a banner for a test notification from the panel', async ({ server, o
 
   await expect(phone.getByRole('button', { name: 'Open notification' })).toBeVisible();
 });
+
+test('doubles the size of body text when the panel turns on large text', async ({ openApp }) => {
+  const page = await openApp({ viewport: { width: 1200, height: 900 } });
+  const emailInput = page.frameLocator('iframe').getByRole('textbox', { name: 'Email' });
+  await emailInput.waitFor();
+
+  await page.getByRole('checkbox', { name: 'Large text' }).check();
+
+  await expect(emailInput).toHaveCSS('font-size', '30px');
+});

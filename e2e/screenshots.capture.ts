@@ -1,9 +1,9 @@
 import path from 'node:path';
 import type { Page, Route } from '@playwright/test';
+import { LARGE_FONT_SCALE } from '../dev/preview/deviceState.ts';
 import { buildHomeFields } from '../server/src/modules/ownProfile/home.ts';
 import { createTestProfile } from '../server/test/factories/profiles.ts';
 import { setOffline } from './harness/device.ts';
-import { applyLargeText } from './harness/largeText.ts';
 import { applyLongestTexts } from './harness/longestTexts.ts';
 import { ROOT_DIRECTORY } from './harness/previewExport.ts';
 import { loadScenes, type Scene } from './harness/scene.ts';
@@ -59,15 +59,9 @@ for (const scene of await loadScenes()) {
     const page = await openScene(scene);
     await waitUntilReady(page, scene);
     await captureState(page, scene, 'loaded');
-    if (scene.isWebPage) return;
-    if (scene.loadsData) {
-      await setOffline(page, true);
-      await captureState(page, scene, 'offline');
-      await setOffline(page, false);
-      await waitUntilStable(page);
-    }
-    await applyLargeText(page);
-    await captureState(page, scene, 'large-text', ['light']);
+    if (scene.isWebPage || !scene.loadsData) return;
+    await setOffline(page, true);
+    await captureState(page, scene, 'offline');
   });
 
   if (scene.loadsData) defineDataStateTests(scene);
@@ -85,6 +79,12 @@ for (const scene of await loadScenes()) {
       const page = await openScene(scene, { viewport: SMALL_VIEWPORT });
       await waitUntilReady(page, scene);
       await captureState(page, scene, 'small');
+    });
+
+    test(`${scene.name} large-text`, async ({ openScene }) => {
+      const page = await openScene(scene, { fontScale: LARGE_FONT_SCALE });
+      await waitUntilReady(page, scene);
+      await captureState(page, scene, 'large-text', ['light']);
     });
   }
 }

@@ -12,7 +12,9 @@ export function SystemBars() {
   return createPortal(
     <div className="system-bars" aria-hidden>
       <div className="status-bar">
-        <Text variant="bodyBold">9:41</Text>
+        <Text variant="bodyBold" allowFontScaling={false}>
+          9:41
+        </Text>
         <Row gap="xxs">
           <Icon name={isOffline ? 'airplane' : 'cellular'} size={16} color="text" />
           {!isOffline && <Icon name="wifi" size={17} color="text" />}

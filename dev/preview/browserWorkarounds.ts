@@ -1,4 +1,5 @@
 import { BackHandler } from 'react-native';
+import { applyFontScale } from './fontScaling';
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
@@ -18,4 +19,5 @@ function bindBackHandlerToEscape(): void {
 /** Supplies the parts of React Native's API that the app uses and react-native-web lacks. */
 export function applyBrowserWorkarounds(): void {
   bindBackHandlerToEscape();
+  applyFontScale();
 }

@@ -16,6 +16,8 @@ export interface DeviceLogEntry {
 export interface DeviceState {
   apiUrl: string;
   hasSystemBars: boolean;
+  /** The text size setting, where 2 is 200%. A change restarts the app. */
+  fontScale: number;
   isOffline: boolean;
   position: { lat: number; lng: number };
   locationAccess: LocationAccess;
@@ -30,3 +32,4 @@ export interface DeviceState {
 }
 
 export const CENTRAL_HELSINKI = { lat: 60.171, lng: 24.943 };
+export const LARGE_FONT_SCALE = 2;

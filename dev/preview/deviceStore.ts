@@ -4,6 +4,7 @@ import { CENTRAL_HELSINKI, STORAGE_KEYS, type DeviceLogEntry, type DeviceState }
 const DEFAULT_STATE: DeviceState = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
   hasSystemBars: false,
+  fontScale: 1,
   isOffline: false,
   position: CENTRAL_HELSINKI,
   locationAccess: 'precise',

@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
   {
     name: 'zoomed-out',
     steps: zoomOut,
-    ready: (page) => page.getByRole('button', { name: 'Tokoinranta beach' }),
+    ready: (page) => page.getByRole('button', { name: 'Töölönlahti loop' }),
   },
   { name: 'beyond-city', steps: zoomBeyondCity, ready: (page) => page.getByText('Find a city') },
   {

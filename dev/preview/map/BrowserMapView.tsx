@@ -85,7 +85,12 @@ export function BrowserMapView(props: MapViewProps) {
           <BrowserMarker key={marker.id} marker={marker} />
         ))}
       </MapContainer>
-      <Text variant="small" color="textSecondary" style={[styles.attribution, { bottom: padding.bottom }]}>
+      <Text
+        allowFontScaling={false}
+        variant="small"
+        color="textSecondary"
+        style={[styles.attribution, { bottom: padding.bottom }]}
+      >
         © OpenStreetMap contributors
       </Text>
     </View>

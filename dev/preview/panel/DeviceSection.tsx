@@ -1,4 +1,4 @@
-import { CENTRAL_HELSINKI, type LocationAccess } from '../deviceState';
+import { CENTRAL_HELSINKI, LARGE_FONT_SCALE, type LocationAccess } from '../deviceState';
 import { updateDevice, useDeviceStore } from '../deviceStore';
 import { getNextMeetupPosition } from './panelRequests';
 import { usePanelAction } from './usePanelAction';
@@ -19,7 +19,7 @@ function parsePosition(text: string) {
 }
 
 export function DeviceSection() {
-  const { isOffline, locationAccess, position } = useDeviceStore();
+  const { isOffline, fontScale, locationAccess, position } = useDeviceStore();
   const { errorMessage, runAction } = usePanelAction();
   const positionText = `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
 
@@ -32,6 +32,14 @@ export function DeviceSection() {
           type="checkbox"
           checked={isOffline}
           onChange={({ target }) => updateDevice({ isOffline: target.checked })}
+        />
+      </label>
+      <label className="panel-row">
+        Large text
+        <input
+          type="checkbox"
+          checked={fontScale > 1}
+          onChange={({ target }) => updateDevice({ fontScale: target.checked ? LARGE_FONT_SCALE : 1 })}
         />
       </label>
       <label className="panel-row">
