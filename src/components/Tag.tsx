@@ -8,13 +8,21 @@ import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 
-export function Tag({ label, icon, tone = 'muted' }: { label: string; icon?: IconName; tone?: Tone }) {
+interface TagProps {
+  label: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Otherwise it wraps at large text sizes. */
+  isSingleLine?: boolean;
+}
+
+export function Tag({ label, icon, tone = 'muted', isSingleLine }: TagProps) {
   const { colors } = useTheme();
   const { text, surface } = TONES[tone];
   return (
     <Row gap="xxs" style={[styles.tag, { backgroundColor: colors[surface] }]}>
       {icon && <Icon name={icon} size={12} color={text} />}
-      <Text variant="caption" color={text} numberOfLines={scaleWithText(1)}>
+      <Text variant="caption" color={text} numberOfLines={isSingleLine ? 1 : scaleWithText(1)}>
         {label}
       </Text>
     </Row>

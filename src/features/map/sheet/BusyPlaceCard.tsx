@@ -33,7 +33,7 @@ export function BusyPlaceCard({ place, width }: { place: PlaceCard; width?: numb
           <AvatarStack photos={place.previewPhotos} />
           <Text variant="smallBold">{formatGoingCount(place.goingCount)}</Text>
         </Row>
-        {place.offerTitle !== null && <Tag icon="pricetag" tone="accent" label={place.offerTitle} />}
+        {place.offerTitle !== null && <Tag isSingleLine icon="pricetag" tone="accent" label={place.offerTitle} />}
       </Row>
     </Card>
   );

@@ -9,6 +9,7 @@ import { Subtitle } from '@/components/Subtitle';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SCREEN_GUTTER, sizes, spacing } from '@/design/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/design/typography';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useMapFilters } from '../mapFilters';
 import { formatAreaSubtitle, formatAreaTitle } from '../mapLabels';
@@ -28,13 +29,15 @@ export function MapSheetHeader({ content, isExpanded, onToggle }: MapSheetHeader
   return (
     <Row gap="xs" style={styles.header}>
       <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.toggle}>
-        <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="section" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {formatAreaTitle(content)}
         </Text>
         <Row gap="xs">
-          <Subtitle numberOfLines={1}>{formatAreaSubtitle(content, filters)}</Subtitle>
+          <Subtitle numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {formatAreaSubtitle(content, filters)}
+          </Subtitle>
           <Row style={styles.toggleLabel}>
-            <Text variant="smallBold" color="brandText">
+            <Text variant="smallBold" color="brandText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {isExpanded ? 'Show map' : 'See all'}
             </Text>
             <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={14} color="brandText" />

@@ -3,7 +3,7 @@ import { getMaxFontScale } from '@/design/typography';
 
 const COLLAPSED_HEIGHT = 208;
 /** The part of `COLLAPSED_HEIGHT` that grows with the text size. */
-const COLLAPSED_TEXT_HEIGHT = 100;
+const COLLAPSED_TEXT_HEIGHT = 120;
 
 /** Computed, not measured: it is also the map's padding, which must not change with the sheet's content. */
 export function useCollapsedSheetHeight(): number {
