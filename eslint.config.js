@@ -55,6 +55,10 @@ module.exports = defineConfig([
         { zones: [...layerZones, { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e', './server'] }] },
       ],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Use date-fns/<function>. The index loads all.' },
+      ],
     },
   },
 ]);
