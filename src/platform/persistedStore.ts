@@ -8,6 +8,8 @@ interface PersistedStoreOptions<State> {
   /** Sign-out resets `member` stores and keeps `device` stores. */
   scope: 'member' | 'device';
   initialState: State;
+  /** The part that survives a restart, all of it by default. */
+  selectStoredState?: (state: State) => Partial<State>;
 }
 
 const STORE_FORMAT_VERSION = 1;
@@ -27,12 +29,14 @@ export function createPersistedStore<State extends object>({
   storageKey,
   scope,
   initialState,
+  selectStoredState = (state) => state,
 }: PersistedStoreOptions<State>) {
   const useStore = create<State>()(
     persist(() => initialState, {
       name: storageKey,
       version: STORE_FORMAT_VERSION,
       storage: createJSONStorage(() => deferredStorage),
+      partialize: selectStoredState,
       skipHydration: true,
       merge: (storedState) => ({ ...initialState, ...(storedState as Partial<State> | undefined) }),
     }),

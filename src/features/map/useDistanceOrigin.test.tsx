@@ -21,6 +21,15 @@ it("rounds the phone's position to three decimals", async () => {
   expect(await screen.findByText('{"lat":60.171,"lng":24.943}')).toBeOnTheScreen();
 });
 
+it('stores only the rounded position', async () => {
+  const getPosition = async () => ({ position: { lat: 60.170512, lng: 24.943499, accuracyMeters: 5 } });
+
+  const { services } = await renderScreen(OriginText, { services: { location: { getPosition } } });
+
+  const { state } = JSON.parse(await services.keyValueStorage.getItem('distanceOrigin'));
+  expect(state).toEqual({ origin: { lat: 60.171, lng: 24.943 } });
+});
+
 it('does not prompt for permission', async () => {
   const { services } = await renderScreen(OriginText);
 

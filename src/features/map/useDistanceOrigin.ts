@@ -11,7 +11,7 @@ const POSITION_LIFETIME_MS = 5 * 60 * 1000;
 
 interface OriginState {
   origin: Partial<Coordinates>;
-  /** Unrounded, so it is never sent. Absent when the last check failed. */
+  /** Unrounded, so it is never sent or stored. Absent when the last check failed. */
   position?: Coordinates;
   /** Epoch milliseconds. */
   checkedAt: number;
@@ -24,6 +24,7 @@ const useOriginStore = createPersistedStore({
   storageKey: 'distanceOrigin',
   scope: 'member',
   initialState: INITIAL_STATE,
+  selectStoredState: ({ origin }) => ({ origin }),
 });
 
 export function savePosition({ lat, lng }: Coordinates): void {
