@@ -136,7 +136,7 @@ export default withoutPushEntitlement({
   name,
   slug: 'samespot',
   scheme: 'samespot',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -68,6 +68,6 @@ export function buildOpenApiDocument() {
 
   return new OpenApiGeneratorV31([...registry.definitions, ...buildSocketSchemas()]).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Samespot API', version: '1.0.0' },
+    info: { title: 'Samespot API', version: '1.1.0' },
   });
 }
