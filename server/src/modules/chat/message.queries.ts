@@ -4,7 +4,7 @@ import type { Context } from '../../context.ts';
 import { buildMutedCondition } from '../notifications/notification.queries.ts';
 import type { Message } from './message.model.ts';
 import type { MessageCreation, MessageQuery } from './message.schemas.ts';
-import { MESSAGE_JSON, type MessageRow } from './message.serializer.ts';
+import { buildMessageJson, type MessageRow } from './message.serializer.ts';
 import {
   buildAudienceArray,
   FROM_VISIBLE_MESSAGES,
@@ -27,7 +27,7 @@ interface InsertedMessageRow {
  * Numbers and stores a message if `condition` holds, and finds its recipients. The thread's row lock makes messages
  * commit in sequence order, so a catch-up by sequence skips none.
  */
-function buildInsertStatement(condition: string): string {
+function buildInsertStatement(condition: string, messageJson: string): string {
   return `
     WITH thread AS (
       UPDATE threads SET last_sequence = last_sequence + 1 WHERE id = $threadId AND ${condition}
@@ -38,7 +38,7 @@ function buildInsertStatement(condition: string): string {
       SELECT $id, id, last_sequence, $viewerId, $clientId, $kind, $body, $systemCode, $proposalId, $now FROM thread
       RETURNING *
     )
-    SELECT ${MESSAGE_JSON} AS message, ${buildAudienceArray('sender')} AS "audienceIds",
+    SELECT ${messageJson} AS message, ${buildAudienceArray('sender')} AS "audienceIds",
       ARRAY(
         SELECT profile_id FROM thread_members
         WHERE thread_id = $threadId AND ${buildMutedCondition('thread_members.profile_id', 'messages')}
@@ -47,10 +47,12 @@ function buildInsertStatement(condition: string): string {
     FROM message JOIN profiles sender ON sender.id = message.sender_id`;
 }
 
-const INSERT_TEXT_STATEMENT = buildInsertStatement(`EXISTS (
+const WRITABLE_THREAD_CONDITION = `EXISTS (
   SELECT FROM ${THREAD_TABLES}
   WHERE membership.thread_id = $threadId AND ${READABLE_THREAD_CONDITION} AND ${SEND_REFUSAL_EXPRESSION} IS NULL
-)`);
+)`;
+const INSERT_ACTION_STATEMENT = buildInsertStatement('true', buildMessageJson());
+const INSERT_TEXT_STATEMENT = buildInsertStatement(WRITABLE_THREAD_CONDITION, buildMessageJson({ isText: true }));
 
 function buildInsertBindings({ clock }: Context, { senderId, ...fields }: MessageFields) {
   const { threadId, kind, clientId = null, body = null, systemCode = null, proposalId = null } = fields;
@@ -76,7 +78,7 @@ export async function insertTextMessage(context: Context, senderId: string, crea
 /** For a proposal or system message, which the action that it records has authorized. */
 export async function insertActionMessage(context: Context, fields: MessageFields) {
   const bindings = buildInsertBindings(context, fields);
-  const [row] = await context.database.selectRows<InsertedMessageRow>(buildInsertStatement('true'), bindings);
+  const [row] = await context.database.selectRows<InsertedMessageRow>(INSERT_ACTION_STATEMENT, bindings);
   return row;
 }
 
@@ -89,7 +91,7 @@ export async function selectMessages(
 ): Promise<MessageRow[] | undefined> {
   const [row] = await database.selectPreparedRows<{ messages: MessageRow[] }>(
     `SELECT array_to_json(ARRAY(
-       SELECT ${MESSAGE_JSON} ${FROM_VISIBLE_MESSAGES}
+       SELECT ${buildMessageJson()} ${FROM_VISIBLE_MESSAGES}
          ${beforeSequence === undefined ? '' : 'AND message.sequence < $beforeSequence'}
          ${afterSequence === undefined ? '' : 'AND message.sequence > $afterSequence'}
        ORDER BY message.sequence ${afterSequence === undefined ? 'DESC' : 'ASC'}
@@ -108,7 +110,7 @@ export async function selectMessage(
 ): Promise<MessageRow | undefined> {
   const [row] = await database.selectPreparedRows<{ message: MessageRow }>(
     `SELECT visible.message FROM ${THREAD_TABLES}
-     CROSS JOIN LATERAL (SELECT ${MESSAGE_JSON} AS message ${FROM_VISIBLE_MESSAGES} AND message.id = $messageId) visible
+     CROSS JOIN LATERAL (SELECT ${buildMessageJson()} AS message ${FROM_VISIBLE_MESSAGES} AND message.id = $messageId) visible
      WHERE ${READABLE_THREAD_CONDITION}`,
     { viewerId, messageId },
   );

@@ -15,14 +15,16 @@ export interface MessageRow extends Omit<ChatMessage, 'sender' | 'proposal'> {
   proposal: ProposalRow | null;
 }
 
-/** SQL that selects the rows at the aliases `message` and `sender` as a `MessageRow`. */
-export const MESSAGE_JSON = `json_build_object(
-  'id', message.id, 'threadId', message.thread_id, 'sequence', message.sequence, 'clientId', message.client_id,
-  'sender', CASE WHEN sender.deleted_at IS NULL THEN ${buildProfileSummaryJson('sender')} END,
-  'kind', message.kind, 'body', message.body, 'systemCode', message.system_code,
-  'proposal', ${buildProposalSubquery('message.proposal_id')},
-  'removalReason', message.removal_reason, 'createdAt', message.created_at
-)`;
+/** SQL that selects the rows at the aliases `message` and `sender` as a `MessageRow`. A text has no proposal to read. */
+export function buildMessageJson({ isText = false } = {}): string {
+  return `json_build_object(
+    'id', message.id, 'threadId', message.thread_id, 'sequence', message.sequence, 'clientId', message.client_id,
+    'sender', CASE WHEN sender.deleted_at IS NULL THEN ${buildProfileSummaryJson('sender')} END,
+    'kind', message.kind, 'body', message.body, 'systemCode', message.system_code,
+    'proposal', ${isText ? 'NULL' : buildProposalSubquery('message.proposal_id')},
+    'removalReason', message.removal_reason, 'createdAt', message.created_at
+  )`;
+}
 
 export function serializeMessage(context: Context, row: MessageRow, viewerId: string): ChatMessage {
   return {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../context.ts';
 import { getBoundedPageSize } from '../../http/boundedPage.ts';
 import { createNotFoundError } from '../../http/errors.ts';
@@ -60,6 +61,8 @@ export async function sendMessage(context: Context, senderId: string, creation: 
 
   const message = serializeMessage(context, row.message, senderId);
   context.realtime.emit(newMessageEvent, row.audienceIds, message);
+  // Lets the adapter publish the message before this instance works on the notification and the acknowledgement.
+  await setImmediate();
   const notifiedIds = row.audienceIds.filter((id) => id !== senderId && !row.mutedIds.includes(id));
   context.realtime.emit(newNotificationEvent, notifiedIds, serializeMessageNotification(message, row.eventTitle));
   return message;

@@ -4,7 +4,7 @@ import type { PlaceCategory } from '../places/place.schemas.ts';
 import { buildPlaceSummarySubquery } from '../places/placeSummarySubquery.ts';
 import { buildProfileSummaryJson, type ProfileSummaryRow } from '../profiles/profile.serializer.ts';
 import { buildProposalSubquery, type ProposalRow } from '../proposals/proposal.serializer.ts';
-import { MESSAGE_JSON, type MessageRow } from './message.serializer.ts';
+import { buildMessageJson, type MessageRow } from './message.serializer.ts';
 import type { SendRefusal, ThreadDetail, ThreadQuery, ThreadSummary } from './thread.schemas.ts';
 import {
   buildAudienceArray,
@@ -68,7 +68,7 @@ const SUMMARY_COLUMNS = `
     SELECT json_build_object('title', event.title, 'category', category, 'coverKey', event.cover_key)
     FROM places WHERE id = event.place_id
   ) AS event,
-  ${buildLastMessageSubquery(MESSAGE_JSON)} AS "lastMessage",
+  ${buildLastMessageSubquery(buildMessageJson())} AS "lastMessage",
   ${LAST_ACTIVITY_EXPRESSION} AS "lastActivityAt", ${UNREAD_COUNT_SUBQUERY} AS "unreadCount"`;
 
 export function selectThreads({ database }: Context, viewerId: string, { kind, lockState, cursor }: ThreadQuery) {
