@@ -129,6 +129,16 @@ describe('place search', () => {
     expect(await listPlaceNames('regtata')).toEqual(['Regatta']);
   });
 
+  it.each([
+    ['regat', ['Regatta', 'Regatta Lisboa']],
+    ['regatta', ['Regatta']],
+  ])('adds distant places to %s unless a nearby one has that whole name', async (q, expectedNames) => {
+    await createNumberedCafes(1100);
+    await createTestPlace(server, { name: 'Regatta' });
+    await createTestPlace(server, { name: 'Regatta Lisboa', ...LISBON });
+    expect(await listPlaceNames(q)).toEqual(expectedNames);
+  });
+
   it('omits distant corrections when a nearby place needs one', async () => {
     await createNumberedCafes(1100);
     await createTestPlace(server, { name: 'Regatta Helsinki' });

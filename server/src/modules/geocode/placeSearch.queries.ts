@@ -14,6 +14,7 @@ const POSITION = 'point(lng, lat)';
 /** Conditions on the matches found so far. */
 const NEEDS_EXACT_MATCHES = `count(*) FILTER (WHERE is_exact) < ${RESULT_COUNT}`;
 const NEEDS_TYPO_MATCHES = `count(*) FILTER (WHERE is_exact) = 0 AND count(*) < ${RESULT_COUNT}`;
+const NEEDS_DISTANT_MATCHES = `${NEEDS_EXACT_MATCHES} AND count(*) FILTER (WHERE search_name = $searchText) = 0`;
 const HAS_NO_MATCH = 'count(*) = 0';
 
 interface PlaceSearchRow {
@@ -50,7 +51,10 @@ function buildMatchQuery(matcher: NameMatcher, hasOrigin: boolean): string {
     { matchQuery: selectCityMatches(typoIndexCondition), precondition: NEEDS_TYPO_MATCHES },
   ];
   const worldSteps = [
-    { matchQuery: selectWorldMatches(exactIndexCondition), precondition: NEEDS_EXACT_MATCHES },
+    {
+      matchQuery: selectWorldMatches(exactIndexCondition),
+      precondition: hasOrigin ? NEEDS_DISTANT_MATCHES : NEEDS_EXACT_MATCHES,
+    },
     { matchQuery: selectWorldMatches(typoIndexCondition), precondition: hasOrigin ? HAS_NO_MATCH : NEEDS_TYPO_MATCHES },
   ];
   const steps = [...(hasOrigin ? citySteps : []), ...worldSteps].map(
