@@ -90,7 +90,7 @@ test('the map follows a change of home city', async ({ server, openApp }) => {
   await getButton(page, 'Home city').click();
   await getButton(page, 'Choose a city').click();
   await page.getByRole('textbox').fill('Lisbon');
-  await page.getByText('Portugal').click();
+  await getButton(page, 'Portugal').click();
   await getButton(page, 'Save').click();
   await page.getByRole('tab', { name: 'Map' }).click();
 
