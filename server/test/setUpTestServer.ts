@@ -3,6 +3,7 @@ import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { FakeMailer } from './FakeMailer.ts';
 import { connectTestSocket } from './sockets.ts';
 import { startTemporaryServer, type TemporaryServer } from './temporaryServer.ts';
+import { waitUntil } from './waitUntil.ts';
 
 /** Starts one server for a test file. Each test begins with empty tables at `INITIAL_TEST_TIME`. */
 export function setUpTestServer(environment?: NodeJS.ProcessEnv) {
@@ -18,6 +19,8 @@ export function setUpTestServer(environment?: NodeJS.ProcessEnv) {
     await server.resetState();
   });
   afterAll(() => server.close());
+
+  const waitForPendingEvents = () => waitUntil(() => !server.hasPendingEvents());
 
   return {
     mailer,
@@ -35,9 +38,13 @@ export function setUpTestServer(environment?: NodeJS.ProcessEnv) {
       const agent = supertest.agent(server.url);
       return caller ? agent.auth(caller.token, { type: 'bearer' }) : agent;
     },
-    connectSocket: (caller: { token: string }) => connectTestSocket(server.url, caller.token),
+    /** The socket receives no event that was emitted before this call. */
+    async connectSocket(caller: { token: string }) {
+      await waitForPendingEvents();
+      return connectTestSocket(server.url, caller.token);
+    },
+    waitForPendingEvents,
     runScheduledJob: (name: string) => server.runScheduledJob(name),
-    hasPendingEvents: () => server.hasPendingEvents(),
     runQueuedJobs: () => server.runQueuedJobs(),
   };
 }
